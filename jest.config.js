@@ -1,0 +1,33 @@
+/** Jest runs CommonJS, so packages that ship only ES modules must be transformed. */
+function createTransformIgnorePatterns(packageNames) {
+  return [`/node_modules/(?!(.*/node_modules/)?(${packageNames.join('|')})/)`];
+}
+
+const ESM_PACKAGES = ['jose', 'until-async', 'rettime', '@open-draft', 'cookie'];
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: createTransformIgnorePatterns(ESM_PACKAGES),
+    },
+    {
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transformIgnorePatterns: createTransformIgnorePatterns([
+        ...ESM_PACKAGES,
+        '@?react-native[^/]*',
+        '@react-navigation',
+        'lucide-react-native',
+        'react-redux',
+        '@reduxjs',
+        'immer',
+      ]),
+    },
+  ],
+};
