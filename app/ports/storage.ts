@@ -1,0 +1,17 @@
+/** Each write is atomic, and there are no transactions. */
+export interface KeyValueStore {
+  get(key: string): string | undefined;
+  /** Throws when the value cannot be written, for example on a full disk. */
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  listKeys(): string[];
+}
+
+export interface StorageProvider {
+  /** Returns a random key for `openStore`. */
+  generateEncryptionKey(): string;
+  /** Creates the store if it does not exist. With a wrong `encryptionKey` it opens empty. */
+  openStore(storeId: string, encryptionKey?: string): KeyValueStore;
+  /** A store that was open must not be used afterwards. */
+  deleteStore(storeId: string): void;
+}
