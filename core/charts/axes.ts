@@ -1,0 +1,31 @@
+import { listDays } from '../time/day';
+import { listDefinedValues, type ChartData, type XRange } from './chart-data';
+
+/** The share of the values' span that is left free above and below them. */
+const Y_MARGIN = 0.12;
+
+const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100];
+
+/**
+ * The y axis hugs the values rather than starting at zero. `minSpan` keeps a nearly flat series
+ * from being magnified into apparent swings.
+ */
+export function getYDomain(chart: ChartData, minSpan: number): [min: number, max: number] {
+  const values = listDefinedValues(chart.series);
+  if (chart.baseline !== null) values.push(chart.baseline);
+  if (values.length === 0) return [0, minSpan];
+
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  const halfSpan = Math.max(max - min, minSpan) * (0.5 + Y_MARGIN);
+  const center = (min + max) / 2;
+  const lowerBound = min < 0 ? -Infinity : 0;
+  return [Math.max(center - halfSpan, lowerBound), center + halfSpan];
+}
+
+/** Returns at most `maxCount` round numbers inside `range`. */
+export function listRoundTicks(range: XRange, maxCount: number): number[] {
+  const minStep = Math.ceil((range.last - range.first + 1) / maxCount);
+  const step = TICK_STEPS.find((candidate) => candidate >= minStep) ?? minStep;
+  return listDays(range).filter((x) => x % step === 0);
+}
