@@ -33,6 +33,7 @@ export const SYMPTOMS = [
 ] as const;
 
 const singletonId = z.literal(SINGLETON_ID);
+const typicalCycleLength = z.int().min(21).max(99);
 const opaqueId = z.string().regex(/^[\w/-]{1,80}$/, 'must be 1 to 80 URL-safe characters');
 const datePrefixedId = z
   .string()
@@ -52,7 +53,7 @@ export const FACT_KINDS = {
   cycleSettings: {
     id: singletonId,
     value: z.object({
-      typicalCycleLength: z.int().min(21).max(99),
+      typicalCycleLength,
       typicalPeriodLength: z.int().min(2).max(10),
       isIrregular: z.boolean(),
     }),
@@ -113,6 +114,8 @@ export const FACT_KINDS = {
   periodRejection: { id: isoDateSchema, value: z.object({ askAgainOn: isoDateSchema }) },
   /** Leaves the cycle that starts on this date out of the averages. */
   cycleExclusion: { id: isoDateSchema, value: z.literal(true) },
+  /** The typicalCycleLength that applied to the closed cycle that starts on this date. */
+  cycleLengthSnapshot: { id: isoDateSchema, value: typicalCycleLength },
   /** The id is the lastPeriodDate first entered; it stays when the dates are corrected. */
   pregnancy: {
     id: isoDateSchema,

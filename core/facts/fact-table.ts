@@ -1,4 +1,4 @@
-import { toIsoDate, type DayRange } from '../time/day';
+import { MS_PER_DAY, toIsoDate, type DayRange } from '../time/day';
 import type { Fact, FactKind, FactValue } from './fact';
 
 /** The facts of one kind whose ids share a prefix (for dated kinds, a month), by id. */
@@ -19,6 +19,17 @@ export const EMPTY_FACT_TABLE: FactTable = {};
 
 export function getPartitionKey(id: string): string {
   return id.slice(0, 'YYYY-MM'.length);
+}
+
+/** Returns the key of each month that `range` touches, in order. */
+export function listPartitionKeys(range: DayRange): string[] {
+  const keys: string[] = [];
+  const month = new Date(range.first * MS_PER_DAY);
+  while (month.getTime() <= range.last * MS_PER_DAY) {
+    keys.push(getPartitionKey(month.toISOString()));
+    month.setUTCMonth(month.getUTCMonth() + 1, 1);
+  }
+  return keys;
 }
 
 /** Returns a table with `facts` written as they are. The caller applies the merge rule. */
@@ -85,9 +96,7 @@ function listFactsInRange<Kind extends FactKind>(
 ): Fact<Kind>[] {
   const firstDate = toIsoDate(range.first);
   const dateAfterLast = toIsoDate(range.last + 1);
-  const firstMonth = getPartitionKey(firstDate);
-  return Object.keys(partitions)
-    .filter((month) => month >= firstMonth && month < dateAfterLast)
+  return listPartitionKeys(range)
     .flatMap((month) => Object.values(partitions[month] ?? {}))
     .filter((fact) => fact.id >= firstDate && fact.id < dateAfterLast);
 }

@@ -1,0 +1,40 @@
+import type { Day } from '../time/day';
+import type { Pregnancy } from './pregnancy';
+
+export const PREGNANCY_LENGTH_DAYS = 280;
+export const MAX_PREGNANCY_WEEK = 42;
+const SECOND_TRIMESTER_COMPLETED_WEEKS = 14;
+const THIRD_TRIMESTER_COMPLETED_WEEKS = 28;
+
+export interface PregnancyProgress extends Pregnancy {
+  /** The first day of week 1. It differs from `lastPeriodDay` once a scan has set `dueDay`. */
+  gestationStart: Day;
+  /** The week she is in, from 1 to 42. */
+  week: number;
+  /** Completed weeks and days, as clinicians count. It is not capped. */
+  gestationalAge: { weeks: number; days: number };
+  trimester: 1 | 2 | 3;
+  /** Negative after the due date. */
+  daysUntilDue: number;
+  isPastLastWeek: boolean;
+}
+
+function getTrimester(completedWeeks: number): PregnancyProgress['trimester'] {
+  if (completedWeeks >= THIRD_TRIMESTER_COMPLETED_WEEKS) return 3;
+  return completedWeeks >= SECOND_TRIMESTER_COMPLETED_WEEKS ? 2 : 1;
+}
+
+export function getPregnancyProgress(pregnancy: Pregnancy, today: Day): PregnancyProgress {
+  const gestationStart = pregnancy.dueDay - PREGNANCY_LENGTH_DAYS;
+  const elapsedDays = Math.max(0, today - gestationStart);
+  const weeks = Math.floor(elapsedDays / 7);
+  return {
+    ...pregnancy,
+    gestationStart,
+    week: Math.min(weeks + 1, MAX_PREGNANCY_WEEK),
+    gestationalAge: { weeks, days: elapsedDays % 7 },
+    trimester: getTrimester(weeks),
+    daysUntilDue: pregnancy.dueDay - today,
+    isPastLastWeek: weeks >= MAX_PREGNANCY_WEEK,
+  };
+}

@@ -1,0 +1,39 @@
+import type { FactValue } from '../facts/fact';
+import { listFacts, type FactTable } from '../facts/fact-table';
+import { toDay, type Day } from '../time/day';
+
+export type PregnancyOutcome = NonNullable<FactValue<'pregnancy'>['outcome']>;
+
+export interface Pregnancy {
+  /** The id of its fact. */
+  id: string;
+  lastPeriodDay: Day;
+  dueDay: Day;
+  /** Null while the pregnancy is active. */
+  endDay: Day | null;
+  outcome: PregnancyOutcome | null;
+}
+
+/** Returns every pregnancy, oldest first. */
+export function listPregnancies(facts: FactTable): Pregnancy[] {
+  return listFacts(facts, 'pregnancy')
+    .map(({ id, value }) => ({
+      id,
+      lastPeriodDay: toDay(value.lastPeriodDate),
+      dueDay: toDay(value.dueDate),
+      endDay: value.endedAt === null ? null : toDay(value.endedAt),
+      outcome: value.outcome,
+    }))
+    .sort((left, right) => left.lastPeriodDay - right.lastPeriodDay);
+}
+
+/** A pregnancy is inactive from its `endDay`, so its content stops as soon as she ends it. */
+export function isPregnancyActive({ lastPeriodDay, endDay }: Pregnancy, day: Day): boolean {
+  return day >= lastPeriodDay && (endDay === null || day < endDay);
+}
+
+export function getActivePregnancy(facts: FactTable, today: Day): Pregnancy | null {
+  return (
+    listPregnancies(facts).findLast((pregnancy) => isPregnancyActive(pregnancy, today)) ?? null
+  );
+}
