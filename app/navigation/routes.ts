@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Day } from '../../core/time/day';
+
+export type TabRoutes = {
+  Today: undefined;
+  Calendar: undefined;
+  Charts: undefined;
+  History: undefined;
+  Pregnancy: undefined;
+  Settings: undefined;
+};
+
+export type AccountRoutes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  VerifyEmail: { email: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+};
+
+export type MainRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  PairBracelet: undefined;
+  Sync: undefined;
+  StatusDetail: undefined;
+
+  DayDetail: { day: Day };
+  Log: { day: Day };
+  LogPeriod: { day: Day } | undefined;
+
+  CycleHistory: undefined;
+  CycleReport: { cycleStart: Day };
+  ClinicianSummary: undefined;
+
+  StartPregnancy: undefined;
+  EndPregnancy: undefined;
+  WarningSigns: undefined;
+
+  Goal: undefined;
+  BraceletSettings: undefined;
+  SleepWindow: undefined;
+  Backup: undefined;
+  Help: undefined;
+
+  Import: undefined;
+  Export: undefined;
+};
+
+export type AccountScreenProps<Name extends keyof AccountRoutes> = NativeStackScreenProps<
+  AccountRoutes,
+  Name
+>;
+
+export type MainScreenProps<Name extends keyof MainRoutes> = NativeStackScreenProps<
+  MainRoutes,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation() through this namespace.
+  namespace ReactNavigation {
+    interface RootParamList extends AccountRoutes, MainRoutes {}
+  }
+}

@@ -1,0 +1,86 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { RADIUS, SPACE, type ColorName } from './theme';
+import { useColors } from './use-colors';
+
+const TONES = {
+  info: { fill: 'accentTint', color: 'accent', icon: Info },
+  period: { fill: 'periodTint', color: 'period', icon: Droplet },
+  warning: { fill: 'warningTint', color: 'warning', icon: TriangleAlert },
+  error: { fill: 'periodTint', color: 'danger', icon: CircleAlert },
+} satisfies Record<string, { fill: ColorName; color: ColorName; icon: LucideIcon }>;
+
+export interface BannerProps {
+  title: string;
+  body?: string;
+  tone?: keyof typeof TONES;
+  icon?: LucideIcon;
+  /** The first is shown as the primary action. */
+  actions?: ButtonProps[];
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+export function Banner({
+  title,
+  body,
+  tone = 'info',
+  icon,
+  actions = [],
+  onDismiss,
+  children,
+}: BannerProps) {
+  const colors = useColors();
+  const look = TONES[tone];
+  return (
+    <Stack
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[look.fill] }]}
+    >
+      <Row gap="md" align="flex-start">
+        <View style={styles.icon}>
+          <Icon icon={icon ?? look.icon} color={look.color} />
+        </View>
+        <Stack gap="xs" fill>
+          <Text variant="bodyStrong">{title}</Text>
+          {body !== undefined && <Text variant="small">{body}</Text>}
+          {children}
+        </Stack>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon={X} label={`Dismiss: ${title}`} onPress={onDismiss} />
+          </View>
+        )}
+      </Row>
+      {actions.length > 0 && (
+        <Row gap="xs" wrap>
+          {actions.map((action, index) => (
+            <Button
+              key={action.label}
+              size="small"
+              variant={index === 0 ? 'primary' : 'plain'}
+              {...action}
+            />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: SPACE.lg, borderRadius: RADIUS.lg },
+  icon: { paddingTop: SPACE.xxs },
+  dismiss: { margin: -SPACE.md },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from './layout';
+import { Text } from './Text';
+import { RADIUS } from './theme';
+import { useColors } from './use-colors';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+/** The label, outline and message that every form control shares. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const colors = useColors();
+  const borderColor = error === undefined ? colors.outline : colors.danger;
+  return (
+    <Stack gap="sm">
+      <Text variant="label">{label}</Text>
+      <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>{children}</View>
+      {error !== undefined && (
+        <Text role="alert" variant="small" color="danger">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="small" color="textMuted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+});

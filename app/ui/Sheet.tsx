@@ -1,0 +1,61 @@
+import X from 'lucide-react-native/icons/x';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoveredContext } from './covered-context';
+import { IconButton } from './IconButton';
+import { Row } from './layout';
+import { Text } from './Text';
+import { RADIUS, SCREEN_MARGIN, SPACE } from './theme';
+import { useColors } from './use-colors';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isCovered = useContext(CoveredContext);
+  return (
+    <Modal
+      aria-label={title}
+      visible={!isCovered}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.sheet, { backgroundColor: colors.background }]}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+        >
+          <Row justify="space-between">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" isFilled onPress={onClose} />
+          </Row>
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { flexGrow: 0, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+  content: { gap: SPACE.lg, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACE.lg },
+});

@@ -1,0 +1,23 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { TYPE, type ColorName } from './theme';
+import { useColors } from './use-colors';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPE;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** The system text size scales every variant up to this size, so that a long word fits 320 pt. */
+const MAX_SCALED_FONT_SIZE = 48;
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / TYPE[variant].fontSize}
+      {...props}
+      style={[TYPE[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+    />
+  );
+}

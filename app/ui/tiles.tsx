@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { SPACE } from './theme';
+
+/** Above this system text scale, two tiles no longer fit side by side. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.35;
+
+interface TileProps {
+  label: string;
+  value: string;
+  unit?: string;
+  caption?: string;
+  icon?: LucideIcon;
+  onPress?: () => void;
+}
+
+export function Tile({ label, value, unit, caption, icon, onPress }: TileProps) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  return (
+    <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
+      <Row gap="xs">
+        {icon && <Icon icon={icon} color="accent" size={16} />}
+        <Text variant="small" color="textMuted">
+          {label}
+        </Text>
+      </Row>
+      <Text variant="figure">
+        {value}
+        {unit !== undefined && <Text variant="small" color="textMuted">{` ${unit}`}</Text>}
+      </Text>
+      {caption !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function TileGrid({ children }: { children: ReactNode }) {
+  return (
+    <Row gap="md" align="stretch" wrap>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: SPACE.xxs, paddingVertical: SPACE.md, paddingRight: SPACE.sm },
+});
