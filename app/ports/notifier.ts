@@ -1,10 +1,6 @@
+import type { PushRegistration } from '../../core/api/push';
 import type { Reminder, ReminderData } from '../../core/reminders/reminder';
 import type { Unsubscribe } from './subscription';
-
-export interface PushRegistration {
-  service: 'apns' | 'fcm';
-  token: string;
-}
 
 export interface Notifier {
   hasPermission(): Promise<boolean>;

@@ -2,8 +2,13 @@ import stringify from 'fast-json-stable-stringify';
 import type { Instant } from '../time/zone';
 import type { Fact, FactEdit } from './fact';
 
-function getValidHours(fact: Fact): number {
-  return fact.kind === 'night' ? (fact.value?.validHours ?? 0) : 0;
+/** Sleep outside the sleep window adds to sleepMinutes only, so it breaks a validHours tie. */
+function compareNightLength(left: Fact, right: Fact): number {
+  if (left.kind !== 'night' || right.kind !== 'night') return 0;
+  return (
+    (left.value?.validHours ?? 0) - (right.value?.validHours ?? 0) ||
+    (left.value?.sleepMinutes ?? 0) - (right.value?.sleepMinutes ?? 0)
+  );
 }
 
 /**
@@ -12,7 +17,7 @@ function getValidHours(fact: Fact): number {
  */
 export function isNewerVersion(incoming: Fact, stored: Fact | undefined): boolean {
   if (!stored) return true;
-  const order = incoming.stamp - stored.stamp || getValidHours(incoming) - getValidHours(stored);
+  const order = incoming.stamp - stored.stamp || compareNightLength(incoming, stored);
   return order === 0 ? stringify(incoming) > stringify(stored) : order > 0;
 }
 

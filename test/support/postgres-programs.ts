@@ -1,0 +1,13 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+/** Debian keeps initdb and pg_ctl off PATH, but every installation's pg_config knows them. */
+export function findPostgresProgram(programName) {
+  try {
+    return join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), programName);
+  } catch (cause) {
+    throw new Error('pg_config is not on PATH. Install PostgreSQL, or set DATABASE_URL.', {
+      cause,
+    });
+  }
+}

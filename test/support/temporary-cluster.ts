@@ -1,0 +1,59 @@
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { chownSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { findPostgresProgram } from './postgres-programs';
+
+/** PostgreSQL refuses to run as root, so root runs it as the postgres user. */
+function getClusterOwner() {
+  if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid() };
+  const readId = (flag) => Number(execFileSync('id', [flag, 'postgres'], { encoding: 'utf8' }));
+  return { uid: readId('-u'), gid: readId('-g') };
+}
+
+async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+export async function startTemporaryCluster() {
+  const initdb = findPostgresProgram('initdb');
+  const pgCtl = findPostgresProgram('pg_ctl');
+  const owner = getClusterOwner();
+  const port = await findFreePort();
+  const password = randomUUID();
+
+  const directory = mkdtempSync(join(tmpdir(), 'morrow-postgres-'));
+  writeFileSync(join(directory, 'password'), password);
+  chownSync(directory, owner.uid, owner.gid);
+  const runProgram = (program, ...programArguments) =>
+    execFileSync(program, ['--pgdata=data', ...programArguments], { ...owner, cwd: directory });
+
+  runProgram(
+    initdb,
+    '-U',
+    'morrow',
+    '--pwfile=password',
+    '-A',
+    'scram-sha-256',
+    '-E',
+    'UTF8',
+    '--no-locale',
+  );
+  const serverOptions = `-h 127.0.0.1 -p ${port} -k '' -c max_connections=300`;
+  runProgram(pgCtl, '--log=server.log', `--options=${serverOptions}`, 'start');
+
+  return {
+    url: `postgres://morrow:${password}@127.0.0.1:${port}/postgres`,
+    stop() {
+      runProgram(pgCtl, '--mode=immediate', 'stop');
+      rmSync(directory, { recursive: true });
+    },
+  };
+}
