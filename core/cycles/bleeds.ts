@@ -4,6 +4,7 @@ import type { Day, DayRange } from '../time/day';
 
 /** One day without flow does not end a bleed; two do. */
 const MAX_DAYS_BETWEEN_FLOWS = 2;
+const BLEED_SEARCH_DAYS = 120;
 
 export type Flow = FactValue<'flow'>['flow'];
 
@@ -40,4 +41,14 @@ export function listBleeds(facts: FactTable, range?: DayRange): Bleed[] {
     if (override === 'not_period') bleed.isMarkedNotPeriod = true;
   }
   return bleeds;
+}
+
+/** Returns the bleed that flow on `day` belongs to, or would join. */
+export function findBleed(facts: FactTable, day: Day): Bleed | null {
+  const range = { first: day - BLEED_SEARCH_DAYS, last: day + BLEED_SEARCH_DAYS };
+  const bleed = listBleeds(facts, range).find(
+    ({ first, last }) =>
+      day >= first - MAX_DAYS_BETWEEN_FLOWS && day <= last + MAX_DAYS_BETWEEN_FLOWS,
+  );
+  return bleed ?? null;
 }

@@ -50,6 +50,8 @@ export const FACT_KINDS = {
     value: z.object({ dateOfBirth: isoDateSchema }),
   },
   goal: { id: singletonId, value: z.enum(TRACKING_GOALS) },
+  /** The date on which she began trying to conceive. */
+  tryingSince: { id: singletonId, value: isoDateSchema },
   cycleSettings: {
     id: singletonId,
     value: z.object({

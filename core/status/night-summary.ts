@@ -9,6 +9,7 @@ import {
 } from '../nights/baseline';
 import { getNight, listNights, type Night } from '../nights/nights';
 import { getSleepScore } from '../nights/sleep-score';
+import { getInsufficientReason, type InsufficientReason } from '../nights/sleep-window';
 import { getHrvDropPercent, getStressLevel, type StressLevel } from '../nights/stress';
 import { roundDecimal } from '../nights/thresholds';
 import { getActivePregnancy } from '../pregnancy/pregnancy';
@@ -17,9 +18,11 @@ import type { Day, DayRange } from '../time/day';
 /** Removes floating-point error and keeps enough precision to round once more for display. */
 const DEVIATION_DECIMALS = 6;
 
-/** Every derived value is null for an insufficient night. */
+/** An insufficient night has no baseline, deviation, stress level or sleep score. */
 export interface NightSummary {
   night: Night;
+  /** Null for a valid night. */
+  insufficientReason: InsufficientReason | null;
   baseline: Baseline | null;
   tempDeviationC: number | null;
   /** `tempDeviationC` is against her first nights, because the cycle has no baseline. */
@@ -52,6 +55,7 @@ function createNightSummary(facts: FactTable, night: Night): NightSummary {
       : getHrvDropPercent(night.hrvMs, means.hrvMs);
   return {
     night,
+    insufficientReason: getInsufficientReason(facts, night),
     baseline,
     tempDeviationC,
     isProvisional: baseline?.source === 'provisional',

@@ -1,0 +1,89 @@
+import { DateTime } from 'luxon';
+import { getOpenCycleSpan } from '../cycles/cycle-spans';
+import { getFactDay } from '../facts/fact';
+import { SINGLETON_ID } from '../facts/fact-kinds';
+import { getValue, listFacts, type FactTable } from '../facts/fact-table';
+import { getProfile, getSetting } from '../facts/settings';
+import type { Outlook } from '../fertility/outlook';
+import { listPregnancies } from '../pregnancy/pregnancy';
+import { MS_PER_DAY, toDay, toIsoDate, type Day } from '../time/day';
+import { SOURCES, type Notice } from './notice';
+
+/** A test can stay positive for weeks after a pregnancy has ended. */
+const RESIDUAL_POSITIVE_DAYS = 42;
+const TEST_LOOKBACK_DAYS = 90;
+const TRYING_MONTHS = 12;
+const TRYING_MONTHS_FROM_AGE_35 = 6;
+
+function countWholeMonths(first: Day, last: Day): number {
+  const start = DateTime.fromMillis(first * MS_PER_DAY, { zone: 'utc' });
+  const end = DateTime.fromMillis(last * MS_PER_DAY, { zone: 'utc' });
+  return Math.floor(end.diff(start, 'months').months);
+}
+
+/** -Infinity when no pregnancy has ended by `today`. */
+function getLastPregnancyEnd(facts: FactTable, today: Day): Day {
+  const endDays = listPregnancies(facts).flatMap(({ endDay }) => endDay ?? []);
+  return Math.max(...endDays.filter((endDay) => endDay <= today));
+}
+
+export function findPositiveTestNotice(facts: FactTable, today: Day): Notice | null {
+  const lastPeriodDay = getOpenCycleSpan(facts, today)?.start ?? null;
+  const first = Math.max(
+    today - TEST_LOOKBACK_DAYS,
+    lastPeriodDay ?? getLastPregnancyEnd(facts, today) + RESIDUAL_POSITIVE_DAYS + 1,
+  );
+  const latestTest = listFacts(facts, 'pregnancyTest', { first, last: today }).at(-1);
+  if (latestTest?.value !== 'positive') return null;
+  return {
+    code: 'positive_pregnancy_test',
+    id: `positive_pregnancy_test/${latestTest.id}`,
+    testDay: getFactDay(latestTest),
+    lastPeriodDay,
+  };
+}
+
+export function findTestDueNotice(facts: FactTable, outlook: Outlook, today: Day): Notice | null {
+  const { cycle, periodDueDay, nextPeriod } = outlook;
+  if (today <= periodDueDay || nextPeriod === null) return null;
+
+  const cycleRange = { first: cycle.start, last: today };
+  const couldBePregnant =
+    getSetting(facts, 'goal') === 'conceive' ||
+    listFacts(facts, 'sex', cycleRange).some(({ value }) => value !== 'protected');
+  // A negative test taken before the period was due is too early to rely on.
+  const hasResult = listFacts(facts, 'pregnancyTest', cycleRange).some(
+    (test) => test.value === 'positive' || getFactDay(test) >= periodDueDay,
+  );
+  if (!couldBePregnant || hasResult) return null;
+  return {
+    code: 'pregnancy_test_due',
+    id: `pregnancy_test_due/${toIsoDate(cycle.start)}`,
+    source: SOURCES.nhs,
+    daysLate: today - periodDueDay,
+  };
+}
+
+/** The count restarts when a pregnancy ends. */
+export function findTryingDurationNotice(facts: FactTable, today: Day): Notice | null {
+  const profile = getProfile(facts);
+  if (!profile || getSetting(facts, 'goal') !== 'conceive') return null;
+  const tryingSince = getValue(facts, 'tryingSince', SINGLETON_ID);
+  const start = Math.max(
+    tryingSince ? toDay(tryingSince) : -Infinity,
+    getLastPregnancyEnd(facts, today),
+  );
+  if (start === -Infinity) return null;
+
+  const ageYears = countWholeMonths(toDay(profile.dateOfBirth), today) / 12;
+  const thresholdMonths = ageYears >= 35 ? TRYING_MONTHS_FROM_AGE_35 : TRYING_MONTHS;
+  const monthCount = countWholeMonths(start, today);
+  if (monthCount < thresholdMonths) return null;
+  return {
+    code: 'trying_duration',
+    id: `trying_duration/${toIsoDate(start)}`,
+    source: SOURCES.acog,
+    monthCount,
+    thresholdMonths,
+  };
+}

@@ -1,0 +1,100 @@
+import { listBleeds } from '../cycles/bleeds';
+import { getCycleLength, listRecentCycles, type ClosedCycleSpan } from '../cycles/cycle-length';
+import type { FactTable } from '../facts/fact-table';
+import { getSetting } from '../facts/settings';
+import type { Outlook } from '../fertility/outlook';
+import { getMedian } from '../nights/statistics';
+import { toIsoDate, type Day } from '../time/day';
+import { isDismissed } from './dismissal';
+import { SOURCES, type Notice } from './notice';
+
+const USUAL_CYCLE_LENGTH = { min: 24, max: 38 };
+const MIN_UNUSUAL_CYCLE_COUNT = 3;
+const MAX_USUAL_BLEED_DAYS = 8;
+const NO_RECENT_PERIOD_DAYS = 90;
+
+/** Just under 2, because two shorter-than-usual cycles can also merge into one. */
+const UNLOGGED_PERIOD_LENGTH_RATIO = 1.75;
+
+function findUnloggedPeriodNotice(
+  facts: FactTable,
+  cycle: ClosedCycleSpan,
+  recentCycles: ClosedCycleSpan[],
+): Notice | null {
+  const { typicalCycleLength, isIrregular } = getSetting(facts, 'cycleSettings');
+  const otherLengths = recentCycles.filter((other) => other !== cycle).map(getCycleLength);
+  const usualLength = Math.round(getMedian(otherLengths) ?? typicalCycleLength);
+  const referenceLength = isIrregular ? Math.max(typicalCycleLength, ...otherLengths) : usualLength;
+  if (getCycleLength(cycle) < referenceLength * UNLOGGED_PERIOD_LENGTH_RATIO) return null;
+  return {
+    code: 'unlogged_period',
+    id: `unlogged_period/${toIsoDate(cycle.start)}`,
+    cycle: { first: cycle.start, last: cycle.end },
+    usualLength,
+    likelyStart: cycle.start + usualLength,
+  };
+}
+
+export function listUnloggedPeriodNotices(facts: FactTable, today: Day): Notice[] {
+  const cycles = listRecentCycles(facts, today);
+  return cycles.flatMap((cycle) => findUnloggedPeriodNotice(facts, cycle, cycles) ?? []).reverse();
+}
+
+export function findCycleLengthNotice(facts: FactTable, today: Day): Notice | null {
+  const { min, max } = USUAL_CYCLE_LENGTH;
+  const lengths = listRecentCycles(facts, today).map(getCycleLength);
+  const unusualCount = lengths.filter((length) => length < min || length > max).length;
+  if (unusualCount < MIN_UNUSUAL_CYCLE_COUNT) return null;
+  return {
+    code: 'unusual_cycle_lengths',
+    // Undated, so a woman whose cycles are always long dismisses it once.
+    id: 'unusual_cycle_lengths',
+    source: SOURCES.figo,
+    unusualCount,
+    cycleCount: lengths.length,
+  };
+}
+
+export function findLongBleedNotice(
+  facts: FactTable,
+  { cycle }: Outlook,
+  today: Day,
+): Notice | null {
+  const bleed = listBleeds(facts, { first: cycle.start, last: today }).findLast(
+    ({ first, last }) => last - first + 1 > MAX_USUAL_BLEED_DAYS,
+  );
+  if (!bleed) return null;
+  const { first, last } = bleed;
+  return {
+    code: 'long_bleed',
+    id: `long_bleed/${toIsoDate(first)}`,
+    source: SOURCES.figo,
+    bleed: { first, last },
+    dayCount: last - first + 1,
+  };
+}
+
+/** Asks about unlogged periods first, so coming back after months away raises no health notice. */
+export function findAbsentPeriodNotice(
+  facts: FactTable,
+  outlook: Outlook,
+  today: Day,
+): Notice | null {
+  const lastPeriodDay = outlook.cycle.start;
+  const date = toIsoDate(lastPeriodDay);
+  const question: Notice = {
+    code: 'missing_periods',
+    id: `missing_periods/${date}`,
+    lastPeriodDay,
+  };
+  if (outlook.nextPeriod === null && !isDismissed(facts, question)) return question;
+
+  const dayCount = today - lastPeriodDay;
+  if (dayCount < NO_RECENT_PERIOD_DAYS) return null;
+  return {
+    code: 'no_recent_period',
+    id: `no_recent_period/${date}`,
+    source: SOURCES.owh,
+    dayCount,
+  };
+}

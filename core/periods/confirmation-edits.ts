@@ -1,0 +1,56 @@
+import { getOpenCycleSpan, listCycleSpans, MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
+import { findBleed } from '../cycles/bleeds';
+import type { FactEdit } from '../facts/fact';
+import { getValue, type FactTable } from '../facts/fact-table';
+import { getActivePregnancy } from '../pregnancy/pregnancy';
+import { toIsoDate, type Day } from '../time/day';
+import { listRejections } from './period-confirmation';
+import { createOverrideDeletions } from './period-edits';
+
+const REASK_DAYS = 2;
+export const SNOOZE_DAYS = 7;
+
+/** Later rejections in a cycle act as snoozes, so a long cycle does not ask every other day. */
+const MAX_SHORT_REASK_COUNT = 3;
+
+/** Returns no edits when the answer is stale: the period is already logged, or she is pregnant. */
+export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): FactEdit[] {
+  const lastStart = listCycleSpans(facts).at(-1)?.start ?? -Infinity;
+  if (periodStart - lastStart < MIN_CYCLE_LENGTH || getActivePregnancy(facts, periodStart))
+    return [];
+
+  const id = toIsoDate(periodStart);
+  const override: FactEdit = { kind: 'periodOverride', id, value: 'period' };
+  const loggedFlow = getValue(facts, 'flow', id)?.flow ?? 'none';
+  if (loggedFlow !== 'none') return [override];
+
+  const flow: FactEdit = { kind: 'flow', id, value: { flow: 'medium', source: 'confirmation' } };
+  // Flow that joins an existing bleed would not start a cycle by itself.
+  return findBleed(facts, periodStart) ? [flow, override] : [flow];
+}
+
+/** Keeps any flow that she entered herself. */
+export function createUndoConfirmationEdits(facts: FactTable, periodStart: Day): FactEdit[] {
+  const id = toIsoDate(periodStart);
+  const edits = createOverrideDeletions(facts, { first: periodStart, last: periodStart });
+  const isFromConfirmation = getValue(facts, 'flow', id)?.source === 'confirmation';
+  return isFromConfirmation ? [...edits, { kind: 'flow', id, value: null }] : edits;
+}
+
+function createRejectionEdit(today: Day, delayDays: number): FactEdit {
+  const askAgainOn = toIsoDate(today + delayDays);
+  return { kind: 'periodRejection', id: toIsoDate(today), value: { askAgainOn } };
+}
+
+export function createRejectPeriodEdits(facts: FactTable, today: Day): FactEdit[] {
+  const span = getOpenCycleSpan(facts, today);
+  if (!span) return [];
+  const earlierCount = listRejections(facts, span, today - 1).length;
+  return [
+    createRejectionEdit(today, earlierCount < MAX_SHORT_REASK_COUNT ? REASK_DAYS : SNOOZE_DAYS),
+  ];
+}
+
+export function createSnoozePeriodEdits(today: Day): FactEdit[] {
+  return [createRejectionEdit(today, SNOOZE_DAYS)];
+}

@@ -1,0 +1,34 @@
+import { findBleed, isPeriodFlow } from '../cycles/bleeds';
+import { findCycleSpan } from '../cycles/cycle-spans';
+import { getValue, type FactTable } from '../facts/fact-table';
+import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
+import { isRecoveryDay } from '../pregnancy/recovery';
+import { toIsoDate, type Day } from '../time/day';
+
+/** How the rules read a day's bleeding. Every role after `period` says why it is not a period. */
+export type FlowRole =
+  | 'period_start'
+  | 'period'
+  | 'pregnancy'
+  | 'spotting'
+  | 'marked_not_period'
+  | 'after_pregnancy'
+  | 'too_soon';
+
+/** Null when no bleeding is logged on `day`. */
+export function getFlowRole(facts: FactTable, day: Day): FlowRole | null {
+  const flow = getValue(facts, 'flow', toIsoDate(day))?.flow ?? 'none';
+  if (flow === 'none') return null;
+
+  const span = findCycleSpan(facts, day);
+  if (span?.start === day) return 'period_start';
+  if (span && day <= span.periodEnd) return 'period';
+  if (getActivePregnancy(facts, day)) return 'pregnancy';
+
+  const bleed = findBleed(facts, day);
+  if (!bleed || !isPeriodFlow(flow)) return 'spotting';
+  if (bleed.isMarkedNotPeriod) return 'marked_not_period';
+  const followsPregnancy =
+    !span || listPregnancies(facts).some((pregnancy) => isRecoveryDay(pregnancy, day));
+  return followsPregnancy ? 'after_pregnancy' : 'too_soon';
+}

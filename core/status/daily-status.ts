@@ -1,0 +1,41 @@
+import type { FactTable } from '../facts/fact-table';
+import { getSetting } from '../facts/settings';
+import { deriveOutlook } from '../fertility/derive-outlook';
+import type { Outlook } from '../fertility/outlook';
+import { getActivePregnancy } from '../pregnancy/pregnancy';
+import { getPregnancyProgress, type PregnancyProgress } from '../pregnancy/pregnancy-progress';
+import type { Day } from '../time/day';
+import { summarizeNight, type NightSummary } from './night-summary';
+
+export type TrackingState =
+  | { mode: 'cycle'; outlook: Outlook }
+  | { mode: 'pregnant'; pregnancy: PregnancyProgress }
+  | { mode: 'no_cycle' }
+  | { mode: 'paused' };
+
+export type DailyStatus = TrackingState & {
+  day: Day;
+  /** The night that ended on `day`. An older night is never passed off as last night. */
+  lastNight: NightSummary | null;
+};
+
+/** An active pregnancy takes precedence over the stored goal. */
+export function isPaused(facts: FactTable, today: Day): boolean {
+  return getSetting(facts, 'goal') === 'paused' && getActivePregnancy(facts, today) === null;
+}
+
+export function deriveTrackingState(facts: FactTable, today: Day): TrackingState {
+  const pregnancy = getActivePregnancy(facts, today);
+  if (pregnancy) return { mode: 'pregnant', pregnancy: getPregnancyProgress(pregnancy, today) };
+  if (isPaused(facts, today)) return { mode: 'paused' };
+  const outlook = deriveOutlook(facts, today);
+  return outlook ? { mode: 'cycle', outlook } : { mode: 'no_cycle' };
+}
+
+export function deriveDailyStatus(facts: FactTable, today: Day): DailyStatus {
+  return {
+    ...deriveTrackingState(facts, today),
+    day: today,
+    lastNight: summarizeNight(facts, today),
+  };
+}
