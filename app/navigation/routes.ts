@@ -38,12 +38,22 @@ export type MainRoutes = {
   StartPregnancy: undefined;
   EndPregnancy: undefined;
   WarningSigns: undefined;
+  DueDate: undefined;
+  Article: { week: number };
+  ArticleList: undefined;
 
   Goal: undefined;
   BraceletSettings: undefined;
   SleepWindow: undefined;
   Backup: undefined;
+  Profile: undefined;
+  CycleSettings: undefined;
+  Notifications: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
   Help: undefined;
+  About: undefined;
+  Sources: undefined;
 
   Import: undefined;
   Export: undefined;
