@@ -3,8 +3,8 @@ export interface Credentials {
   password: string;
 }
 
-export interface EmailCode {
-  email: string;
+/** The password travels with the mailed code, so only the mailbox's reader can choose it. */
+export interface CodeRedemption extends Credentials {
   code: string;
 }
 
@@ -16,6 +16,7 @@ export interface PasswordChange {
 export interface Session {
   /** The account's stable, opaque id. */
   subject: string;
+  email: string;
   accessToken: string;
   refreshToken: string;
 }
@@ -25,7 +26,7 @@ export interface AuthProvider {
   /** Mails a code. Resolves whether or not the address is already registered. */
   signUp(credentials: Credentials): Promise<void>;
   /** Completes `signUp`. */
-  verifyEmail(emailCode: EmailCode): Promise<Session>;
+  verifyEmail(redemption: CodeRedemption): Promise<Session>;
   signIn(credentials: Credentials): Promise<Session>;
   /** Rotates the refresh token. Repeating a call whose response was lost succeeds. */
   refresh(refreshToken: string): Promise<Session>;
@@ -34,7 +35,7 @@ export interface AuthProvider {
   /** Mails a code. Resolves whether or not the address is registered. */
   requestPasswordReset(email: string): Promise<void>;
   /** Revokes every existing session. */
-  resetPassword(reset: EmailCode & Credentials): Promise<Session>;
+  resetPassword(redemption: CodeRedemption): Promise<Session>;
   /** Revokes every other session. */
   changePassword(accessToken: string, change: PasswordChange): Promise<void>;
   /** Takes the refresh token because a deletion requested offline is delivered later. */

@@ -5,9 +5,9 @@ export type ServiceErrorCode =
   | 'invalid_request'
   | 'invalid_credentials'
   | 'invalid_code'
-  | 'weak_password'
+  | 'common_password'
   /** The access token is expired or invalid. A refresh may replace it. */
-  | 'unauthorized'
+  | 'invalid_access_token'
   /** The refresh token was explicitly refused. */
   | 'session_revoked'
   | 'account_deleted';

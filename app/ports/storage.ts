@@ -5,6 +5,8 @@ export interface KeyValueStore {
   set(key: string, value: string): void;
   remove(key: string): void;
   listKeys(): string[];
+  /** Erases the store, including content that its encryption key cannot read. */
+  clear(): void;
 }
 
 export interface StorageProvider {
@@ -12,6 +14,4 @@ export interface StorageProvider {
   generateEncryptionKey(): string;
   /** Creates the store if it does not exist. With a wrong `encryptionKey` it opens empty. */
   openStore(storeId: string, encryptionKey?: string): KeyValueStore;
-  /** A store that was open must not be used afterwards. */
-  deleteStore(storeId: string): void;
 }

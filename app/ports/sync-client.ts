@@ -1,13 +1,7 @@
+import type { PushRegistration } from '../../core/api/push';
+import type { Rejection } from '../../core/api/sync';
 import type { Fact } from '../../core/facts/fact';
 import type { Instant } from '../../core/time/zone';
-import type { PushRegistration } from './notifier';
-
-export interface FactRejection {
-  /** The index of the rejected fact in the uploaded batch. */
-  index: number;
-  field: string;
-  message: string;
-}
 
 export interface FactPage {
   facts: Fact[];
@@ -25,7 +19,7 @@ export interface FactPage {
 /** Every method rejects with a `ServiceError`. */
 export interface SyncClient {
   /** Idempotent. The server has merged every fact that is not among the rejections. */
-  uploadFacts(accessToken: string, facts: Fact[]): Promise<FactRejection[]>;
+  uploadFacts(accessToken: string, facts: Fact[]): Promise<Rejection[]>;
   /** A null `cursor` starts from the beginning. */
   pullFacts(accessToken: string, cursor: string | null): Promise<FactPage>;
   /** Binds the token to the session, replacing its previous token. */

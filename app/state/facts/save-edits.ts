@@ -1,0 +1,61 @@
+import stringify from 'fast-json-stable-stringify';
+import { getFactKey, type Fact, type FactEdit } from '../../../core/facts/fact';
+import { factSchema, isFutureObservation } from '../../../core/facts/fact-schema';
+import { getFact } from '../../../core/facts/fact-table';
+import { isNewerVersion, stampEdit } from '../../../core/facts/merge';
+import type { AppThunk } from '../app-thunk';
+import { saveFailed, type SaveFailure } from './save-failure-slice';
+import { storeFacts } from './store-facts';
+
+const factListSchema = factSchema.array();
+
+/**
+ * Saves all of `edits` and queues them for upload, or saves none, records a `SaveFailure` and
+ * returns false. Of several edits to one key, the last applies.
+ */
+export function saveEdits(edits: readonly FactEdit[]): AppThunk<boolean> {
+  return (dispatch, getState, { ports }) => {
+    const { facts, sync } = getState();
+    const serverNow = Math.round(ports.clock.now() + sync.metadata.clockOffsetMs);
+    const editsByKey = new Map(edits.map((edit) => [getFactKey(edit), edit]));
+    const versions = [...editsByKey.values()].flatMap((edit) => {
+      const stored = getFact(facts, edit.kind, edit.id);
+      return isRedundantEdit(edit, stored) ? [] : [stampEdit(edit, stored, serverNow)];
+    });
+    return dispatch(saveImportedFacts(versions));
+  };
+}
+
+/** As `saveEdits`, for facts that are already stamped. A fact that loses the merge is skipped. */
+export function saveImportedFacts(versions: readonly Fact[]): AppThunk<boolean> {
+  return (dispatch) => {
+    const failure = dispatch(validateAndStoreFacts(versions));
+    if (failure) dispatch(saveFailed(failure));
+    return failure === null;
+  };
+}
+
+function validateAndStoreFacts(versions: readonly Fact[]): AppThunk<SaveFailure | null> {
+  return (dispatch, getState, { account }) => {
+    if (!account) return 'write_failed';
+    const { facts, time } = getState();
+    const parsed = factListSchema.safeParse(versions);
+    if (!parsed.success) return 'invalid_value';
+    if (parsed.data.some((fact) => isFutureObservation(fact, time.today))) return 'future_date';
+
+    const newerFacts = parsed.data.filter((fact) =>
+      isNewerVersion(fact, getFact(facts, fact.kind, fact.id)),
+    );
+    try {
+      dispatch(storeFacts(account, newerFacts, 'local'));
+      return null;
+    } catch {
+      return 'write_failed';
+    }
+  };
+}
+
+// Re-entering an imported value is not redundant: it must survive an undo of the import.
+function isRedundantEdit(edit: FactEdit, stored: Fact | undefined): boolean {
+  return !stored?.importId && stringify(edit.value) === stringify(stored?.value ?? null);
+}

@@ -1,0 +1,42 @@
+import type { Ports } from '../../ports/ports';
+import { hasErrorCode } from '../../ports/service-error';
+import type { AppThunk } from '../app-thunk';
+import type { PendingRequest } from '../persistence/session-store';
+import { eraseAccountStore } from '../persistence/store-registry';
+import { signOutNoticeChanged } from './session-slice';
+
+/** Delivers queued sign-outs and deletions. Resolves to false when one is still pending. */
+export function sendPendingRequests(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _, { ports, sessionStore }) => {
+    try {
+      for (const request of (await sessionStore.read()).pendingRequests) {
+        const outcome = await sendRequest(ports, request);
+        await sessionStore.update(({ pendingRequests }) => ({
+          pendingRequests: pendingRequests.filter(
+            ({ refreshToken }) => refreshToken !== request.refreshToken,
+          ),
+        }));
+        if (request.type === 'deleteAccount') {
+          dispatch(
+            signOutNoticeChanged(outcome === 'refused' ? 'deletion_refused' : 'account_deleted'),
+          );
+        }
+      }
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
+
+async function sendRequest(ports: Ports, request: PendingRequest): Promise<'done' | 'refused'> {
+  if (request.type === 'deleteAccount') await eraseAccountStore(ports, request.subject);
+  try {
+    await ports.auth[request.type](request.refreshToken);
+    return 'done';
+  } catch (error) {
+    if (hasErrorCode(error, 'account_deleted')) return 'done';
+    if (hasErrorCode(error, 'session_revoked')) return 'refused';
+    throw error;
+  }
+}
