@@ -68,7 +68,8 @@ const braceletSlice = createSlice({
       }
       state.sync = {
         status: 'running',
-        isAutomatic: payload.isAutomatic,
+        // A failure that she has been shown stays visible until a sync succeeds.
+        isAutomatic: payload.isAutomatic && state.sync.status !== 'failed',
         stage: 'connecting',
         savedCount: 0,
         totalCount: 0,

@@ -1,0 +1,13 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../root-reducer';
+import { selectFacts } from '../selectors';
+import { getPairedDevice } from './paired-device';
+
+export const selectPairedDevice = createSelector(
+  [(state: RootState) => selectFacts(state).device],
+  (device) => getPairedDevice({ device }),
+);
+
+export const selectPairing = (state: RootState) => state.bracelet.pairing;
+
+export const selectBraceletSync = (state: RootState) => state.bracelet.sync;
