@@ -6,6 +6,7 @@ import {
   type Measurements,
   type NightRecord,
 } from '../../core/nights/night-record';
+import { roundDecimal } from '../../core/nights/thresholds';
 
 const MINUTES_PER_DAY = 1440;
 const DURATIONS: Measurement[] = ['sleepMinutes', 'deepMin', 'lightMin', 'remMin', 'awakeMin'];
@@ -40,10 +41,6 @@ export function toMinuteWindow({ start, end }: FactValue<'sleepWindow'>): Minute
     startMinute: Duration.fromISOTime(start).as('minutes'),
     endMinute: Duration.fromISOTime(end).as('minutes'),
   };
-}
-
-function roundToHundredths(value: number): number {
-  return Math.round(value * 100) / 100;
 }
 
 function sumValues(values: number[]): number {
@@ -87,7 +84,7 @@ function combineMeasurements(sleeps: CountedSleep[]): Measurements {
       combined[name] = sumValues(samples.map(({ value }) => value));
     } else if (totalWeight > 0) {
       const weightedSum = sumValues(samples.map(({ value, weight }) => value * weight));
-      combined[name] = roundToHundredths(weightedSum / totalWeight);
+      combined[name] = roundDecimal(weightedSum / totalWeight, 2);
     }
   }
   return combined;
@@ -100,7 +97,7 @@ export function summarizeSleeps(nightDate: string, sleeps: CountedSleep[]): Reco
   );
   return {
     nightDate,
-    validHours: roundToHundredths(sumValues(sleeps.map((sleep) => sleep.validHours))),
+    validHours: roundDecimal(sumValues(sleeps.map((sleep) => sleep.validHours)), 2),
     sleepStart: longest.start,
     sleepEnd: longest.end,
     ...combineMeasurements(sleeps),

@@ -56,20 +56,19 @@ export function getRequestId(frame: Buffer): number | undefined {
   return frame[0];
 }
 
-/** Reassembles frames. After a complete or corrupt message it expects a first frame again. */
+/** Reassembles frames into messages. A frame with sequence 0 always starts a new message. */
 export class FrameAssembler {
   private fragments: Uint8Array[] = [];
 
   addFrame(frame: Buffer): Message | 'incomplete' | 'corrupt' {
     const [requestId, control] = frame;
-    const fragments = this.fragments;
-    this.fragments = [];
     if (requestId === undefined || control === undefined) return 'corrupt';
-    if ((control & SEQUENCE_MASK) !== fragments.length) return 'corrupt';
+    const sequence = control & SEQUENCE_MASK;
+    if (sequence === 0) this.fragments = [];
+    if (sequence !== this.fragments.length) return 'corrupt';
 
-    fragments.push(frame.subarray(FRAME_HEADER_BYTES));
-    if (control & LAST_FRAME_FLAG) return decodeMessage(requestId, Buffer.concat(fragments));
-    this.fragments = fragments;
-    return 'incomplete';
+    this.fragments.push(frame.subarray(FRAME_HEADER_BYTES));
+    if ((control & LAST_FRAME_FLAG) === 0) return 'incomplete';
+    return decodeMessage(requestId, Buffer.concat(this.fragments));
   }
 }

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { nightRecordSchema } from '../../core/nights/night-record';
+import { toDay } from '../../core/time/day';
+import { simulateNight } from './simulate-night';
+
+const OPTIONS = { seed: 1, serial: 'BR-00A1', day: toDay('2026-05-10'), timeZone: 'Europe/London' };
+
+function buildCycleBody(cycleDay, ovulationCycleDay = 15) {
+  return { kind: 'cycle', cycleDay, ovulationCycleDay, cycleLength: 29 };
+}
+
+function getSteadyChange(measurement, body) {
+  const baseline = simulateNight({ ...OPTIONS, noiseScale: 0, body: buildCycleBody(4) });
+  return simulateNight({ ...OPTIONS, noiseScale: 0, body })[measurement] - baseline[measurement];
+}
+
+it('gives the same night for the same options', () => {
+  const options = { ...OPTIONS, body: buildCycleBody(4) };
+  expect(simulateNight(options)).toEqual(simulateNight(options));
+});
+
+it('varies from one date to the next', () => {
+  const options = { ...OPTIONS, body: buildCycleBody(4) };
+  const nextNight = simulateNight({ ...options, day: options.day + 1 });
+  expect(nextNight.pulseBpm).not.toBe(simulateNight(options).pulseBpm);
+});
+
+it('raises the pulse by 2.1 bpm from five days before ovulation', () => {
+  expect(getSteadyChange('pulseBpm', buildCycleBody(9))).toBe(0);
+  expect(getSteadyChange('pulseBpm', buildCycleBody(10))).toBeCloseTo(2.1);
+});
+
+it('raises the temperature by 0.33 °C on the day after ovulation', () => {
+  expect(getSteadyChange('skinTempC', buildCycleBody(16))).toBeCloseTo(0.33);
+});
+
+it('has no temperature rise in a cycle without ovulation', () => {
+  expect(getSteadyChange('skinTempC', buildCycleBody(22, null))).toBe(0);
+});
+
+it('raises the pulse as pregnancy advances', () => {
+  const firstTrimester = getSteadyChange('pulseBpm', { kind: 'pregnant', week: 8 });
+  expect(getSteadyChange('pulseBpm', { kind: 'pregnant', week: 32 })).toBeGreaterThan(
+    firstTrimester,
+  );
+});
+
+it('counts a day sleep against the given sleep window', () => {
+  const options = {
+    ...OPTIONS,
+    body: buildCycleBody(4),
+    noiseScale: 0,
+    bedtime: '08:30',
+    wakeTime: '15:30',
+  };
+  expect(simulateNight(options).validHours).toBe(3.5);
+  expect(
+    simulateNight({ ...options, sleepWindow: { start: '06:00', end: '18:00' } }).validHours,
+  ).toBe(7);
+});
+
+it('produces only physically possible values', () => {
+  const bodies = fc.oneof(
+    fc.integer({ min: 1, max: 99 }).map((cycleDay) => buildCycleBody(cycleDay)),
+    fc.integer({ min: 1, max: 42 }).map((week) => ({ kind: 'pregnant', week })),
+  );
+  const property = fc.property(fc.nat(), bodies, fc.nat(4), (seed, body, noiseScale) => {
+    const night = simulateNight({ ...OPTIONS, seed, body, noiseScale });
+    expect(nightRecordSchema.parse(night)).toEqual(night);
+  });
+  fc.assert(property, { seed: 1 });
+});
