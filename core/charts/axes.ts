@@ -1,16 +1,25 @@
 import { listDays } from '../time/day';
+import type { ParameterId } from '../units/parameters';
+import type { TemperatureUnit } from '../units/temperature';
 import { listDefinedValues, type ChartData, type XRange } from './chart-data';
+import { getNoticeableChange } from './noticeable-change';
+import { countPoints } from './viewport';
+
+/** Keeps a nearly flat series from being magnified into apparent swings. */
+const MIN_SPAN_IN_NOTICEABLE_CHANGES = 5;
 
 /** The share of the values' span that is left free above and below them. */
 const Y_MARGIN = 0.12;
 
 const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100];
 
-/**
- * The y axis hugs the values rather than starting at zero. `minSpan` keeps a nearly flat series
- * from being magnified into apparent swings.
- */
-export function getYDomain(chart: ChartData, minSpan: number): [min: number, max: number] {
+/** The y axis fits the values and the baseline; it does not start at zero. */
+export function getYDomain(
+  chart: ChartData,
+  parameter: ParameterId,
+  unit: TemperatureUnit,
+): [min: number, max: number] {
+  const minSpan = getNoticeableChange(parameter, unit) * MIN_SPAN_IN_NOTICEABLE_CHANGES;
   const values = listDefinedValues(chart.series);
   if (chart.baseline !== null) values.push(chart.baseline);
   if (values.length === 0) return [0, minSpan];
@@ -25,7 +34,7 @@ export function getYDomain(chart: ChartData, minSpan: number): [min: number, max
 
 /** Returns at most `maxCount` round numbers inside `range`. */
 export function listRoundTicks(range: XRange, maxCount: number): number[] {
-  const minStep = Math.ceil((range.last - range.first + 1) / maxCount);
+  const minStep = Math.ceil(countPoints(range) / maxCount);
   const step = TICK_STEPS.find((candidate) => candidate >= minStep) ?? minStep;
   return listDays(range).filter((x) => x % step === 0);
 }

@@ -1,3 +1,5 @@
+import { listDays } from '../time/day';
+
 /** Consecutive integers on the x axis: cycle days, days or weeks. Both ends are inclusive. */
 export interface XRange {
   first: number;
@@ -43,4 +45,15 @@ export function getSeriesValue(chart: ChartData, series: ChartSeries, x: number)
 export function hasEnoughValues(chart: ChartData): boolean {
   const measuredSeries = chart.series.filter(({ role }) => role !== 'trend');
   return listDefinedValues(measuredSeries).length >= MIN_CHART_VALUE_COUNT;
+}
+
+export function getPrimaryValue(chart: ChartData, x: number): number | null {
+  const primary = chart.series.find(({ role }) => role === 'primary');
+  return primary ? getSeriesValue(chart, primary, x) : null;
+}
+
+/** The last x with a primary value, or the first x if there is none. */
+export function findLatestX(chart: ChartData): number {
+  const latestX = listDays(chart.xRange).findLast((x) => getPrimaryValue(chart, x) !== null);
+  return latestX ?? chart.xRange.first;
 }

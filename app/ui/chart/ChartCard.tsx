@@ -1,0 +1,88 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findLatestX, getPrimaryValue, hasEnoughValues } from '../../../core/charts/chart-data';
+import { countPoints, MIN_VISIBLE_POINTS, zoomViewport } from '../../../core/charts/viewport';
+import { formatParameterNumber } from '../../../core/format/parameters';
+import { isInRange } from '../../../core/time/day';
+import { PARAMETERS } from '../../../core/units/parameters';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Row, Stack } from '../layout';
+import { Text } from '../Text';
+import { SPACE } from '../theme';
+import type { ChartView } from './chart-view';
+import { ChartLegend } from './ChartLegend';
+import type { ChartControls } from './use-chart-controls';
+
+const ZOOM_STEP = 2;
+
+interface ChartCardProps {
+  view: ChartView;
+  controls: ChartControls;
+  footer?: ReactNode;
+  /** The plot, or a pager of plots. */
+  children: ReactNode;
+}
+
+/** Surrounds a plot with its read-out, zoom buttons and legend. */
+export function ChartCard({ view, controls, footer, children }: ChartCardProps) {
+  const { chart, parameter, unit, xAxis } = view;
+  const { viewport } = controls;
+  const isPlotted = hasEnoughValues(chart);
+  const x = controls.selectedX ?? findLatestX(chart);
+  const value = getPrimaryValue(chart, x);
+
+  function zoomChart(factor: number) {
+    const center = isInRange(x, viewport) ? x : undefined;
+    controls.updateState({ viewport: zoomViewport(viewport, chart.xRange, factor, center) });
+  }
+
+  return (
+    <Card style={styles.card}>
+      {isPlotted && (
+        <Row align="flex-start">
+          <Stack role="status" aria-live="polite" accessible gap="none" fill>
+            {value === null ? (
+              <Text variant="figure">No reading</Text>
+            ) : (
+              <Text variant="figure">
+                {formatParameterNumber(parameter, value)}
+                <Text
+                  variant="small"
+                  color="textMuted"
+                >{` ${PARAMETERS[parameter].getUnit(unit)}`}</Text>
+              </Text>
+            )}
+            <Text variant="small" color="textMuted">
+              {xAxis.describePoint(x)}
+            </Text>
+          </Stack>
+          <IconButton
+            icon={ZoomOut}
+            label="Zoom out"
+            isFilled
+            isDisabled={!controls.isZoomed}
+            onPress={() => zoomChart(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            icon={ZoomIn}
+            label="Zoom in"
+            isFilled
+            isDisabled={countPoints(viewport) <= MIN_VISIBLE_POINTS}
+            onPress={() => zoomChart(ZOOM_STEP)}
+          />
+        </Row>
+      )}
+      <View style={styles.plot}>{children}</View>
+      {isPlotted && <ChartLegend view={view} x={x} />}
+      {footer}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+  plot: { marginHorizontal: -SPACE.lg },
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import Svg, { Line } from 'react-native-svg';
+import { getSeriesValue } from '../../../core/charts/chart-data';
+import { formatParameterNumber } from '../../../core/format/parameters';
+import { Legend, type LegendEntry } from '../Legend';
+import { useColors } from '../use-colors';
+import { BASELINE_STYLE, getLineStyle, type LineStyle } from './chart-styles';
+import type { ChartView } from './chart-view';
+import { getBandLabel, getOvulationLabel } from './describe-chart';
+import { BandRect, DropMark, OvulationMark } from './marks';
+
+const SIZE = 18;
+const CENTER = SIZE / 2;
+
+function Swatch({ children }: { children: ReactNode }) {
+  return (
+    <Svg width={SIZE} height={SIZE}>
+      {children}
+    </Svg>
+  );
+}
+
+function LineSwatch({ color, width, dash }: LineStyle) {
+  const colors = useColors();
+  return (
+    <Swatch>
+      <Line
+        x1={width / 2}
+        x2={SIZE - width / 2}
+        y1={CENTER}
+        y2={CENTER}
+        stroke={colors[color]}
+        strokeWidth={width}
+        strokeDasharray={dash}
+        strokeLinecap="round"
+      />
+    </Swatch>
+  );
+}
+
+/** Also reads out the value that each secondary line has at `x`. */
+export function ChartLegend({
+  view: { chart, parameter, seriesLabels },
+  x,
+}: {
+  view: ChartView;
+  x: number;
+}) {
+  const formatValue = (value: number | null) =>
+    value === null ? '–' : formatParameterNumber(parameter, value);
+
+  const lines: LegendEntry[] = chart.series.map((series, index) => ({
+    label: seriesLabels[index] ?? '',
+    swatch: <LineSwatch {...getLineStyle(chart, series)} />,
+    value: series.role === 'primary' ? undefined : formatValue(getSeriesValue(chart, series, x)),
+  }));
+  if (chart.baseline !== null) {
+    lines.push({
+      label: 'Baseline',
+      swatch: <LineSwatch {...BASELINE_STYLE} />,
+      value: formatValue(chart.baseline),
+    });
+  }
+  const bands = chart.bands.map((band) => ({
+    label: getBandLabel(band),
+    swatch: (
+      <Swatch>
+        <BandRect band={band} x={1} y={1} width={SIZE - 2} height={SIZE - 2} />
+        {band.kind === 'period' && <DropMark x={CENTER} y={CENTER} />}
+      </Swatch>
+    ),
+  }));
+  const ovulations = chart.ovulations.map((marker) => ({
+    label: getOvulationLabel(marker),
+    swatch: (
+      <Swatch>
+        <OvulationMark x={CENTER} y={CENTER} isConfirmed={marker.isConfirmed} />
+      </Swatch>
+    ),
+  }));
+
+  const entriesByLabel = new Map(
+    [...lines, ...bands, ...ovulations].map((entry) => [entry.label, entry]),
+  );
+  return <Legend entries={[...entriesByLabel.values()]} />;
+}
