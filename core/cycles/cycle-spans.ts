@@ -9,6 +9,9 @@ import type { CycleSpan } from './cycle';
 
 export const MIN_CYCLE_LENGTH = 10;
 
+/** Flow this early in a cycle belongs to its period, even if the days before it are unlogged. */
+const TYPICAL_PERIOD_DAYS = 5;
+
 /** A bleed just after `lastPeriodDay` is that last period itself, with its date misremembered. */
 function isPregnancyBleed(pregnancy: Pregnancy, day: Day): boolean {
   return isPregnancyActive(pregnancy, day) && day - pregnancy.lastPeriodDay >= MIN_CYCLE_LENGTH;
@@ -35,7 +38,11 @@ function listCycleStarts(bleed: Bleed, previousStart: Day, pregnancies: Pregnanc
 function listPeriods(bleeds: Bleed[], pregnancies: Pregnancy[]): DayRange[] {
   const periods: DayRange[] = [];
   for (const bleed of bleeds) {
-    const starts = listCycleStarts(bleed, periods.at(-1)?.first ?? -Infinity, pregnancies);
+    const latest = periods.at(-1);
+    const starts = listCycleStarts(bleed, latest?.first ?? -Infinity, pregnancies);
+    const resumesLatest =
+      latest && bleed.first - latest.first < TYPICAL_PERIOD_DAYS && !bleed.isMarkedNotPeriod;
+    if (resumesLatest && starts.length === 0) latest.last = bleed.last;
     for (const start of starts) periods.push({ first: start, last: bleed.last });
   }
   return periods;
@@ -92,7 +99,9 @@ export function getOpenCycleSpan(facts: FactTable, today: Day): CycleSpan | null
     ({ lastPeriodDay, endDay }) => lastPeriodDay <= today && span.start < (endDay ?? Infinity),
   );
   if (hasPregnancyBegun) return null;
-  const [period] = listBleeds(facts, { first: span.start, last: today });
+  const period = listBleeds(facts, { first: span.start, last: Math.min(today, span.periodEnd) }).at(
+    -1,
+  );
   return { ...span, end: null, periodEnd: period?.last ?? span.start, isPregnancy: false };
 }
 

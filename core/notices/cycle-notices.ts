@@ -94,7 +94,7 @@ export function findAbsentPeriodNotice(
   return {
     code: 'no_recent_period',
     id: `no_recent_period/${date}`,
-    source: SOURCES.owh,
+    source: SOURCES.aafp,
     dayCount,
   };
 }

@@ -5,7 +5,7 @@ import type { Day, DayRange } from '../time/day';
 export const SOURCES = {
   nhs: 'NHS',
   figo: 'International Federation of Gynecology and Obstetrics',
-  owh: 'US Office on Women’s Health',
+  aafp: 'American Academy of Family Physicians',
   acog: 'American College of Obstetricians and Gynecologists',
 };
 

@@ -1,10 +1,12 @@
-import { findBleed, isPeriodFlow, type Flow } from '../cycles/bleeds';
+import { findBleed, isPeriodFlow, listBleeds, type Flow } from '../cycles/bleeds';
 import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
 import type { FactEdit, FactValue } from '../facts/fact';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
-import { listPregnancies } from '../pregnancy/pregnancy';
+import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
 import { isRecoveryDay } from '../pregnancy/recovery';
 import { isInRange, listDays, toIsoDate, type Day, type DayRange } from '../time/day';
+
+type PeriodOverride = FactValue<'periodOverride'>;
 
 export function createOverrideDeletions(facts: FactTable, range: DayRange): FactEdit[] {
   return listFacts(facts, 'periodOverride', range).map(({ kind, id }) => ({
@@ -18,11 +20,23 @@ function createFlowEdit(day: Day, flow: Flow | null): FactEdit {
   return { kind: 'flow', id: toIsoDate(day), value: flow && { flow, source: 'user' } };
 }
 
-/** A null `flow` deletes the entry. An override is deleted with the bleeding that it describes. */
+function createOverrideEdit(day: Day, override: PeriodOverride | null): FactEdit {
+  return { kind: 'periodOverride', id: toIsoDate(day), value: override };
+}
+
+/** A null `flow` deletes the entry. */
 export function createFlowEdits(facts: FactTable, day: Day, flow: Flow | null): FactEdit[] {
-  const flowEdit = createFlowEdit(day, flow);
-  if (flow !== null && flow !== 'none') return [flowEdit];
-  return [flowEdit, ...createOverrideDeletions(facts, { first: day, last: day })];
+  const edits = [createFlowEdit(day, flow)];
+  const override = getValue(facts, 'periodOverride', toIsoDate(day));
+  if (override === null || (flow !== null && flow !== 'none')) return edits;
+
+  // An override describes the whole bleed, so it moves to the bleed's next day if there is one.
+  const [remainder] = listBleeds(facts, {
+    first: day + 1,
+    last: findBleed(facts, day)?.last ?? day,
+  });
+  if (remainder) edits.push(createOverrideEdit(remainder.first, override));
+  return [...edits, createOverrideEdit(day, null)];
 }
 
 /** Logs a whole period. A day that already has light, medium or heavy flow keeps it. */
@@ -31,33 +45,31 @@ export function createPeriodRangeEdits(
   range: DayRange,
   flow: Flow = 'medium',
 ): FactEdit[] {
-  const flowEdits = listDays(range)
+  const days = listDays(range);
+  const flowEdits = days
     .filter((day) => !isPeriodFlow(getValue(facts, 'flow', toIsoDate(day))?.flow))
     .map((day) => createFlowEdit(day, flow));
   // Logging a period is her statement that this bleed is one.
   const needsOverride =
-    findBleed(facts, range.first)?.isMarkedNotPeriod ||
+    days.some((day) => findBleed(facts, day)?.isMarkedNotPeriod) ||
     listPregnancies(facts).some((pregnancy) => isRecoveryDay(pregnancy, range.first));
-  return needsOverride
-    ? [...flowEdits, ...createPeriodOverrideEdits(facts, range.first, 'period')]
-    : flowEdits;
+  return needsOverride ? [...flowEdits, createOverrideEdit(range.first, 'period')] : flowEdits;
 }
 
 /** Overrules the rules for the bleed that includes `day`. A null `override` restores the rules. */
 export function createPeriodOverrideEdits(
   facts: FactTable,
   day: Day,
-  override: FactValue<'periodOverride'> | null,
+  override: PeriodOverride | null,
 ): FactEdit[] {
   const bleed = findBleed(facts, day);
   const range = bleed && isInRange(day, bleed) ? bleed : { first: day, last: day };
   const deletions = createOverrideDeletions(facts, range);
   if (override === null) return deletions;
 
-  // Deep into a long bleed, as after a birth, the period starts on the day that she chose.
-  const id = toIsoDate(day - range.first < MIN_CYCLE_LENGTH ? range.first : day);
-  return [
-    ...deletions.filter((deletion) => deletion.id !== id),
-    { kind: 'periodOverride', id, value: override },
-  ];
+  // In a long bleed, or one that began during a pregnancy, the period starts on the chosen day.
+  const startsOnChosenDay =
+    day - range.first >= MIN_CYCLE_LENGTH || getActivePregnancy(facts, range.first) !== null;
+  const edit = createOverrideEdit(startsOnChosenDay ? day : range.first, override);
+  return [...deletions.filter(({ id }) => id !== edit.id), edit];
 }

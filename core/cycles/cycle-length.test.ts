@@ -1,0 +1,77 @@
+import { buildFactTable } from '../../test/support/fact-builders';
+import {
+  buildCycleEdits,
+  buildCycleSettingsEdit,
+  buildPregnancyEdit,
+} from '../../test/support/rule-builders';
+import { toDay, toIsoDate } from '../time/day';
+import { createCycleExclusionEdits, createCycleSettingsEdits } from './cycle-edits';
+import { getExpectedCycleLength } from './cycle-length';
+import { listCycleSpans } from './cycle-spans';
+
+const OPEN_CYCLE_DATE = '2026-06-01';
+
+function getOpenCycleLength(facts) {
+  return getExpectedCycleLength(facts, listCycleSpans(facts).at(-1));
+}
+
+function buildHistory(lengths) {
+  return buildFactTable([buildCycleSettingsEdit(31), ...buildCycleEdits(lengths, OPEN_CYCLE_DATE)]);
+}
+
+test.each([
+  [[], 31],
+  [[26], 26],
+  [[28, 29], 29],
+  [[28, 28, 56, 28, 28, 28], 28],
+  [[52, 61, 48, 70, 55, 66], 58],
+  [[40, 40, 40, 40, 26, 26, 26], 33], // The seventh most recent does not count.
+  [[99], 99],
+  [[100], 31], // Months away from the app are not a cycle.
+  [[27, 200], 27],
+])('closed cycles of %j with a typed length of 31 give %d', (lengths, expected) => {
+  expect(getOpenCycleLength(buildHistory(lengths))).toBe(expected);
+});
+
+describe('of a 28-day and a 60-day cycle', () => {
+  const facts = buildHistory([28, 60]);
+  const longCycleStart = toDay(OPEN_CYCLE_DATE) - 60;
+  const excludedFacts = buildFactTable(createCycleExclusionEdits(longCycleStart, true), facts);
+
+  test('an excluded one does not count', () => {
+    expect(getOpenCycleLength(excludedFacts)).toBe(28);
+  });
+
+  test('one that is included again counts', () => {
+    expect(
+      getOpenCycleLength(
+        buildFactTable(createCycleExclusionEdits(longCycleStart, false), excludedFacts),
+      ),
+    ).toBe(44);
+  });
+
+  test('a pregnancy cycle does not count', () => {
+    const pregnancy = buildPregnancyEdit(toIsoDate(longCycleStart), {
+      endedAt: toIsoDate(longCycleStart + 40),
+    });
+    expect(getOpenCycleLength(buildFactTable([pregnancy], facts))).toBe(28);
+  });
+});
+
+describe('changing the typed length', () => {
+  function changeTypedLength(facts, length) {
+    return buildFactTable(
+      createCycleSettingsEdits(facts, buildCycleSettingsEdit(length).value),
+      facts,
+    );
+  }
+
+  test('applies to a first cycle that is still open', () => {
+    expect(getOpenCycleLength(changeTypedLength(buildHistory([]), 40))).toBe(40);
+  });
+
+  test('leaves a closed cycle at the length it had, after any number of changes', () => {
+    const facts = changeTypedLength(changeTypedLength(buildHistory([28]), 40), 22);
+    expect(getExpectedCycleLength(facts, listCycleSpans(facts)[0])).toBe(31);
+  });
+});
