@@ -52,6 +52,8 @@ export interface Outlook {
   ovulation: OvulationForecast | null;
   /** Never in the past. Null once the period is 60 days overdue. */
   nextPeriod: Prediction | null;
+  /** The day on which the period is or was due. Unlike `nextPeriod`, it stays put once reached. */
+  periodDueDay: Day;
 }
 
 /** A prediction that differs from the previous morning's. */

@@ -1,0 +1,104 @@
+import type { NightReading } from './evidence';
+import {
+  getLogLikelihood,
+  getNightNoise,
+  getNightWeight,
+  getSquaredDistance,
+  updateNoise,
+  type NoiseModel,
+} from './noise';
+import { getRiseShape } from './rise';
+import { addScaledVector, mapSignals, type Vector } from './vector';
+
+// Level variances are multiples of her noise covariance, which makes the Kalman gain a scalar.
+
+/** Her follicular level drifts with season and fitness by this variance a day. */
+const LEVEL_DRIFT_PER_DAY = 0.002;
+
+/** The level variance before the first night on a bracelet. */
+const UNKNOWN_LEVEL_VARIANCE = 1000;
+
+/** Consecutive nights are correlated, so each counts as less than one independent observation. */
+const NIGHT_EVIDENCE_WEIGHT = 0.8;
+
+/** What the nights so far imply if ovulation falls on one particular day. */
+export interface Hypothesis {
+  /** Infinity stands for a cycle without a rise. */
+  ovulationCycleDay: number;
+  /** Her follicular level. A signal that has never been measured is NaN. */
+  level: Vector;
+  logLikelihood: number;
+}
+
+/** What is known about her nights, apart from the timing of this cycle. */
+export interface NightModel {
+  /** Her own mid-luteal change of each signal. */
+  rise: Vector;
+  noise: NoiseModel;
+  levelVariance: number;
+  lastReading: NightReading | null;
+}
+
+/** One robust Kalman filter of her level for each hypothesis. */
+export interface NightFilter extends NightModel {
+  hypotheses: Hypothesis[];
+}
+
+function getLevelVariance(
+  { levelVariance, lastReading }: NightModel,
+  reading: NightReading,
+): number {
+  if (lastReading?.deviceId !== reading.deviceId) return UNKNOWN_LEVEL_VARIANCE;
+  return levelVariance + LEVEL_DRIFT_PER_DAY * (reading.day - lastReading.day);
+}
+
+/** The reading minus its expected value, with 0 in place of NaN for an absent signal. */
+export function getResidual(reading: NightReading, hypothesis: Hypothesis, rise: Vector): Vector {
+  const { signals } = reading;
+  const { level } = hypothesis;
+  const shape = getRiseShape(reading.cycleDay - hypothesis.ovulationCycleDay);
+  return [
+    signals[0] - level[0] - rise[0] * shape[0] || 0,
+    signals[1] - level[1] - rise[1] * shape[1] || 0,
+    signals[2] - level[2] - rise[2] * shape[2] || 0,
+    signals[3] - level[3] - rise[3] * shape[3] || 0,
+  ];
+}
+
+function initializeLevel(level: Vector, signals: Vector): Vector {
+  if (!level.includes(NaN)) return level;
+  return mapSignals((signal) => (Number.isNaN(level[signal]) ? signals[signal] : level[signal]));
+}
+
+export function addNight(filter: NightFilter, reading: NightReading): NightFilter {
+  const nightNoise = getNightNoise(filter.noise, reading.signals);
+  const levelVariance = getLevelVariance(filter, reading);
+  const residualVariance = 1 + levelVariance;
+
+  const hypotheses = filter.hypotheses.map((hypothesis) => {
+    const residual = getResidual(reading, hypothesis, filter.rise);
+    const distance = getSquaredDistance(nightNoise, residual) / residualVariance;
+    const gain = levelVariance / (levelVariance + 1 / getNightWeight(nightNoise, distance));
+    return {
+      ovulationCycleDay: hypothesis.ovulationCycleDay,
+      level: addScaledVector(initializeLevel(hypothesis.level, reading.signals), residual, gain),
+      logLikelihood:
+        hypothesis.logLikelihood + NIGHT_EVIDENCE_WEIGHT * getLogLikelihood(nightNoise, distance),
+    };
+  });
+
+  const residual = getResidual(reading, findBestHypothesis(filter), filter.rise);
+  const distance = getSquaredDistance(nightNoise, residual) / residualVariance;
+  const weight = getNightWeight(nightNoise, distance) / residualVariance;
+  return {
+    rise: filter.rise,
+    noise: updateNoise(filter.noise, residual, weight),
+    levelVariance: levelVariance / residualVariance,
+    lastReading: reading,
+    hypotheses,
+  };
+}
+
+export function findBestHypothesis({ hypotheses }: NightFilter): Hypothesis {
+  return hypotheses.reduce((best, next) => (next.logLikelihood > best.logLikelihood ? next : best));
+}
