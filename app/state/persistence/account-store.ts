@@ -1,36 +1,41 @@
+import { z } from 'zod';
 import type { KeyValueStore } from '../../ports/storage';
-import { decodeWithChecksum, encodeWithChecksum } from './checksummed-json';
 import { readFactEntries, type FactEntry } from './fact-entries';
+import { readJson, writeJson } from './json-values';
 
-export interface SyncMetadata {
-  formatVersion: number;
-  cursor: string | null;
+const FORMAT_VERSION = 1;
+const METADATA_KEY = 'metadata';
+const PREFERENCES_KEY = 'preferences';
+
+const versionSchema = z.object({ formatVersion: z.int() });
+
+const metadataSchema = versionSchema.extend({
+  cursor: z.string().nullable(),
   /** False until a pull reaches its last page, and again after corruption takes the profile. */
-  isRestored: boolean;
+  isRestored: z.boolean(),
   /** The server's clock minus the phone's. */
-  clockOffsetMs: number;
+  clockOffsetMs: z.number(),
   /** The entry count when `cursor` was saved. Entries are never removed, so fewer means loss. */
-  entryCount: number;
-  hasCorruptionNotice: boolean;
-}
+  entryCount: z.int(),
+  hasCorruptionNotice: z.boolean(),
+});
+
+const preferencesSchema = z.object({
+  isAppLockOn: z.boolean(),
+  /** The phone's zone when it last wrote the timeZone fact. */
+  reportedTimeZone: z.string().nullable(),
+});
+
+export type SyncMetadata = z.infer<typeof metadataSchema>;
 
 /** Settings of this account on this phone. They are never synced. */
-export interface Preferences {
-  isAppLockOn: boolean;
-  braceletPeripheralId: string | null;
-  /** The phone's zone when it last wrote the timeZone fact. */
-  reportedTimeZone: string | null;
-}
+export type Preferences = z.infer<typeof preferencesSchema>;
 
 export interface AccountSnapshot {
   entries: FactEntry[];
   metadata: SyncMetadata;
   preferences: Preferences;
 }
-
-const FORMAT_VERSION = 1;
-const METADATA_KEY = 'metadata';
-const PREFERENCES_KEY = 'preferences';
 
 export const INITIAL_METADATA: SyncMetadata = {
   formatVersion: FORMAT_VERSION,
@@ -41,46 +46,53 @@ export const INITIAL_METADATA: SyncMetadata = {
   hasCorruptionNotice: false,
 };
 
-export const DEFAULT_PREFERENCES: Preferences = {
-  isAppLockOn: false,
-  braceletPeripheralId: null,
-  reportedTimeZone: null,
-};
+export const DEFAULT_PREFERENCES: Preferences = { isAppLockOn: false, reportedTimeZone: null };
 
 export function writeMetadata(store: KeyValueStore, metadata: SyncMetadata): void {
-  store.set(METADATA_KEY, encodeWithChecksum(metadata));
+  writeJson(store, METADATA_KEY, metadata);
 }
 
 export function writePreferences(store: KeyValueStore, preferences: Preferences): void {
-  store.set(PREFERENCES_KEY, encodeWithChecksum(preferences));
+  writeJson(store, PREFERENCES_KEY, preferences);
 }
 
 /**
  * Reads one account's store. After corruption it keeps every readable entry and resets the cursor,
- * so that the next sync pulls the rest. `isNew` tells a first sign-in from a store that lost all of
- * its content.
+ * so that the next sync pulls the rest. `isNew` distinguishes a first sign-in from a store that
+ * lost all of its content.
  */
 export function loadAccountStore(store: KeyValueStore, isNew: boolean): AccountSnapshot {
-  const metadata = decodeWithChecksum(store.get(METADATA_KEY)) as SyncMetadata | null;
-  if (metadata && metadata.formatVersion !== FORMAT_VERSION) {
-    throw new Error(`formatVersion is ${metadata.formatVersion}, expected ${FORMAT_VERSION}`);
-  }
+  const metadata = readMetadata(store);
   const { entries, corruptKeys } = readFactEntries(store);
-  const storedPreferences = decodeWithChecksum(store.get(PREFERENCES_KEY)) as Preferences | null;
-  const preferences = { ...DEFAULT_PREFERENCES, ...storedPreferences };
+  const storedPreferences = preferencesSchema
+    .optional()
+    .safeParse(readJson(store, PREFERENCES_KEY));
+  if (!storedPreferences.success) corruptKeys.push(PREFERENCES_KEY);
+  const preferences = storedPreferences.data ?? DEFAULT_PREFERENCES;
   if (metadata && corruptKeys.length === 0 && entries.length >= metadata.entryCount) {
     return { entries, metadata, preferences };
   }
 
-  const isUnreadable = !metadata && !storedPreferences && entries.length === 0;
+  const isUnreadable = !metadata && !storedPreferences.data && entries.length === 0;
   if (isUnreadable) store.clear();
   const resetMetadata = {
     ...INITIAL_METADATA,
     isRestored: entries.some(({ fact }) => fact.kind === 'profile'),
+    clockOffsetMs: metadata?.clockOffsetMs ?? 0,
     hasCorruptionNotice: !isNew,
   };
   // Written first: once the corrupt keys are removed, nothing else records the loss.
   writeMetadata(store, resetMetadata);
   corruptKeys.forEach((key) => store.remove(key));
   return { entries, metadata: resetMetadata, preferences };
+}
+
+/** Throws for a store of another format version, which must not be "repaired". */
+function readMetadata(store: KeyValueStore): SyncMetadata | undefined {
+  const value = readJson(store, METADATA_KEY);
+  const formatVersion = versionSchema.safeParse(value).data?.formatVersion ?? FORMAT_VERSION;
+  if (formatVersion !== FORMAT_VERSION) {
+    throw new Error(`formatVersion is ${formatVersion}, expected ${FORMAT_VERSION}`);
+  }
+  return metadataSchema.safeParse(value).data;
 }

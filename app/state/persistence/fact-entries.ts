@@ -1,6 +1,6 @@
 import { getFactKey, type Fact } from '../../../core/facts/fact';
 import type { KeyValueStore } from '../../ports/storage';
-import { decodeWithChecksum, encodeWithChecksum } from './checksummed-json';
+import { readJson, writeJson } from './json-values';
 
 /** The unsent mark is stored with the fact, so a crash cannot separate the two. */
 export interface FactEntry {
@@ -13,16 +13,17 @@ const JOURNAL_KEY = 'journal';
 
 /** Reads every entry, including those that are committed to the journal but not yet applied. */
 export function readFactEntries(store: KeyValueStore) {
-  const entriesByKey = new Map(readJournal(store).map((entry) => [getEntryKey(entry), entry]));
-  const isJournalCorrupt = entriesByKey.size === 0 && store.get(JOURNAL_KEY) !== undefined;
-  const corruptKeys = isJournalCorrupt ? [JOURNAL_KEY] : [];
+  const journal = readJournal(store);
+  const journalledKeys = new Set(journal?.map(({ fact }) => getEntryKey(fact)));
+  const entries = journal ?? [];
+  const corruptKeys = journal === null ? [JOURNAL_KEY] : [];
   for (const key of store.listKeys()) {
-    if (!key.startsWith(ENTRY_KEY_PREFIX) || entriesByKey.has(key)) continue;
-    const entry = decodeWithChecksum(store.get(key)) as FactEntry | null;
-    if (entry) entriesByKey.set(key, entry);
+    if (!key.startsWith(ENTRY_KEY_PREFIX) || journalledKeys.has(key)) continue;
+    const entry = readJson(store, key);
+    if (isEntryForKey(entry, key)) entries.push(entry);
     else corruptKeys.push(key);
   }
-  return { entries: [...entriesByKey.values()], corruptKeys };
+  return { entries, corruptKeys };
 }
 
 /**
@@ -30,12 +31,12 @@ export function readFactEntries(store: KeyValueStore) {
  * entries are committed by one write to a write-ahead journal.
  */
 export function writeFactEntries(store: KeyValueStore, entries: FactEntry[]): void {
-  applyJournal(store, readJournal(store));
+  applyJournal(store, readJournal(store) ?? []);
   if (entries.length <= 1) {
     entries.forEach((entry) => writeEntry(store, entry));
     return;
   }
-  store.set(JOURNAL_KEY, encodeWithChecksum(entries));
+  writeJson(store, JOURNAL_KEY, entries);
   try {
     applyJournal(store, entries);
   } catch {
@@ -49,14 +50,22 @@ function applyJournal(store: KeyValueStore, entries: FactEntry[]): void {
   store.remove(JOURNAL_KEY);
 }
 
-function readJournal(store: KeyValueStore): FactEntry[] {
-  return (decodeWithChecksum(store.get(JOURNAL_KEY)) as FactEntry[] | null) ?? [];
+function readJournal(store: KeyValueStore): FactEntry[] | null {
+  const journal = readJson(store, JOURNAL_KEY);
+  if (journal === undefined) return [];
+  return Array.isArray(journal) ? (journal as FactEntry[]) : null;
+}
+
+// Facts are validated against their schema before they are written, not again at every launch.
+function isEntryForKey(value: unknown, key: string): value is FactEntry {
+  const { fact, isUnsent } = (value ?? {}) as Partial<FactEntry>;
+  return typeof isUnsent === 'boolean' && !!fact && getEntryKey(fact) === key;
 }
 
 function writeEntry(store: KeyValueStore, entry: FactEntry): void {
-  store.set(getEntryKey(entry), encodeWithChecksum(entry));
+  writeJson(store, getEntryKey(entry.fact), entry);
 }
 
-function getEntryKey({ fact }: FactEntry): string {
+function getEntryKey(fact: Fact): string {
   return ENTRY_KEY_PREFIX + getFactKey(fact);
 }

@@ -30,6 +30,7 @@ export function endSession(
   return async (dispatch, _, context) => {
     if (context.account !== account) return;
     await queueSessionEnd(context.sessionStore, type);
+    if (context.account !== account) return;
     context.account = null;
     dispatch(accountClosed(notice));
     if (type === 'deleteAccount') await eraseAccountStore(context.ports, account.subject);

@@ -1,5 +1,4 @@
 import type { Session } from '../../ports/auth-provider';
-import { ServiceError } from '../../ports/service-error';
 import type { AppThunk } from '../app-thunk';
 import type { StoredSession } from '../persistence/session-store';
 import { hasAccountStore, openAccountStore, type OpenedStore } from '../persistence/store-registry';
@@ -33,7 +32,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
 export function createSession(authenticate: () => Promise<Session>): AppThunk<Promise<void>> {
   return async (dispatch, _, { ports, sessionStore }) => {
     // A pending deletion would otherwise erase the account after she has signed in to it again.
-    if (!(await dispatch(sendPendingRequests()))) throw new ServiceError('unreachable');
+    await dispatch(sendPendingRequests());
     const session = await authenticate();
     const { subject, email, refreshToken } = session;
     const openedStore = await openAccountStore(ports, subject);

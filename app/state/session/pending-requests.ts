@@ -5,26 +5,18 @@ import type { PendingRequest } from '../persistence/session-store';
 import { eraseAccountStore } from '../persistence/store-registry';
 import { signOutNoticeChanged } from './session-slice';
 
-/** Delivers queued sign-outs and deletions. Resolves to false when one is still pending. */
-export function sendPendingRequests(): AppThunk<Promise<boolean>> {
+/** Delivers queued sign-outs and deletions. Rejects when one is still pending. */
+export function sendPendingRequests(): AppThunk<Promise<void>> {
   return async (dispatch, _, { ports, sessionStore }) => {
-    try {
-      for (const request of (await sessionStore.read()).pendingRequests) {
-        const outcome = await sendRequest(ports, request);
-        await sessionStore.update(({ pendingRequests }) => ({
-          pendingRequests: pendingRequests.filter(
-            ({ refreshToken }) => refreshToken !== request.refreshToken,
-          ),
-        }));
-        if (request.type === 'deleteAccount') {
-          dispatch(
-            signOutNoticeChanged(outcome === 'refused' ? 'deletion_refused' : 'account_deleted'),
-          );
-        }
-      }
-      return true;
-    } catch {
-      return false;
+    for (const request of (await sessionStore.read()).pendingRequests) {
+      const outcome = await sendRequest(ports, request);
+      await sessionStore.update(({ pendingRequests }) => ({
+        pendingRequests: pendingRequests.filter(
+          ({ refreshToken }) => refreshToken !== request.refreshToken,
+        ),
+      }));
+      if (request.type !== 'deleteAccount') continue;
+      dispatch(signOutNoticeChanged(outcome === 'done' ? 'account_deleted' : 'deletion_refused'));
     }
   };
 }

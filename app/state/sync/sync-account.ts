@@ -12,7 +12,12 @@ import { uploadUnsentFacts } from './upload-facts';
  */
 export function syncWithServer(): AppThunk<Promise<boolean>> {
   return async (dispatch, _, { account }) => {
-    const tasks = [dispatch(sendPendingRequests())];
+    const tasks = [
+      dispatch(sendPendingRequests()).then(
+        () => true,
+        () => false,
+      ),
+    ];
     if (account) {
       const sync = account.lastSync.then(() => dispatch(syncAccount(account)));
       account.lastSync = sync;
