@@ -1,0 +1,46 @@
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Settings } from '../settings';
+import { ApiError } from './api-error';
+import { handleError } from './error-handler';
+import { serializeError, serializeRequest } from './log-serializers';
+
+export interface LogStream {
+  write(line: string): void;
+}
+
+/** Creates the Fastify instance, without routes. */
+export function createHttpServer(settings: Settings, logStream?: LogStream): FastifyInstance {
+  const app = Fastify({
+    logger: {
+      level: settings.LOG_LEVEL,
+      stream: logStream,
+      serializers: { err: serializeError, req: serializeRequest },
+    },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES,
+    bodyLimit: 16 * 1024,
+    requestTimeout: 30_000,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'no route matches the method and path');
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    // iOS would otherwise write responses to its unencrypted URL cache.
+    reply.header('Cache-Control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
+    const { method, routeOptions } = request;
+    request.log[statusCode < 400 ? 'debug' : 'info'](
+      { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
+      'request completed',
+    );
+    done();
+  });
+  return app;
+}

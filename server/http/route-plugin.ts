@@ -1,0 +1,4 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Context } from '../context';
+
+export type RoutePlugin = FastifyPluginAsyncZod<{ context: Context }>;
