@@ -1,13 +1,66 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { LogPeriodScreen } from '../features/calendar/LogPeriodScreen';
+import { DayDetailScreen } from '../features/day-detail/DayDetailScreen';
+import { LogScreen } from '../features/log/LogScreen';
+import { PairBraceletScreen } from '../features/pairing/PairBraceletScreen';
+import { StatusDetailScreen } from '../features/status-detail/StatusDetailScreen';
+import { SyncScreen } from '../features/sync/SyncScreen';
+import { useAutomaticSync } from '../state/bracelet/use-automatic-sync';
+import { AboutScreen } from '../features/help/AboutScreen';
+import { HelpScreen } from '../features/help/HelpScreen';
+import { SourcesScreen } from '../features/help/SourcesScreen';
+import { ArticleScreen } from '../features/pregnancy/ArticleScreen';
+import { ArticleListScreen } from '../features/pregnancy/ArticleListScreen';
+import { DueDateScreen } from '../features/pregnancy/DueDateScreen';
+import { EndPregnancyScreen } from '../features/pregnancy/EndPregnancyScreen';
+import { StartPregnancyScreen } from '../features/pregnancy/StartPregnancyScreen';
+import { WarningSignsScreen } from '../features/pregnancy/WarningSignsScreen';
+import { BackupScreen } from '../features/settings/BackupScreen';
+import { BraceletSettingsScreen } from '../features/settings/BraceletSettingsScreen';
+import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
+import { CycleSettingsScreen } from '../features/settings/CycleSettingsScreen';
+import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
+import { GoalScreen } from '../features/settings/GoalScreen';
+import { NotificationsScreen } from '../features/settings/NotificationsScreen';
+import { ProfileScreen } from '../features/settings/ProfileScreen';
+import { SleepWindowScreen } from '../features/settings/SleepWindowScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
 export function MainStack() {
+  useAutomaticSync();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="PairBracelet" component={PairBraceletScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="StatusDetail" component={StatusDetailScreen} />
+      <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Screen name="Log" component={LogScreen} />
+      <Stack.Screen name="LogPeriod" component={LogPeriodScreen} />
+
+      <Stack.Screen name="StartPregnancy" component={StartPregnancyScreen} />
+      <Stack.Screen name="EndPregnancy" component={EndPregnancyScreen} />
+      <Stack.Screen name="WarningSigns" component={WarningSignsScreen} />
+      <Stack.Screen name="DueDate" component={DueDateScreen} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="ArticleList" component={ArticleListScreen} />
+
+      <Stack.Screen name="Goal" component={GoalScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="CycleSettings" component={CycleSettingsScreen} />
+      <Stack.Screen name="BraceletSettings" component={BraceletSettingsScreen} />
+      <Stack.Screen name="SleepWindow" component={SleepWindowScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Sources" component={SourcesScreen} />
     </Stack.Navigator>
   );
 }

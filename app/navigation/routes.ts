@@ -1,11 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FactValue } from '../../core/facts/fact';
 import type { Day } from '../../core/time/day';
+import type { ParameterId } from '../../core/units/parameters';
+import type { Credentials } from '../ports/auth-provider';
 
 export type TabRoutes = {
   Today: undefined;
   Calendar: undefined;
-  Charts: undefined;
+  Charts: { parameter: ParameterId } | undefined;
   History: undefined;
   Pregnancy: undefined;
   Settings: undefined;
@@ -15,7 +18,8 @@ export type AccountRoutes = {
   Welcome: undefined;
   SignUp: undefined;
   SignIn: undefined;
-  VerifyEmail: { email: string };
+  /** Navigation state is never persisted or linked, so the password stays in memory. */
+  VerifyEmail: Credentials;
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
 };
@@ -36,7 +40,7 @@ export type MainRoutes = {
   ClinicianSummary: undefined;
 
   StartPregnancy: undefined;
-  EndPregnancy: undefined;
+  EndPregnancy: { goal: FactValue<'goal'> } | undefined;
   WarningSigns: undefined;
   DueDate: undefined;
   Article: { week: number };

@@ -1,4 +1,5 @@
-import { listDays } from '../time/day';
+import { getMonth, getMonthRange } from '../calendar/month';
+import { listDays, type Day, type DayRange } from '../time/day';
 import type { ParameterId } from '../units/parameters';
 import type { TemperatureUnit } from '../units/temperature';
 import { listDefinedValues, type ChartData, type XRange } from './chart-data';
@@ -37,4 +38,15 @@ export function listRoundTicks(range: XRange, maxCount: number): number[] {
   const minStep = Math.ceil(countPoints(range) / maxCount);
   const step = TICK_STEPS.find((candidate) => candidate >= minStep) ?? minStep;
   return listDays(range).filter((x) => x % step === 0);
+}
+
+/** Returns the first days of months or, in a range with fewer than three, evenly spaced days. */
+export function listDateTicks(range: DayRange, maxCount: number): Day[] {
+  const monthStarts = listDays({
+    first: getMonth(range.first - 1) + 1,
+    last: getMonth(range.last),
+  }).map((month) => getMonthRange(month).first);
+  if (monthStarts.length < 3) return listRoundTicks(range, maxCount);
+  const step = Math.ceil(monthStarts.length / maxCount);
+  return monthStarts.filter((_, index) => index % step === 0);
 }

@@ -2,18 +2,16 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findLatestX, getPrimaryValue, hasEnoughValues } from '../../../core/charts/chart-data';
+import { findLatestX, hasEnoughValues } from '../../../core/charts/chart-data';
 import { countPoints, MIN_VISIBLE_POINTS, zoomViewport } from '../../../core/charts/viewport';
-import { formatParameterNumber } from '../../../core/format/parameters';
 import { isInRange } from '../../../core/time/day';
-import { PARAMETERS } from '../../../core/units/parameters';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { Row, Stack } from '../layout';
-import { Text } from '../Text';
+import { Row } from '../layout';
 import { SPACE } from '../theme';
 import type { ChartView } from './chart-view';
 import { ChartLegend } from './ChartLegend';
+import { ChartReadout } from './ChartReadout';
 import type { ChartControls } from './use-chart-controls';
 
 const ZOOM_STEP = 2;
@@ -21,18 +19,18 @@ const ZOOM_STEP = 2;
 interface ChartCardProps {
   view: ChartView;
   controls: ChartControls;
-  footer?: ReactNode;
+  /** Makes the read-out a button. */
+  onOpenPoint?: () => void;
   /** The plot, or a pager of plots. */
   children: ReactNode;
 }
 
 /** Surrounds a plot with its read-out, zoom buttons and legend. */
-export function ChartCard({ view, controls, footer, children }: ChartCardProps) {
-  const { chart, parameter, unit, xAxis } = view;
+export function ChartCard({ view, controls, onOpenPoint, children }: ChartCardProps) {
+  const { chart } = view;
   const { viewport } = controls;
   const isPlotted = hasEnoughValues(chart);
   const x = controls.selectedX ?? findLatestX(chart);
-  const value = getPrimaryValue(chart, x);
 
   function zoomChart(factor: number) {
     const center = isInRange(x, viewport) ? x : undefined;
@@ -43,22 +41,7 @@ export function ChartCard({ view, controls, footer, children }: ChartCardProps) 
     <Card style={styles.card}>
       {isPlotted && (
         <Row align="flex-start">
-          <Stack role="status" aria-live="polite" accessible gap="none" fill>
-            {value === null ? (
-              <Text variant="figure">No reading</Text>
-            ) : (
-              <Text variant="figure">
-                {formatParameterNumber(parameter, value)}
-                <Text
-                  variant="small"
-                  color="textMuted"
-                >{` ${PARAMETERS[parameter].getUnit(unit)}`}</Text>
-              </Text>
-            )}
-            <Text variant="small" color="textMuted">
-              {xAxis.describePoint(x)}
-            </Text>
-          </Stack>
+          <ChartReadout view={view} x={x} onPress={onOpenPoint} />
           <IconButton
             icon={ZoomOut}
             label="Zoom out"
@@ -77,7 +60,6 @@ export function ChartCard({ view, controls, footer, children }: ChartCardProps) 
       )}
       <View style={styles.plot}>{children}</View>
       {isPlotted && <ChartLegend view={view} x={x} />}
-      {footer}
     </Card>
   );
 }

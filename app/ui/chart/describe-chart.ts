@@ -15,7 +15,7 @@ export function getBandLabel({ kind, isPredicted }: ChartBand): string {
 }
 
 export function getOvulationLabel({ isConfirmed }: OvulationMarker): string {
-  return isConfirmed ? 'Ovulation' : 'Ovulation, not confirmed';
+  return isConfirmed ? 'Confirmed ovulation' : 'Estimated ovulation';
 }
 
 /** The summary that a screen reader speaks in place of the picture. */

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { getMonth } from '../../../core/calendar/month';
+import { isReadAsPeriod } from '../../../core/calendar/period-preview';
+import { isPeriodFlow, type Flow } from '../../../core/cycles/bleeds';
+import { FLOWS } from '../../../core/facts/fact-kinds';
+import { getSetting } from '../../../core/facts/settings';
+import { formatDayRange } from '../../../core/format/dates';
+import { FLOW_LABELS } from '../../../core/format/log-labels';
+import { createPeriodRangeEdits } from '../../../core/periods/period-edits';
+import type { Day, DayRange } from '../../../core/time/day';
+import type { MainScreenProps } from '../../navigation/routes';
+import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { DetailScreen } from '../../ui/DetailScreen';
+import { Stack } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { MonthPager } from './MonthPager';
+
+const MAX_PERIOD_LENGTH = 21;
+
+const FLOW_OPTIONS = FLOWS.filter(isPeriodFlow).map((value) => ({
+  value,
+  label: FLOW_LABELS[value],
+}));
+
+export function LogPeriodScreen({ route, navigation }: MainScreenProps<'LogPeriod'>) {
+  const facts = useFacts();
+  const today = useToday();
+  const saveEdits = useSaveEdits();
+  const [firstDay, setFirstDay] = useState<Day | null>(route.params?.day ?? null);
+  const [month, setMonth] = useState(getMonth(Math.min(firstDay ?? today, today)));
+  const [length, setLength] = useState(getSetting(facts, 'cycleSettings').typicalPeriodLength);
+  const [flow, setFlow] = useState<Flow>('medium');
+
+  const isInFuture = firstDay !== null && firstDay > today;
+  const period =
+    firstDay === null || isInFuture
+      ? undefined
+      : { first: firstDay, last: Math.min(firstDay + length - 1, today) };
+
+  function savePeriod(range: DayRange) {
+    const edits = createPeriodRangeEdits(facts, range, flow);
+    if (!saveEdits(edits)) return;
+    // Day Detail says why a bleed started no cycle, and lets her overrule that.
+    if (isReadAsPeriod(facts, edits, range.first)) navigation.goBack();
+    else navigation.replace('DayDetail', { day: range.first });
+  }
+
+  return (
+    <DetailScreen
+      title="Log a period"
+      subtitle="Tap the day it started."
+      footer={
+        period ? (
+          <Button label={`Save ${formatDayRange(period)}`} onPress={() => savePeriod(period)} />
+        ) : (
+          isInFuture && (
+            <Text role="alert" color="danger" align="center">
+              That day hasn’t come yet. Choose today or an earlier day.
+            </Text>
+          )
+        )
+      }
+    >
+      <MonthPager
+        month={month}
+        lastMonth={getMonth(today)}
+        selection={period}
+        onMonthChange={setMonth}
+        onPressDay={setFirstDay}
+      />
+      {period && (
+        <Stack>
+          <Stepper
+            label={period.last === today ? 'Length so far' : 'Length'}
+            unit="day"
+            value={period.last - period.first + 1}
+            min={1}
+            max={Math.min(MAX_PERIOD_LENGTH, today - period.first + 1)}
+            onChange={setLength}
+          />
+          <SegmentedControl label="Flow" options={FLOW_OPTIONS} value={flow} onChange={setFlow} />
+        </Stack>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { SPACE } from './theme';
+
+interface PagerHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** What one page is, such as "month". It completes the labels of the two buttons. */
+  pageNoun: string;
+  pageCount: number;
+  pageIndex: number;
+  onPageChange: (pageIndex: number) => void;
+  action?: ReactNode;
+}
+
+/** Names the current page, with buttons that do what a swipe does. */
+export function PagerHeader({
+  title,
+  subtitle,
+  pageNoun,
+  pageCount,
+  pageIndex,
+  onPageChange,
+  action,
+}: PagerHeaderProps) {
+  return (
+    <Row gap="none" style={styles.row}>
+      <Stack gap="none" aria-live="polite" fill>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {action}
+      <IconButton
+        icon={ChevronLeft}
+        label={`Previous ${pageNoun}`}
+        isDisabled={pageIndex === 0}
+        onPress={() => onPageChange(pageIndex - 1)}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={`Next ${pageNoun}`}
+        isDisabled={pageIndex === pageCount - 1}
+        onPress={() => onPageChange(pageIndex + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { marginRight: -SPACE.sm } });

@@ -1,0 +1,51 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { getPrimaryValue } from '../../../core/charts/chart-data';
+import { formatParameterNumber } from '../../../core/format/parameters';
+import { PARAMETERS } from '../../../core/units/parameters';
+import { Icon } from '../Icon';
+import { Row, Stack } from '../layout';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import type { ChartView } from './chart-view';
+
+interface ChartReadoutProps {
+  view: ChartView;
+  x: number;
+  onPress?: () => void;
+}
+
+export function ChartReadout({
+  view: { chart, parameter, unit, xAxis },
+  x,
+  onPress,
+}: ChartReadoutProps) {
+  const value = getPrimaryValue(chart, x);
+  const content = (
+    <>
+      {value === null ? (
+        <Text variant="figure">No reading</Text>
+      ) : (
+        <Text variant="figure">
+          {formatParameterNumber(parameter, value)}
+          <Text variant="small" color="textMuted">{` ${PARAMETERS[parameter].getUnit(unit)}`}</Text>
+        </Text>
+      )}
+      <Row gap="xxs">
+        <Text variant="small" color={onPress ? 'accent' : 'textMuted'}>
+          {xAxis.describePoint(x)}
+        </Text>
+        {onPress && <Icon icon={ChevronRight} color="accent" size={14} />}
+      </Row>
+    </>
+  );
+  return (
+    <Stack role="status" aria-live="polite" fill>
+      {onPress ? (
+        <Touchable onPress={() => onPress()}>{content}</Touchable>
+      ) : (
+        <View accessible>{content}</View>
+      )}
+    </Stack>
+  );
+}

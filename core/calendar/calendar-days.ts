@@ -1,0 +1,76 @@
+import { lruMemoize } from 'reselect';
+import { findCycleSpan, getCycleDay } from '../cycles/cycle-spans';
+import type { FactTable } from '../facts/fact-table';
+import { listNights } from '../nights/nights';
+import { isPaused } from '../status/daily-status';
+import { isInRange, listDays, type Day, type DayRange } from '../time/day';
+import { getDayLog, type DayLog } from './day-log';
+import { findFirstNightDay } from './first-night';
+import { getMonth, getMonthRange, type Month } from './month';
+import {
+  getRangeTimeline,
+  mergeTimelines,
+  predictTimeline,
+  type Ovulation,
+  type Phase,
+} from './timeline';
+
+const PHASE_PRECEDENCE: Phase['kind'][] = ['period', 'peak', 'fertile'];
+
+export interface CalendarDay {
+  day: Day;
+  /** Null in the future, outside any cycle, and during a pregnancy or a break. */
+  cycleDay: number | null;
+  phase: Phase | null;
+  ovulation: Ovulation | null;
+  /** The night is missing or insufficient. Last night is not missing until tomorrow. */
+  isSyncGap: boolean;
+  log: DayLog;
+}
+
+function findPhase(phases: Phase[], day: Day): Phase | null {
+  const candidates = phases.filter((phase) => isInRange(day, phase));
+  return (
+    PHASE_PRECEDENCE.flatMap((kind) => candidates.filter((phase) => phase.kind === kind))[0] ?? null
+  );
+}
+
+function findCycleDay(facts: FactTable, day: Day, today: Day): number | null {
+  const span = findCycleSpan(facts, day);
+  if (!span || span.isPregnancy || day > today) return null;
+  return span.end === null && isPaused(facts, today) ? null : getCycleDay(span, day);
+}
+
+export function listCalendarDays(facts: FactTable, range: DayRange, today: Day): CalendarDay[] {
+  const { phases, ovulations } = mergeTimelines([
+    getRangeTimeline(facts, range, today),
+    predictTimeline(facts, today),
+  ]);
+  const qualityByDay = new Map(listNights(facts, range).map(({ day, quality }) => [day, quality]));
+  const expectedNights = { first: findFirstNightDay(facts) ?? Infinity, last: today - 1 };
+
+  return listDays(range).map((day) => {
+    const quality = qualityByDay.get(day);
+    return {
+      day,
+      cycleDay: findCycleDay(facts, day, today),
+      phase: findPhase(phases, day),
+      ovulation: ovulations.find((ovulation) => ovulation.day === day) ?? null,
+      isSyncGap: quality ? quality === 'insufficient' : isInRange(day, expectedNights),
+      log: getDayLog(facts, day),
+    };
+  });
+}
+
+/** Memoized for the month in view and those on either side of it. */
+export const listMonthDays = lruMemoize(
+  (facts: FactTable, month: Month, today: Day) =>
+    listCalendarDays(facts, getMonthRange(month), today),
+  { maxSize: 3 },
+);
+
+/** The month of the furthest prediction, and at least next month. */
+export function getLastCalendarMonth(facts: FactTable, today: Day): Month {
+  const predictedMonths = predictTimeline(facts, today).phases.map(({ last }) => getMonth(last));
+  return Math.max(getMonth(today) + 1, ...predictedMonths);
+}
