@@ -7,18 +7,26 @@ import { useColors } from './use-colors';
 
 export interface FieldProps {
   label: string;
+  /** For a field whose value names it. Screen readers still get the label. */
+  isLabelHidden?: boolean;
   hint?: string;
   /** Replaces the hint. */
   error?: string;
 }
 
 /** The label, outline and message that every form control shares. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }) {
   const colors = useColors();
   const borderColor = error === undefined ? colors.outline : colors.danger;
   return (
     <Stack gap="sm">
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>{children}</View>
       {error !== undefined && (
         <Text role="alert" variant="small" color="danger">

@@ -12,9 +12,13 @@ import { useColors } from './use-colors';
 export interface ScreenProps {
   title?: string;
   subtitle?: string;
+  /** A short status line beneath the title. */
+  caption?: string;
   /** A control at the end of the title row. */
   action?: ReactNode;
   onBack?: () => void;
+  /** Shown opposite the back button. */
+  backBarAccessory?: ReactNode;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
   /** Set to false when a child, such as a FlatList, scrolls by itself. */
@@ -25,8 +29,10 @@ export interface ScreenProps {
 export function Screen({
   title,
   subtitle,
+  caption,
   action,
   onBack,
+  backBarAccessory,
   footer,
   isScrollable = true,
   children,
@@ -46,6 +52,11 @@ export function Screen({
         {action}
       </Row>
       {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
+      {caption !== undefined && (
+        <Text variant="small" color="textMuted">
+          {caption}
+        </Text>
+      )}
     </Stack>
   );
 
@@ -53,9 +64,10 @@ export function Screen({
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {onBack && (
-          <View style={styles.backBar}>
+          <Row justify="space-between" style={styles.backBar}>
             <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
-          </View>
+            {backBarAccessory}
+          </Row>
         )}
         {isScrollable ? (
           <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
@@ -76,7 +88,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backBar: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.xs },
+  backBar: { paddingLeft: SPACE.sm, paddingRight: SCREEN_MARGIN, paddingTop: SPACE.xs },
   content: {
     flexGrow: 1,
     gap: SPACE.xl,

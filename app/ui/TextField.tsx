@@ -9,11 +9,18 @@ import { useColors } from './use-colors';
 
 export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
-export function TextField({ label, hint, error, secureTextEntry, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  secureTextEntry,
+  ...props
+}: TextFieldProps) {
   const colors = useColors();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}

@@ -60,16 +60,23 @@ interface DateFieldProps extends FieldProps {
   range: DayRange;
   /** Where the picker opens while `value` is null. Defaults to `range.last`. */
   initialDay?: Day;
+  formatValue?: (day: Day) => string;
   onChange: (day: Day) => void;
 }
 
-export function DateField({ value, range, initialDay = range.last, ...field }: DateFieldProps) {
+export function DateField({
+  value,
+  range,
+  initialDay = range.last,
+  formatValue = (day) => formatDay(day, 'withYear'),
+  ...field
+}: DateFieldProps) {
   const { DatePicker } = usePorts().nativeViews;
   return (
     <PickerField
       {...field}
       icon={Calendar}
-      text={value === null ? 'Choose a date' : formatDay(value, 'withYear')}
+      text={value === null ? 'Choose a date' : formatValue(value)}
       renderPicker={(controls) => (
         <DatePicker {...controls} value={value ?? initialDay} range={range} />
       )}

@@ -1,14 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
-
-/** Above this system text scale, two tiles no longer fit side by side. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.35;
+import { useIsLargeText } from './use-is-large-text';
 
 interface TileProps {
   label: string;
@@ -20,8 +18,7 @@ interface TileProps {
 }
 
 export function Tile({ label, value, unit, caption, icon, onPress }: TileProps) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <Row gap="xs">

@@ -12,6 +12,8 @@ import {
 export const SINGLETON_ID = 'current';
 
 export const MAX_NOTE_LENGTH = 500;
+export const CYCLE_LENGTH_LIMITS = { min: 21, max: 99 };
+export const PERIOD_LENGTH_LIMITS = { min: 2, max: 10 };
 
 /** "pregnant" is absent because it is derived from an active pregnancy. */
 export const TRACKING_GOALS = ['conceive', 'aware', 'paused'] as const;
@@ -33,7 +35,7 @@ export const SYMPTOMS = [
 ] as const;
 
 const singletonId = z.literal(SINGLETON_ID);
-const typicalCycleLength = z.int().min(21).max(99);
+const typicalCycleLength = z.int().min(CYCLE_LENGTH_LIMITS.min).max(CYCLE_LENGTH_LIMITS.max);
 const opaqueId = z.string().regex(/^[\w/-]{1,80}$/, 'must be 1 to 80 URL-safe characters');
 const datePrefixedId = z
   .string()
@@ -56,7 +58,7 @@ export const FACT_KINDS = {
     id: singletonId,
     value: z.object({
       typicalCycleLength,
-      typicalPeriodLength: z.int().min(2).max(10),
+      typicalPeriodLength: z.int().min(PERIOD_LENGTH_LIMITS.min).max(PERIOD_LENGTH_LIMITS.max),
       isIrregular: z.boolean(),
     }),
   },

@@ -13,7 +13,9 @@ export interface PregnancyEnding {
   goal: FactValue<'goal'>;
 }
 
-function resolveDating(dating: PregnancyDating): Pick<Pregnancy, 'lastPeriodDay' | 'dueDay'> {
+export function resolveDating(
+  dating: PregnancyDating,
+): Pick<Pregnancy, 'lastPeriodDay' | 'dueDay'> {
   const dueDay = 'dueDay' in dating ? dating.dueDay : dating.lastPeriodDay + PREGNANCY_LENGTH_DAYS;
   return { lastPeriodDay: dueDay - PREGNANCY_LENGTH_DAYS, dueDay };
 }

@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { usePorts } from '../../ports/ports-context';
+import { useAppSelector } from '../../state/hooks';
+import { selectPhase, selectPreferences } from '../../state/selectors';
+
+/** `prompt_due` is locked too: the system prompt opens by itself once the app is in front. */
+type LockState = 'prompt_due' | 'locked' | 'unlocked';
+
+export function useAppLock(isInForeground: boolean): { isLocked: boolean; unlockApp: () => void } {
+  const { deviceAuthenticator } = usePorts();
+  const { isAppLockOn } = useAppSelector(selectPreferences);
+  const phase = useAppSelector(selectPhase);
+  const [lockState, setLockState] = useState<LockState>('prompt_due');
+  const isPromptOpen = useRef(false);
+
+  // Whoever signs in or turns the lock on has just proved who she is.
+  const isSettingKnown = phase !== 'starting' && phase !== 'storage_error';
+  if (isSettingKnown && !isAppLockOn && lockState !== 'unlocked') setLockState('unlocked');
+
+  const authenticateUser = useCallback(async () => {
+    if (isPromptOpen.current) return;
+    isPromptOpen.current = true;
+    setLockState('locked');
+    try {
+      // Removing the phone's passcode takes that passcode, and must not lock her out for good.
+      const isAuthenticated =
+        !(await deviceAuthenticator.isAvailable()) ||
+        (await deviceAuthenticator.authenticate('Unlock Morrow'));
+      if (isAuthenticated) setLockState('unlocked');
+    } finally {
+      isPromptOpen.current = false;
+    }
+  }, [deviceAuthenticator]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      // Android's passcode prompt is an activity of its own, which backgrounds the app.
+      if (status === 'background' && !isPromptOpen.current) setLockState('prompt_due');
+    });
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (isAppLockOn && isInForeground && lockState === 'prompt_due') void authenticateUser();
+  }, [isAppLockOn, isInForeground, lockState, authenticateUser]);
+
+  return {
+    isLocked: isAppLockOn && lockState !== 'unlocked',
+    unlockApp: () => void authenticateUser(),
+  };
+}

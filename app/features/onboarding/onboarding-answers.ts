@@ -1,0 +1,62 @@
+import type { FactEdit, FactValue } from '../../../core/facts/fact';
+import type { FactTable } from '../../../core/facts/fact-table';
+import { createSettingEdit, DEFAULT_SETTINGS } from '../../../core/facts/settings';
+import { createConfirmPeriodEdits } from '../../../core/periods/confirmation-edits';
+import {
+  createStartPregnancyEdits,
+  type PregnancyDating,
+} from '../../../core/pregnancy/pregnancy-edits';
+import { createGoalEdits } from '../../../core/status/goal-edits';
+import { toIsoDate, type Day } from '../../../core/time/day';
+import type { TemperatureUnit } from '../../../core/units/temperature';
+import type { StartingGoal } from './goal-options';
+
+export interface OnboardingAnswers {
+  goal: StartingGoal | null;
+  birthDay: Day | null;
+  temperatureUnit: TemperatureUnit;
+  cycleSettings: FactValue<'cycleSettings'>;
+  /** Stays null when she doesn't remember. */
+  lastPeriodDay: Day | null;
+  pregnancyDating: PregnancyDating | null;
+}
+
+export interface StepProps {
+  answers: OnboardingAnswers;
+  onChange: (changes: Partial<OnboardingAnswers>) => void;
+  onContinue: () => void;
+}
+
+export const INITIAL_ANSWERS: OnboardingAnswers = {
+  goal: null,
+  birthDay: null,
+  temperatureUnit: DEFAULT_SETTINGS.temperatureUnit,
+  cycleSettings: DEFAULT_SETTINGS.cycleSettings,
+  lastPeriodDay: null,
+  pregnancyDating: null,
+};
+
+/** Uses only the answers that belong to the final goal, since she may go back and change it. */
+function createTrackingEdits(facts: FactTable, answers: OnboardingAnswers, today: Day): FactEdit[] {
+  const { goal, lastPeriodDay, pregnancyDating } = answers;
+  if (goal === 'pregnant') return pregnancyDating ? createStartPregnancyEdits(pregnancyDating) : [];
+  return [
+    ...createGoalEdits(facts, goal ?? DEFAULT_SETTINGS.goal, today),
+    createSettingEdit('cycleSettings', answers.cycleSettings),
+    ...(lastPeriodDay === null ? [] : createConfirmPeriodEdits(facts, lastPeriodDay)),
+  ];
+}
+
+export function createOnboardingEdits(
+  facts: FactTable,
+  answers: OnboardingAnswers,
+  today: Day,
+): FactEdit[] {
+  if (answers.birthDay === null) throw new Error('answers.birthDay must be set');
+  return [
+    ...createTrackingEdits(facts, answers, today),
+    createSettingEdit('temperatureUnit', answers.temperatureUnit),
+    // Last, because a stored profile marks onboarding as complete.
+    createSettingEdit('profile', { dateOfBirth: toIsoDate(answers.birthDay) }),
+  ];
+}
