@@ -1,47 +1,45 @@
-import Svg, { Circle } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Circle } from 'react-native-svg';
+import { getRingPoint } from '../../ui/ring-geometry';
+import { RING_SIZE, RingFrame } from '../../ui/RingFrame';
 import { useColors } from '../../ui/use-colors';
+import { TERM_WEEK_COUNT, TRIMESTER_WEEKS } from './trimester-weeks';
 
-const SIZE = 272;
-
-const CENTER = SIZE / 2;
-const HALO_RADIUS = 11;
-const RING_RADIUS = CENTER - HALO_RADIUS - 2;
-const INNER_RADIUS = RING_RADIUS - 17;
 const BEAD_RADIUS = 5;
-const BEAD_COUNT = 40;
-const LAST_WEEKS_OF_TRIMESTERS = [14, 28, 40];
+const HALO_RADIUS = 10;
+const RING_RADIUS = RING_SIZE / 2 - HALO_RADIUS - 2;
+const INNER_RADIUS = RING_RADIUS - 17;
+const SLOT_COUNT = TERM_WEEK_COUNT + TRIMESTER_WEEKS.length;
 const WEEKS_PER_DISC = 5;
 
-/** One bead a week, clockwise from the top, with a gap after each trimester. */
-const BEADS = Array.from({ length: BEAD_COUNT }, (_, index) => {
-  const week = index + 1;
-  const gapCount = LAST_WEEKS_OF_TRIMESTERS.filter((lastWeek) => lastWeek < week).length;
-  const angle = (2 * Math.PI * (week + gapCount)) / (BEAD_COUNT + LAST_WEEKS_OF_TRIMESTERS.length);
-  return {
+/** One bead a week, with an empty slot after each trimester. */
+const BEADS = TRIMESTER_WEEKS.flatMap((weeks, trimesterIndex) =>
+  weeks.map((week) => ({
     week,
-    cx: CENTER + RING_RADIUS * Math.sin(angle),
-    cy: CENTER - RING_RADIUS * Math.cos(angle),
-  };
-});
+    ...getRingPoint(RING_RADIUS, (week + trimesterIndex) / SLOT_COUNT),
+  })),
+);
 
 /** Nested discs whose area grows with the weeks, until the largest fills the ring. */
 function listDiscRadii(week: number): number[] {
   return Array.from(
     { length: Math.ceil(week / WEEKS_PER_DISC) },
-    (_, index) => INNER_RADIUS * Math.sqrt((week - index * WEEKS_PER_DISC) / BEAD_COUNT),
+    (_, index) => INNER_RADIUS * Math.sqrt((week - index * WEEKS_PER_DISC) / TERM_WEEK_COUNT),
   );
 }
 
-export function WeekRing({ week }: { week: number }) {
+export function WeekRing({ week, children }: { week: number; children: ReactNode }) {
   const colors = useColors();
   const currentBead = BEADS[week - 1];
-  return (
-    <Svg width={SIZE} height={SIZE}>
-      {listDiscRadii(Math.min(week, BEAD_COUNT)).map((radius) => (
+  const reachedPaint = { r: BEAD_RADIUS, fill: colors.accent };
+  const futurePaint = { r: BEAD_RADIUS - 1.5, fill: 'none', stroke: colors.outline };
+
+  const drawing = (
+    <>
+      {listDiscRadii(Math.min(week, TERM_WEEK_COUNT)).map((radius) => (
         <Circle
           key={radius}
-          cx={CENTER}
-          cy={CENTER + INNER_RADIUS - radius}
+          cy={INNER_RADIUS - radius}
           r={radius}
           fill={colors.fertile}
           fillOpacity={0.09}
@@ -50,23 +48,22 @@ export function WeekRing({ week }: { week: number }) {
       {BEADS.map((bead) => (
         <Circle
           key={bead.week}
-          cx={bead.cx}
-          cy={bead.cy}
-          r={bead.week > week ? BEAD_RADIUS - 1 : BEAD_RADIUS}
-          fill={bead.week > week ? 'none' : colors.accent}
-          stroke={bead.week > week ? colors.outline : colors.accent}
+          cx={bead.x}
+          cy={bead.y}
+          {...(bead.week > week ? futurePaint : reachedPaint)}
         />
       ))}
       {currentBead && (
         <Circle
-          cx={currentBead.cx}
-          cy={currentBead.cy}
-          r={HALO_RADIUS - 1}
+          cx={currentBead.x}
+          cy={currentBead.y}
+          r={HALO_RADIUS}
           fill="none"
           stroke={colors.accent}
           strokeWidth={1.5}
         />
       )}
-    </Svg>
+    </>
   );
+  return <RingFrame drawing={drawing}>{children}</RingFrame>;
 }

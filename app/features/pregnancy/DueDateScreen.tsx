@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import {
+  createRedatePregnancyEdits,
+  type PregnancyDating,
+} from '../../../core/pregnancy/pregnancy-edits';
+import type { MainScreenProps } from '../../navigation/routes';
+import { useFacts, useSaveEdits } from '../../state/hooks';
+import { Button } from '../../ui/Button';
+import { DetailScreen } from '../../ui/DetailScreen';
+import { PregnancyDateFields } from '../onboarding/PregnancyDateFields';
+import { DatingPreview } from './DatingPreview';
+import { PregnancyOffScreen } from './PregnancyOffScreen';
+import { usePregnancy } from './use-pregnancy';
+
+export function DueDateScreen({ navigation }: MainScreenProps<'DueDate'>) {
+  const facts = useFacts();
+  const saveEdits = useSaveEdits();
+  const pregnancy = usePregnancy();
+  const [editedDating, setEditedDating] = useState<PregnancyDating | null>(null);
+  if (!pregnancy) return <PregnancyOffScreen />;
+
+  const dating = editedDating ?? { dueDay: pregnancy.dueDay };
+
+  function saveDating() {
+    if (saveEdits(createRedatePregnancyEdits(facts, dating))) navigation.goBack();
+  }
+
+  return (
+    <DetailScreen
+      title="Your due date"
+      subtitle="If a scan or your clinic gave you a date, use that one. Your weeks and articles follow it."
+      footer={<Button label="Save" onPress={saveDating} />}
+    >
+      <PregnancyDateFields value={dating} onChange={setEditedDating} />
+      <DatingPreview dating={dating} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { createSettingEdit, getProfile } from '../../../core/facts/settings';
+import { toDay, toIsoDate } from '../../../core/time/day';
+import { useAppSelector, useFacts, useSaveEdits } from '../../state/hooks';
+import { selectEmail } from '../../state/selectors';
+import { DetailScreen } from '../../ui/DetailScreen';
+import { Stack } from '../../ui/layout';
+import { ListRow, ListSection } from '../../ui/list';
+import { Text } from '../../ui/Text';
+import { BirthDateField } from '../onboarding/BirthDateField';
+
+export function ProfileScreen() {
+  const saveEdits = useSaveEdits();
+  const profile = getProfile(useFacts());
+  const email = useAppSelector(selectEmail);
+  return (
+    <DetailScreen title="Profile" subtitle="Morrow asks for little, and never for your name.">
+      <ListSection>
+        <ListRow label="Email" value={email ?? undefined} />
+      </ListSection>
+      <Stack gap="sm">
+        <BirthDateField
+          value={profile && toDay(profile.dateOfBirth)}
+          onChange={(day) =>
+            saveEdits([createSettingEdit('profile', { dateOfBirth: toIsoDate(day) })])
+          }
+        />
+        <Text variant="small" color="textMuted">
+          Advice on when to see a doctor about conceiving depends on age.
+        </Text>
+      </Stack>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import Compass from 'lucide-react-native/icons/compass';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Moon from 'lucide-react-native/icons/moon';
+import Watch from 'lucide-react-native/icons/watch';
+import type { FactValue } from '../../../core/facts/fact';
+import { getSetting } from '../../../core/facts/settings';
+import { formatCount } from '../../../core/format/text';
+import type { PairedDevice } from '../../state/bracelet/paired-device';
+import { selectPairedDevice } from '../../state/bracelet/selectors';
+import { useAppSelector, useFacts } from '../../state/hooks';
+import { selectHasNotificationPermission } from '../../state/selectors';
+import { ListRow, ListSection } from '../../ui/list';
+import { formatSleepWindow } from './format-settings';
+import { ALL_GOAL_OPTIONS } from './goal-options';
+import { useGoal } from './use-goal';
+
+function describeDevice(device: PairedDevice | null): string {
+  if (!device) return 'Not paired';
+  return device.isFirmwareOutdated ? 'Update needed' : `${device.batteryPct}% battery`;
+}
+
+function describeReminders(
+  reminders: FactValue<'reminders'>,
+  hasPermission: boolean | null,
+): string {
+  if (!reminders.notificationsOn) return 'Off';
+  return hasPermission === false ? 'Not allowed' : reminders.reminderTime;
+}
+
+export function TrackingSection() {
+  const navigation = useNavigation();
+  const facts = useFacts();
+  const goal = useGoal();
+  const device = useAppSelector(selectPairedDevice);
+  const hasPermission = useAppSelector(selectHasNotificationPermission);
+  return (
+    <ListSection>
+      <ListRow
+        icon={Compass}
+        label="Goal"
+        value={ALL_GOAL_OPTIONS.find((option) => option.value === goal)?.label}
+        onPress={() => navigation.navigate('Goal')}
+      />
+      {goal !== 'pregnant' && (
+        <ListRow
+          icon={Droplet}
+          label="Typical cycle"
+          value={formatCount(getSetting(facts, 'cycleSettings').typicalCycleLength, 'day')}
+          onPress={() => navigation.navigate('CycleSettings')}
+        />
+      )}
+      <ListRow
+        icon={Watch}
+        label="Bracelet"
+        value={describeDevice(device)}
+        onPress={() => navigation.navigate('BraceletSettings')}
+      />
+      <ListRow
+        icon={Moon}
+        label="Sleep window"
+        value={formatSleepWindow(getSetting(facts, 'sleepWindow'))}
+        onPress={() => navigation.navigate('SleepWindow')}
+      />
+      <ListRow
+        icon={Bell}
+        label="Notifications"
+        value={describeReminders(getSetting(facts, 'reminders'), hasPermission)}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </ListSection>
+  );
+}
