@@ -10,15 +10,12 @@ import { toIsoDate, type Day } from '../time/day';
  * stay positive for weeks after a loss, so the recovery days count as accounted for.
  */
 export function shouldOfferPregnancyMode(facts: FactTable, testDay: Day, today: Day): boolean {
+  if (getValue(facts, 'pregnancyTest', toIsoDate(testDay)) !== 'positive') return false;
+  const pregnancies = listPregnancies(facts);
   return (
-    getValue(facts, 'pregnancyTest', toIsoDate(testDay)) === 'positive' &&
     today - testDay < PREGNANCY_LENGTH_DAYS &&
     listCycleSpans(facts).every(({ start }) => start <= testDay) &&
-    listPregnancies(facts).every(
-      (pregnancy) =>
-        pregnancy.endDay !== null &&
-        pregnancy.endDay < testDay &&
-        !isRecoveryDay(pregnancy, testDay),
-    )
+    pregnancies.every(({ endDay }) => endDay !== null && endDay < testDay) &&
+    !isRecoveryDay(pregnancies, testDay)
   );
 }

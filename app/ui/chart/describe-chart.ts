@@ -14,7 +14,7 @@ export function getBandLabel({ kind, isPredicted }: ChartBand): string {
   return isPredicted ? 'Predicted window' : 'Fertile window';
 }
 
-export function getOvulationLabel({ isConfirmed }: OvulationMarker): string {
+export function getOvulationLabel({ isConfirmed }: Pick<OvulationMarker, 'isConfirmed'>): string {
   return isConfirmed ? 'Confirmed ovulation' : 'Estimated ovulation';
 }
 
