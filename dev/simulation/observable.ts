@@ -1,15 +1,10 @@
+import type { KeyValueStore } from '../../app/ports/storage';
 import type { Unsubscribe } from '../../app/ports/subscription';
 
 export interface Observable<Value> {
   get: () => Value;
   set: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
-}
-
-/** The subset of an MMKV instance that persistence needs. */
-export interface StringStore {
-  getString(key: string): string | undefined;
-  set(key: string, value: string): void;
 }
 
 export function createObservable<Value>(initialValue: Value): Observable<Value> {
@@ -30,11 +25,11 @@ export function createObservable<Value>(initialValue: Value): Observable<Value> 
 
 /** `Value` must be JSON-serializable. */
 export function createPersistedObservable<Value>(
-  store: StringStore,
+  store: KeyValueStore,
   key: string,
   defaultValue: Value,
 ): Observable<Value> {
-  const storedJson = store.getString(key);
+  const storedJson = store.get(key);
   const observable = createObservable<Value>(storedJson ? JSON.parse(storedJson) : defaultValue);
   observable.subscribe((value) => store.set(key, JSON.stringify(value)));
   return observable;

@@ -1,0 +1,37 @@
+import Fastify from 'fastify';
+import { z } from 'zod';
+import type { Observable } from '../simulation/observable';
+import type { BackendState } from './backend-state';
+
+const clockBodySchema = z.object({ clockOffsetMs: z.int() });
+const claimBodySchema = z.object({ pushToken: z.string() });
+
+/** The routes through which the page reads mail and pushes, and moves the server's clock. */
+export function createControlApi(state: Observable<BackendState>, runDueJobs: () => Promise<void>) {
+  const app = Fastify({ forceCloseConnections: true });
+
+  app.get('/events', (_request, reply) => {
+    reply.hijack();
+    reply.raw.writeHead(200, { 'content-type': 'text/event-stream' });
+    const sendState = () => reply.raw.write(`data: ${JSON.stringify(state.get())}\n\n`);
+    sendState();
+    reply.raw.on('close', state.subscribe(sendState));
+  });
+
+  app.post('/clock', async (request) => {
+    // Recent writes are derived at the old time, as they would be had the time really passed.
+    await runDueJobs();
+    state.set({ ...state.get(), ...clockBodySchema.parse(request.body) });
+    await runDueJobs();
+    return {};
+  });
+
+  app.post('/claim-pushes', async (request) => {
+    const { pushToken } = claimBodySchema.parse(request.body);
+    const { pushes } = state.get();
+    state.set({ ...state.get(), pushes: pushes.filter(({ to }) => to !== pushToken) });
+    return pushes.filter(({ to }) => to === pushToken);
+  });
+
+  return app;
+}

@@ -1,0 +1,47 @@
+import { selectFacts } from '../../app/state/selectors';
+import { syncWithServer } from '../../app/state/sync/sync-account';
+import { listDays, type Day } from '../../core/time/day';
+import { getInstantAt, getLocalDay, type Instant, type TimeOfDay } from '../../core/time/zone';
+import { getBodyState } from './body-state';
+import type { Simulation } from './simulation';
+import { createSleep, getWakeTime, WAKE_TIME, type SleepKind } from './sleep';
+
+export function getToday({ ports: { clock } }: Simulation): Day {
+  return getLocalDay(clock.now(), clock.getTimeZone());
+}
+
+/** Moves the server's clock and the phone's together. */
+export async function moveToInstant(simulation: Simulation, instant: Instant): Promise<void> {
+  const { store, accounts, state } = simulation;
+  // An upload in flight would have finished long before the new time.
+  await store.dispatch(syncWithServer());
+  const offsetMs = instant - Date.now();
+  await accounts.setClockOffset?.(offsetMs);
+  state.clock.set({ ...state.clock.get(), offsetMs });
+}
+
+export function moveToTime(simulation: Simulation, day: Day, time: TimeOfDay): Promise<void> {
+  return moveToInstant(simulation, getInstantAt(day, time, simulation.ports.clock.getTimeZone()));
+}
+
+/** Records `nightCount` sleeps on the bracelet, and moves to when she wakes from the last. */
+export function sleepNights(
+  simulation: Simulation,
+  nightCount: number,
+  kind: SleepKind = 'natural',
+): Promise<void> {
+  const today = getToday(simulation);
+  const facts = selectFacts(simulation.store.getState());
+  const timeZone = simulation.ports.clock.getTimeZone();
+  const { noiseScale, cycleLength } = simulation.state.wearer.get();
+  for (const day of listDays({ first: today + 1, last: today + nightCount })) {
+    const body = getBodyState(facts, day, cycleLength);
+    simulation.bracelet.addSleep(createSleep(kind, { day, timeZone, body, noiseScale }));
+  }
+  return moveToTime(simulation, today + nightCount, getWakeTime(kind));
+}
+
+/** Moves to tomorrow morning with nothing recorded. */
+export function skipNight(simulation: Simulation): Promise<void> {
+  return moveToTime(simulation, getToday(simulation) + 1, WAKE_TIME);
+}
