@@ -1,0 +1,80 @@
+import { createAccount, createReadyPhone, HOUR_MS } from '../../../test/support/connected-phone';
+import { buildFlowEdit, buildNightEdit } from '../../../test/support/fact-builders';
+import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+import { TEST_NOW } from '../../../test/support/test-phone';
+import { selectFacts, selectSaveFailure, selectUnsentCount } from '../selectors';
+import { saveImportedFacts } from './save-edits';
+
+let phone;
+
+beforeEach(async () => {
+  const backend = createLocalTestBackend();
+  phone = await createReadyPhone(backend, await createAccount(backend));
+  phone.setOnline(false);
+});
+
+const importFact = (edit) =>
+  phone.dispatch(saveImportedFacts([{ ...edit, stamp: 1, importId: 'a' }]));
+
+test('an edit and its unsent mark survive a restart', async () => {
+  phone.save(buildFlowEdit('2026-05-10', 'heavy'));
+  await phone.launch();
+  expect(phone.getValue('flow', '2026-05-10').flow).toBe('heavy');
+  expect(phone.select(selectUnsentCount)).toBe(1);
+});
+
+test.each([
+  ['future_date', buildFlowEdit('2026-05-11')],
+  ['invalid_value', { kind: 'note', id: '2026-05-10/a', value: 'x'.repeat(501) }],
+])('a save that fails with %s stores none of its edits', (failure, invalidEdit) => {
+  expect(phone.save(buildFlowEdit('2026-05-10'), invalidEdit)).toBe(false);
+  expect(phone.select(selectSaveFailure)).toBe(failure);
+  expect(phone.getValue('flow', '2026-05-10')).toBeNull();
+});
+
+test('the last of several edits to one key applies', () => {
+  phone.save(buildFlowEdit('2026-05-10', 'medium'), buildFlowEdit('2026-05-10', 'heavy'));
+  expect(phone.getValue('flow', '2026-05-10').flow).toBe('heavy');
+});
+
+test('an edit that changes nothing leaves the fact table identical', () => {
+  phone.save(buildFlowEdit('2026-05-10'));
+  const facts = phone.select(selectFacts);
+  expect(phone.save(buildFlowEdit('2026-05-10'))).toBe(true);
+  expect(phone.select(selectFacts)).toBe(facts);
+});
+
+test('an edit applies after the clock is set back', () => {
+  phone.save(buildFlowEdit('2026-05-01', 'medium'));
+  phone.ports.clock.update({ now: TEST_NOW - 48 * HOUR_MS });
+  phone.save(buildFlowEdit('2026-05-01', 'heavy'));
+  expect(phone.getValue('flow', '2026-05-01').flow).toBe('heavy');
+});
+
+test.each([
+  [3, 7.5],
+  [7.5, 3],
+])('of readings with %d and then %d valid hours, the longer is kept', (firstHours, secondHours) => {
+  phone.save(buildNightEdit('2026-05-10', { validHours: firstHours }));
+  phone.save(buildNightEdit('2026-05-10', { validHours: secondHours }));
+  expect(phone.getValue('night', '2026-05-10/BR-00A1').validHours).toBe(7.5);
+});
+
+test('an imported fact does not replace her own entry', () => {
+  phone.save(buildFlowEdit('2026-05-01', 'heavy'));
+  importFact(buildFlowEdit('2026-05-01', 'light'));
+  expect(phone.getValue('flow', '2026-05-01').flow).toBe('heavy');
+});
+
+test('re-entering an imported value detaches it from the import', () => {
+  importFact(buildFlowEdit('2026-05-01'));
+  phone.save(buildFlowEdit('2026-05-01'));
+  expect(phone.readFacts()['flow/2026-05-01']).not.toHaveProperty('importId');
+});
+
+test('a note in any script, U+FFFD included, survives a restart', async () => {
+  const value = 'Żółć, боль, 痛み \uFFFD "quoted"\n\\';
+  phone.save({ kind: 'note', id: '2026-05-10/a', value });
+  await phone.launch();
+  expect(phone.getValue('note', '2026-05-10/a')).toBe(value);
+});

@@ -1,0 +1,20 @@
+import { createLocalBackend } from '../../dev/stand-ins/local-backend';
+import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
+import { createTestClock } from './test-phone';
+
+/** The on-device stand-ins, shared between phones as a server would be. */
+export function createLocalTestBackend() {
+  const clock = createTestClock();
+  const mails = [];
+  return {
+    ...createLocalBackend({
+      storage: createMemoryStorage(),
+      clock,
+      isOnline: () => true,
+      sendMail: (mail) => mails.push(mail),
+    }),
+    findMailedCode: (email) => mails.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0],
+    advanceTime: (durationMs) => clock.update({ now: clock.now() + durationMs }),
+    async close() {},
+  };
+}
