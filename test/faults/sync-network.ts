@@ -1,0 +1,50 @@
+import { ServiceError } from '../../app/ports/service-error';
+import { flushPromises } from '../support/connected-phone';
+
+const LOSS_PERCENT = 20;
+const DUPLICATION_PERCENT = 10;
+const SYNC_METHOD_NAMES = ['uploadFacts', 'pullFacts'];
+
+/**
+ * Holds each sync request and response until `deliverNext` picks it at random. `getRandomInt(n)`
+ * returns an integer from 0 to n - 1.
+ */
+export function createUnreliableNetwork(getRandomInt) {
+  const messages = [];
+  let isReliable = false;
+
+  const isDrawn = (percent) => !isReliable && getRandomInt(100) < percent;
+
+  function sendRequest(call) {
+    return new Promise((resolve, reject) => {
+      const drop = () => reject(new ServiceError('unreachable'));
+      async function deliver() {
+        const response = call();
+        await response.catch(() => {});
+        messages.push({ deliver: () => resolve(response), drop });
+      }
+      messages.push({ deliver, drop });
+      if (isDrawn(DUPLICATION_PERCENT)) messages.push({ deliver, drop: () => {} });
+    });
+  }
+
+  async function deliverNext() {
+    if (messages.length === 0) return;
+    const [message] = messages.splice(getRandomInt(messages.length), 1);
+    await (isDrawn(LOSS_PERCENT) ? message.drop() : message.deliver());
+    await flushPromises();
+  }
+
+  return {
+    deliverNext,
+
+    intercept: (call, methodName) =>
+      !isReliable && SYNC_METHOD_NAMES.includes(methodName) ? sendRequest(call) : call(),
+
+    /** Delivers the held messages, and every later one at once. */
+    async repair() {
+      isReliable = true;
+      while (messages.length > 0) await deliverNext();
+    },
+  };
+}
