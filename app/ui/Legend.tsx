@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 export interface LegendEntry {
   label: string;
@@ -11,11 +13,15 @@ export interface LegendEntry {
 }
 
 export function Legend({ entries }: { entries: LegendEntry[] }) {
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '48%';
   return (
-    <Row role="list" aria-label="Legend" wrap style={styles.legend}>
+    <Row role="list" aria-label="Legend" align="flex-start" wrap>
       {entries.map(({ label, swatch, value }) => (
-        <Row key={label} role="listitem" accessible style={styles.entry}>
-          <View aria-hidden>{swatch}</View>
+        <Row key={label} role="listitem" accessible align="flex-start" style={{ width }}>
+          <View aria-hidden style={styles.swatch}>
+            {swatch}
+          </View>
           <Text variant="caption" color="textMuted">
             {label}
             {value !== undefined && <Text variant="caption">{` ${value}`}</Text>}
@@ -27,6 +33,5 @@ export function Legend({ entries }: { entries: LegendEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.lg },
-  entry: { maxWidth: '100%' },
+  swatch: { width: SPACE.lg, height: SPACE.lg, alignItems: 'center', justifyContent: 'center' },
 });

@@ -56,7 +56,10 @@ export function listComparisonSpans(facts: FactTable, span: CycleSpan): CycleSpa
     .reverse();
 }
 
-/** The chart of `span`, plus one series for each of `comparisonSpans`, aligned on cycle days. */
+/**
+ * The chart of `span`, plus one series for each of `comparisonSpans`, aligned on cycle days. It has
+ * no baseline, because each cycle has its own.
+ */
 export function buildOverlayChart(
   facts: FactTable,
   span: CycleSpan,
@@ -84,5 +87,10 @@ export function buildOverlayChart(
       values: cycleDays.map((cycleDay) => valuesByDay.get(start + cycleDay - 1) ?? null),
     };
   });
-  return { ...chart, xRange: { first, last }, series: [...paddedSeries, ...comparisonSeries] };
+  return {
+    ...chart,
+    baseline: null,
+    xRange: { first, last },
+    series: [...paddedSeries, ...comparisonSeries],
+  };
 }

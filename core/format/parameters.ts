@@ -47,3 +47,21 @@ export function formatChangeMagnitude(
   const magnitude = formatParameterNumber(parameter, Math.abs(change));
   return `${magnitude} ${getChangeUnit(parameter, unit)}`.trimEnd();
 }
+
+/**
+ * Subtracts the rounded values, so that the three figures add up when shown together. Temperature
+ * is not rounded first, so that it equals the deviation on Today and in reports.
+ */
+export function formatChangeFromBaseline(
+  parameter: ParameterId,
+  value: number,
+  baseline: number,
+  unit: TemperatureUnit,
+): string {
+  const { decimals } = PARAMETERS[parameter];
+  const change =
+    parameter === 'temperature'
+      ? value - baseline
+      : roundDecimal(value, decimals) - roundDecimal(baseline, decimals);
+  return formatParameterChange(parameter, change, unit);
+}

@@ -17,7 +17,11 @@ interface BeadLook {
 
 const ACTUAL_LOOKS: Record<Phase['kind'], BeadLook> = {
   period: { text: 'onPeriod', fill: 'period' },
-  fertile: { text: 'accent', fill: 'accentTint' },
+  fertile: {
+    text: 'accent',
+    fill: 'accentTint',
+    border: { color: 'fertile', width: 1, style: 'solid' },
+  },
   peak: { text: 'onAccent', fill: 'accent' },
 };
 

@@ -9,8 +9,7 @@ import { DAY_MARKS, DayMarkIcon, MARK_SIZE } from './day-marks';
 import { DayBead, type BeadPhase } from './DayBead';
 import { describeDay } from './describe-day';
 
-export const DAY_CELL_HEIGHT = 58;
-const BEAD_SIZE = 36;
+const BEAD_SIZE = 34;
 const MAX_MARK_COUNT = 3;
 
 const SELECTED_PHASE: BeadPhase = { kind: 'period', isPredicted: false };
@@ -46,6 +45,7 @@ export function DayCell({
       style={[
         styles.cell,
         isToday && { backgroundColor: colors.surface, borderColor: colors.text },
+        isSelected && { backgroundColor: colors.periodTint },
       ]}
     >
       <DayBead
@@ -65,10 +65,9 @@ export function DayCell({
 
 const styles = StyleSheet.create({
   cell: {
-    height: DAY_CELL_HEIGHT,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACE.xxs,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: 'transparent',

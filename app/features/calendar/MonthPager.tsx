@@ -1,16 +1,16 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet } from 'react-native';
 import { getMonth, getMonthRange, listWeeks, type Month } from '../../../core/calendar/month';
 import { formatDay } from '../../../core/format/dates';
 import type { Day, DayRange } from '../../../core/time/day';
 import { useToday } from '../../state/hooks';
-import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
 import { Row, Stack } from '../../ui/layout';
 import { PagerHeader } from '../../ui/PagerHeader';
 import { Text } from '../../ui/Text';
 import { WindowedPager } from '../../ui/WindowedPager';
 import { MAX_GRID_FONT_SCALE } from './DayBead';
-import { DAY_CELL_HEIGHT } from './DayCell';
-import { MonthGrid } from './MonthGrid';
+import { MonthGrid, WEEK_HEIGHT } from './MonthGrid';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -43,10 +43,9 @@ export function MonthPager({
         pageNoun="month"
         action={
           month !== currentMonth && (
-            <Button
-              variant="plain"
-              size="small"
-              label="Today"
+            <IconButton
+              icon={Undo2}
+              label="Show this month"
               onPress={() => onMonthChange(currentMonth)}
             />
           )
@@ -69,7 +68,7 @@ export function MonthPager({
         </Row>
         <WindowedPager
           {...position}
-          height={listWeeks(month).length * DAY_CELL_HEIGHT}
+          height={listWeeks(month).length * WEEK_HEIGHT}
           renderPage={(page) => (
             <MonthGrid
               month={page}

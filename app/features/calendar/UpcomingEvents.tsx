@@ -14,7 +14,7 @@ const EVENT_TEXTS: Record<
   { icon: LucideIcon; label: string; prefix: string }
 > = {
   period: { icon: Droplet, label: 'Next period', prefix: 'Likely to start' },
-  window: { icon: Sprout, label: 'Fertile window', prefix: 'Likely' },
+  window: { icon: Sprout, label: 'Fertile window', prefix: 'About' },
   due_date: { icon: Heart, label: 'Due date', prefix: 'Around' },
 };
 

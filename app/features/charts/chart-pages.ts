@@ -80,7 +80,7 @@ function buildOverlayView({ facts, parameter, today }: ChartQuery, span: CycleSp
     xAxis: createCycleAxis(span),
     seriesLabels: [
       ...NIGHTLY_SERIES_LABELS,
-      ...comparisonSpans.map(({ start }) => `Cycle from ${formatDay(start)}`),
+      ...comparisonSpans.map(({ start }) => `${formatDay(start)} cycle`),
     ],
   };
 }

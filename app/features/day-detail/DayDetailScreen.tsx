@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pen from 'lucide-react-native/icons/pen';
 import { useMemo } from 'react';
 import { listCalendarDays } from '../../../core/calendar/calendar-days';
-import { getDayLog } from '../../../core/calendar/day-log';
+import { getDayLog, type DayLog } from '../../../core/calendar/day-log';
 import { formatDay } from '../../../core/format/dates';
 import { getNight } from '../../../core/nights/nights';
 import type { MainScreenProps } from '../../navigation/routes';
@@ -24,6 +24,11 @@ import { NightSection } from './NightSection';
 /** Further back than this, the year is more useful in the title than the weekday. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
+function summarizeLog(log: DayLog): string {
+  const lines = [listEntryLabels(log).join(' · '), ...log.notes.map(({ text }) => text)];
+  return lines.filter(Boolean).join('\n') || 'Add symptoms, a test, sex or a note';
+}
+
 export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetail'>) {
   const { day } = route.params;
   const facts = useFacts();
@@ -34,7 +39,6 @@ export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetai
     () => listCalendarDays(facts, { first: day, last: day }, today).flatMap(listCycleLabels),
     [facts, day, today],
   );
-  const entryLabels = listEntryLabels(getDayLog(facts, day));
 
   return (
     <DetailScreen
@@ -68,8 +72,8 @@ export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetai
           <ListSection>
             <ListRow
               icon={Pen}
-              label="Symptoms, tests and sex"
-              description={entryLabels.join(' · ') || 'Nothing logged'}
+              label="Your log"
+              description={summarizeLog(getDayLog(facts, day))}
               onPress={() => navigation.navigate('Log', { day })}
             />
           </ListSection>

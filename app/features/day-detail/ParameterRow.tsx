@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  formatParameterChange,
-  formatParameterNumber,
-  formatParameterValue,
-} from '../../../core/format/parameters';
+import { formatChangeFromBaseline, formatParameterNumber } from '../../../core/format/parameters';
 import type { NightSummary } from '../../../core/status/night-summary';
 import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
 import type { TemperatureUnit } from '../../../core/units/temperature';
@@ -43,10 +39,10 @@ export function ParameterRow({ parameter, summary, unit, children }: ParameterRo
       {value !== null && baseline !== null && (
         <Row justify="space-between" wrap style={styles.line}>
           <Text variant="small" color="textMuted">
-            Baseline {formatParameterValue(parameter, baseline, unit)}
+            Baseline {formatParameterNumber(parameter, baseline)}
           </Text>
           <Text variant="small" color="textMuted">
-            {formatParameterChange(parameter, value - baseline, unit)}
+            {formatChangeFromBaseline(parameter, value, baseline, unit)}
           </Text>
         </Row>
       )}

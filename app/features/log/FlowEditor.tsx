@@ -1,27 +1,32 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { getDayLog } from '../../../core/calendar/day-log';
 import { FLOWS } from '../../../core/facts/fact-kinds';
-import { FLOW_LABELS } from '../../../core/format/log-labels';
 import { createFlowEdits } from '../../../core/periods/period-edits';
 import type { Day } from '../../../core/time/day';
 import { useFacts, useSaveEdits } from '../../state/hooks';
 import { Stack } from '../../ui/layout';
-import { SingleChoiceChips } from './chip-groups';
+import { ChipGroup } from './chip-groups';
+import { FlowOption } from './FlowOption';
 import { FlowRoleNotice } from './FlowRoleNotice';
 
 export function FlowEditor({ day }: { day: Day }) {
   const facts = useFacts();
   const saveEdits = useSaveEdits();
+  const loggedFlow = getDayLog(facts, day).flow;
   return (
     <Stack>
-      <SingleChoiceChips
-        title="Flow"
-        icon={Droplet}
-        values={FLOWS}
-        labels={FLOW_LABELS}
-        value={getDayLog(facts, day).flow}
-        onChange={(flow) => saveEdits(createFlowEdits(facts, day, flow))}
-      />
+      <ChipGroup title="Flow" icon={Droplet} gap="xs">
+        {FLOWS.map((flow) => (
+          <FlowOption
+            key={flow}
+            flow={flow}
+            isSelected={flow === loggedFlow}
+            onPress={() =>
+              saveEdits(createFlowEdits(facts, day, flow === loggedFlow ? null : flow))
+            }
+          />
+        ))}
+      </ChipGroup>
       <FlowRoleNotice day={day} />
     </Stack>
   );

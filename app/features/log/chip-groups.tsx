@@ -4,17 +4,20 @@ import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import type { SpaceName } from '../../ui/theme';
 
 interface ChipGroupProps {
   title: string;
   icon: LucideIcon;
   hint?: string;
+  gap?: SpaceName;
 }
 
 export function ChipGroup({
   title,
   icon,
   hint,
+  gap = 'sm',
   children,
 }: ChipGroupProps & { children: ReactNode }) {
   return (
@@ -30,7 +33,9 @@ export function ChipGroup({
           {hint}
         </Text>
       )}
-      <Row wrap>{children}</Row>
+      <Row gap={gap} wrap>
+        {children}
+      </Row>
     </Stack>
   );
 }

@@ -4,12 +4,12 @@ import { getSeriesValue } from '../../../core/charts/chart-data';
 import { formatParameterNumber } from '../../../core/format/parameters';
 import { Legend, type LegendEntry } from '../Legend';
 import { useColors } from '../use-colors';
-import { BASELINE_STYLE, getLineStyle, type LineStyle } from './chart-styles';
+import { BASELINE_STYLE, getSeriesStyle, type LineStyle } from './chart-styles';
 import type { ChartView } from './chart-view';
 import { getBandLabel, getOvulationLabel } from './describe-chart';
 import { BandRect, DropMark, OvulationMark } from './marks';
 
-const SIZE = 18;
+const SIZE = 16;
 const CENTER = SIZE / 2;
 
 function Swatch({ children }: { children: ReactNode }) {
@@ -47,11 +47,11 @@ export function ChartLegend({
   x: number;
 }) {
   const formatValue = (value: number | null) =>
-    value === null ? '–' : formatParameterNumber(parameter, value);
+    value === null ? undefined : formatParameterNumber(parameter, value);
 
   const lines: LegendEntry[] = chart.series.map((series, index) => ({
     label: seriesLabels[index] ?? '',
-    swatch: <LineSwatch {...getLineStyle(chart, series)} />,
+    swatch: <LineSwatch {...getSeriesStyle(chart, series)} />,
     value: series.role === 'primary' ? undefined : formatValue(getSeriesValue(chart, series, x)),
   }));
   if (chart.baseline !== null) {

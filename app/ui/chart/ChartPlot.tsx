@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { LineChart, type LayoutDebugModel } from 'react-native-chart-kit/v2';
 import { shallowEqual } from 'react-redux';
-import { hasEnoughValues } from '../../../core/charts/chart-data';
-import { countPoints, MIN_VISIBLE_POINTS } from '../../../core/charts/viewport';
+import { findLatestX, hasEnoughValues } from '../../../core/charts/chart-data';
+import { MIN_VISIBLE_POINTS } from '../../../core/charts/viewport';
 import { Stack } from '../layout';
 import { Text } from '../Text';
 import { SPACE, TYPE } from '../theme';
@@ -20,7 +20,6 @@ export const CHART_PLOT_HEIGHT = 244;
 /** Added to chart-kit's own bottom padding to hold the x ticks. */
 const X_AXIS_HEIGHT = 18;
 const MAX_AXIS_FONT_SCALE = 1.4;
-const MAX_SPARSE_POINT_COUNT = 50;
 
 interface ChartPlotProps {
   view: ChartView;
@@ -38,13 +37,12 @@ export function ChartPlot({ view, controls }: ChartPlotProps) {
   const viewport = controls?.viewport ?? xRange;
   const selectedX = controls?.selectedX ?? null;
   const fontSize = TYPE.caption.fontSize * Math.min(fontScale, MAX_AXIS_FONT_SCALE);
-  const isDense = countPoints(viewport) > MAX_SPARSE_POINT_COUNT;
   const chartKitProps = useMemo(
     () => ({
-      ...buildChartKitProps(view, { colors, fontSize, isDense }),
+      ...buildChartKitProps(view, colors, fontSize),
       accessibilityLabel: describeChart(view),
     }),
-    [view, colors, fontSize, isDense],
+    [view, colors, fontSize],
   );
   const panHandlers = usePanHandlers(controls, xRange, plot?.width ?? width);
 
@@ -87,8 +85,8 @@ export function ChartPlot({ view, controls }: ChartPlotProps) {
           {...chartKitProps}
           width={width}
           height={CHART_PLOT_HEIGHT - X_AXIS_HEIGHT}
-          // -1 selects nothing; with undefined, chart-kit would keep a selection of its own.
-          selectedIndex={selectedX === null ? -1 : selectedX - xRange.first}
+          onLayoutDebug={updatePlot}
+          selectedIndex={(selectedX ?? findLatestX(view.chart)) - xRange.first}
           interaction={{
             mode: 'tap',
             deselectOnOutsidePress: false,

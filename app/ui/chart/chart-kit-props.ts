@@ -3,7 +3,7 @@ import { getYDomain } from '../../../core/charts/axes';
 import type { ChartData } from '../../../core/charts/chart-data';
 import { listDays } from '../../../core/time/day';
 import { FONTS, type Colors } from '../theme';
-import { BASELINE_STYLE, getLineStyle } from './chart-styles';
+import { BASELINE_STYLE, getSeriesStyle } from './chart-styles';
 import type { ChartView } from './chart-view';
 
 /** One x, with the value of each series under that series' key. */
@@ -11,13 +11,6 @@ type Row = Record<string, number | null>;
 
 /** In multiples of the font size. It is fixed so that the plot keeps its place between charts. */
 const Y_LABEL_WIDTH = 2.6;
-
-interface ChartLook {
-  colors: Colors;
-  fontSize: number;
-  /** Whether the visible points are too close together for full-size dots. */
-  isDense: boolean;
-}
 
 function buildRows(chart: ChartData): Row[] {
   return listDays(chart.xRange).map((x, pointIndex) => ({
@@ -31,31 +24,26 @@ function buildRows(chart: ChartData): Row[] {
   }));
 }
 
-function buildSeries(chart: ChartData, { colors, isDense }: ChartLook): LineChartSeries<Row>[] {
-  const scale = isDense ? 0.55 : 1;
-  const lines = chart.series.map((series, index) => {
-    const { color, width, dash } = getLineStyle(chart, series);
-    const radius = (series.role === 'primary' ? 2.75 : 1.25) * scale;
-    return {
-      yKey: `${series.role}-${index}`,
+function buildSeries(chart: ChartData, colors: Colors): LineChartSeries<Row>[] {
+  return chart.series
+    .map((series, index) => ({ ...getSeriesStyle(chart, series), role: series.role, index }))
+    .sort((left, right) => left.zIndex - right.zIndex)
+    .map(({ role, index, color, width, dash, dotRadius }) => ({
+      yKey: `${role}-${index}`,
       color: colors[color],
-      strokeWidth: width * scale,
+      strokeWidth: width,
       strokeDasharray: dash,
-      curve: series.role === 'trend' ? ('monotone' as const) : ('linear' as const),
-      // Without a dot, a value between two gaps would be invisible.
-      dot: series.role !== 'trend' && { radius, fill: 'series', strokeWidth: 0 },
-    };
-  });
-  // chart-kit paints in order, and the primary series belongs on top.
-  return lines.reverse();
+      curve: role === 'trend' ? 'monotone' : 'linear',
+      dot: dotRadius !== undefined && { radius: dotRadius, fill: 'series', strokeWidth: 0 },
+    }));
 }
 
 /** Translates a chart into the chart-kit props that do not depend on size or gestures. */
 export function buildChartKitProps(
   { chart, parameter, unit }: ChartView,
-  look: ChartLook,
+  colors: Colors,
+  fontSize: number,
 ): Omit<LineChartProps<Row>, 'width' | 'height'> {
-  const { colors, fontSize } = look;
   const [min, max] = getYDomain(chart, parameter, unit);
   // chart-kit divides the axis into about four steps.
   const decimals = Math.max(0, Math.ceil(-Math.log10((max - min) / 4)));
@@ -68,7 +56,7 @@ export function buildChartKitProps(
   return {
     data: buildRows(chart),
     xKey: 'x',
-    series: buildSeries(chart, look),
+    series: buildSeries(chart, colors),
     referenceLines: chart.baseline === null ? [] : [{ ...baseline, y: chart.baseline }],
     yDomain: [min, max],
     yAxisLabelWidth: fontSize * Y_LABEL_WIDTH,

@@ -1,4 +1,5 @@
 import type { ChartBand, ChartData, ChartSeries } from '../../../core/charts/chart-data';
+import { countPoints } from '../../../core/charts/viewport';
 import type { ColorName } from '../theme';
 
 export interface LineStyle {
@@ -7,13 +8,29 @@ export interface LineStyle {
   dash?: number[];
 }
 
-const LINE_STYLES: Record<ChartSeries['role'], LineStyle> = {
-  primary: { color: 'accent', width: 1.75 },
-  trend: { color: 'fertile', width: 4.5 },
-  comparison: { color: 'textMuted', width: 1.5, dash: [5, 4] },
+interface SeriesStyle extends LineStyle {
+  /** Without a dot, a value between two gaps would be invisible. */
+  dotRadius?: number;
+  zIndex: number;
+}
+
+/** Beyond this many points, single nights read as noise. */
+const MAX_SPARSE_POINT_COUNT = 60;
+
+const SERIES_STYLES: Record<ChartSeries['role'], SeriesStyle> = {
+  primary: { color: 'accent', width: 1.75, dotRadius: 2.75, zIndex: 2 },
+  trend: { color: 'fertile', width: 4.5, zIndex: 0 },
+  comparison: { color: 'outline', width: 1.25, dotRadius: 1.25, zIndex: 1 },
 };
 
-const OLDER_COMPARISON_STYLE: LineStyle = { color: 'outline', width: 2, dash: [0.1, 4] };
+/** A dense chart emphasises the trend. */
+const DENSE_SERIES_STYLES: Record<ChartSeries['role'], SeriesStyle> = {
+  primary: { color: 'fertile', width: 1, dotRadius: 1.5, zIndex: 2 },
+  trend: { color: 'accent', width: 2.25, zIndex: 3 },
+  comparison: { color: 'outline', width: 0.75, dotRadius: 0.75, zIndex: 1 },
+};
+
+const DOTTED_LINE = { width: 1.75, dash: [0.1, 4] };
 
 export const BASELINE_STYLE: LineStyle = { color: 'outline', width: 1, dash: [3, 4] };
 
@@ -22,7 +39,10 @@ export const BAND_COLORS: Record<ChartBand['kind'], { fill: ColorName; edge: Col
   fertile: { fill: 'accentTint', edge: 'accent' },
 };
 
-export function getLineStyle(chart: ChartData, series: ChartSeries): LineStyle {
+/** The second series of a role is dotted, so that colour is not needed to tell the two apart. */
+export function getSeriesStyle(chart: ChartData, series: ChartSeries): SeriesStyle {
+  const isDense = countPoints(chart.xRange) > MAX_SPARSE_POINT_COUNT;
+  const style = (isDense ? DENSE_SERIES_STYLES : SERIES_STYLES)[series.role];
   const firstOfRole = chart.series.find(({ role }) => role === series.role);
-  return series === firstOfRole ? LINE_STYLES[series.role] : OLDER_COMPARISON_STYLE;
+  return series === firstOfRole ? style : { ...style, ...DOTTED_LINE };
 }
