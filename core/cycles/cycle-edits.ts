@@ -5,7 +5,7 @@ import { toIsoDate, type Day } from '../time/day';
 import { getExpectedCycleLength, isClosedCycle, listRecentCycles } from './cycle-length';
 import { listCycleSpans } from './cycle-spans';
 
-/** Snapshots the old typed length for each closed cycle that used it, so its window stays put. */
+/** Snapshots the old typed length for each closed cycle that used it, to preserve its window. */
 export function createCycleSettingsEdits(
   facts: FactTable,
   settings: FactValue<'cycleSettings'>,

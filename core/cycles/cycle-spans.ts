@@ -21,7 +21,7 @@ function listCycleStarts(bleed: Bleed, previousStart: Day, pregnancies: Pregnanc
   const startsByRule =
     !bleed.isMarkedNotPeriod &&
     bleed.first - previousStart >= MIN_CYCLE_LENGTH &&
-    !pregnancies.some((pregnancy) => isRecoveryDay(pregnancy, bleed.first));
+    !isRecoveryDay(pregnancies, bleed.first);
   const candidates = startsByRule
     ? [bleed.first, ...bleed.markedPeriodDays]
     : bleed.markedPeriodDays;

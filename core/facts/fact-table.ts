@@ -1,4 +1,4 @@
-import { MS_PER_DAY, toIsoDate, type DayRange } from '../time/day';
+import { MS_PER_DAY, toIsoDate, type Day, type DayRange } from '../time/day';
 import type { Fact, FactKind, FactValue } from './fact';
 
 /** The facts of one kind whose ids share a prefix (for dated kinds, a month), by id. */
@@ -21,13 +21,17 @@ export function getPartitionKey(id: string): string {
   return id.slice(0, 'YYYY-MM'.length);
 }
 
+function getMonthIndex(day: Day): number {
+  const date = new Date(day * MS_PER_DAY);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
+}
+
 /** Returns the key of each month that `range` touches, in order. */
 export function listPartitionKeys(range: DayRange): string[] {
   const keys: string[] = [];
-  const month = new Date(range.first * MS_PER_DAY);
-  while (month.getTime() <= range.last * MS_PER_DAY) {
-    keys.push(getPartitionKey(month.toISOString()));
-    month.setUTCMonth(month.getUTCMonth() + 1, 1);
+  const lastIndex = getMonthIndex(range.last);
+  for (let index = getMonthIndex(range.first); index <= lastIndex; index++) {
+    keys.push(`${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`);
   }
   return keys;
 }

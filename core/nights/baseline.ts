@@ -22,7 +22,7 @@ export interface Baseline {
 }
 
 /** The night to be judged. Its baseline holds only earlier nights from the same bracelet. */
-export interface BaselineTarget {
+interface BaselineTarget {
   day: Day;
   deviceId: string;
 }

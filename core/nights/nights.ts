@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
+import type { FactValue } from '../facts/fact';
 import { listPartitionKeys, type FactTable, type Partition } from '../facts/fact-table';
 import { isInRange, toDay, type Day, type DayRange } from '../time/day';
-import type { FactValue } from '../facts/fact';
 import type { Measurement, NightRecord } from './night-record';
 
 export const MIN_VALID_HOURS = 4;
@@ -19,26 +19,34 @@ function compareRecords(left: NightRecord, right: NightRecord): number {
   return right.validHours - left.validHours || (left.deviceId < right.deviceId ? -1 : 1);
 }
 
+// Memoized so that a Night keeps its identity, which the forecast's caches are keyed on.
+const createNight = weakMapMemoize((record: NightRecord, exclusion: Night['exclusion']): Night => ({
+  ...record,
+  day: toDay(record.nightDate),
+  quality: record.validHours >= MIN_VALID_HOURS ? 'valid' : 'insufficient',
+  exclusion,
+}));
+
 // Memoized by month, so a new night invalidates one month and not the whole history.
 const listNightsOfMonth = weakMapMemoize(
   (nights: Partition<'night'> = {}, exclusions: Partition<'nightExclusion'> = {}): Night[] =>
     Object.values(nights)
-      .flatMap((fact) => fact.value ?? [])
+      .map((fact) => fact.value)
+      .filter((record) => record !== null)
       .sort(compareRecords)
       .filter((record, index, records) => record.nightDate !== records[index - 1]?.nightDate)
-      .map((record) => ({
-        ...record,
-        day: toDay(record.nightDate),
-        quality: record.validHours >= MIN_VALID_HOURS ? 'valid' : 'insufficient',
-        exclusion: exclusions[record.nightDate]?.value ?? null,
-      })),
+      .map((record) => createNight(record, exclusions[record.nightDate]?.value ?? null)),
 );
 
 /** Returns one night a date, oldest first. Of two bracelets, the one with more validHours wins. */
 export function listNights(facts: FactTable, range: DayRange): Night[] {
-  return listPartitionKeys(range)
-    .flatMap((month) => listNightsOfMonth(facts.night?.[month], facts.nightExclusion?.[month]))
-    .filter((night) => isInRange(night.day, range));
+  const nights: Night[] = [];
+  for (const month of listPartitionKeys(range)) {
+    for (const night of listNightsOfMonth(facts.night?.[month], facts.nightExclusion?.[month])) {
+      if (isInRange(night.day, range)) nights.push(night);
+    }
+  }
+  return nights;
 }
 
 export function getNight(facts: FactTable, day: Day): Night | null {

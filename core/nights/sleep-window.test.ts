@@ -2,7 +2,7 @@ import { buildFactTable, buildNightEdit } from '../../test/support/fact-builders
 import { createSettingEdit } from '../facts/settings';
 import { toDay } from '../time/day';
 import { getNight } from './nights';
-import { getInsufficientReason } from './sleep-window';
+import { getInsufficientReason, getSleepWindowHours } from './sleep-window';
 
 function getReason(overrides, settingEdits = []) {
   const facts = buildFactTable([
@@ -50,4 +50,13 @@ test.each([
   ['a record without times', {}],
 ])('%s has too few hours', (_description, sleep) => {
   expect(getReason(sleep)).toEqual({ code: 'too_few_hours' });
+});
+
+test.each([
+  ['20:00', '12:00', 16],
+  ['04:10', '08:10', 4],
+  ['09:45', '10:15', 0.5],
+  ['09:00', '09:00', 24],
+])('a window from %s to %s lasts %d hours', (start, end, hours) => {
+  expect(getSleepWindowHours({ start, end })).toBe(hours);
 });

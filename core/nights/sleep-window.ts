@@ -30,10 +30,15 @@ function getSleepInterval({ sleepStart, sleepEnd }: Night, timeZone: string): Ho
   return { start, end: start + DateTime.fromISO(sleepEnd, options).diff(startTime).as('hours') };
 }
 
+/** A window whose `end` equals its `start` lasts 24 hours. */
+export function getSleepWindowHours({ start, end }: SleepWindow): number {
+  const hours = Duration.fromISOTime(end).minus(Duration.fromISOTime(start)).as('hours');
+  return hours > 0 ? hours : hours + HOURS_PER_DAY;
+}
+
 function getHoursInWindow(sleep: HourInterval, window: SleepWindow): number {
   const start = Duration.fromISOTime(window.start).as('hours');
-  const clockEnd = Duration.fromISOTime(window.end).as('hours');
-  const end = clockEnd > start ? clockEnd : clockEnd + HOURS_PER_DAY;
+  const end = start + getSleepWindowHours(window);
   return [-HOURS_PER_DAY, 0, HOURS_PER_DAY]
     .map((offset) => Math.min(sleep.end, end + offset) - Math.max(sleep.start, start + offset))
     .reduce((sum, overlap) => sum + Math.max(0, overlap), 0);

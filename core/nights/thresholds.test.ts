@@ -1,6 +1,6 @@
 import { getPercentChange, isAtLeast, isAtMost, roundDecimal } from './thresholds';
 
-test('a rise of exactly 0.2 °C reaches the threshold, and 0.19 does not, at every baseline', () => {
+test('at every baseline, a rise of 0.2 °C reaches the threshold and 0.19 does not', () => {
   for (let hundredths = 3000; hundredths <= 3900; hundredths++) {
     const baseline = hundredths / 100;
     expect(isAtLeast((hundredths + 20) / 100 - baseline, 0.2)).toBe(true);

@@ -5,7 +5,7 @@ import { SINGLETON_ID } from '../facts/fact-kinds';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { getProfile, getSetting } from '../facts/settings';
 import type { Outlook } from '../fertility/outlook';
-import { listPregnancies } from '../pregnancy/pregnancy';
+import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
 import { MS_PER_DAY, toDay, toIsoDate, type Day } from '../time/day';
 import { SOURCES, type Notice } from './notice';
 
@@ -28,6 +28,7 @@ function getLastPregnancyEnd(facts: FactTable, today: Day): Day {
 }
 
 export function findPositiveTestNotice(facts: FactTable, today: Day): Notice | null {
+  if (getActivePregnancy(facts, today)) return null;
   const lastPeriodDay = getOpenCycleSpan(facts, today)?.start ?? null;
   const first = Math.max(
     today - TEST_LOOKBACK_DAYS,

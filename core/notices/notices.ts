@@ -18,9 +18,7 @@ import { findSleepWindowNotice } from './sleep-window-notice';
 
 function listModeNotices(facts: FactTable, today: Day): (Notice | null)[] {
   const tracking = deriveTrackingState(facts, today);
-  if (tracking.mode === 'pregnant') return [];
-
-  // A positive test makes every notice about periods or trying beside the point.
+  // A positive test supersedes every notice about periods or trying to conceive.
   const positiveTest = findPositiveTestNotice(facts, today);
   if (positiveTest || tracking.mode !== 'cycle') return [positiveTest];
   return [
@@ -33,7 +31,7 @@ function listModeNotices(facts: FactTable, today: Day): (Notice | null)[] {
   ];
 }
 
-/** Returns the notices that she has not dismissed, the most pressing first. */
+/** Returns the notices that she has not dismissed, highest priority first. */
 export function listNotices(facts: FactTable, today: Day): Notice[] {
   return [...listModeNotices(facts, today), findSleepWindowNotice(facts, today)]
     .filter((notice) => notice !== null)

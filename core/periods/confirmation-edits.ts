@@ -2,22 +2,23 @@ import { getOpenCycleSpan, listCycleSpans, MIN_CYCLE_LENGTH } from '../cycles/cy
 import { findBleed } from '../cycles/bleeds';
 import type { FactEdit } from '../facts/fact';
 import { getValue, type FactTable } from '../facts/fact-table';
-import { getActivePregnancy } from '../pregnancy/pregnancy';
+import { listPregnancies } from '../pregnancy/pregnancy';
+import { isRecoveryDay } from '../pregnancy/recovery';
 import { toIsoDate, type Day } from '../time/day';
 import { listRejections } from './period-confirmation';
 import { createOverrideDeletions } from './period-edits';
 
 const REASK_DAYS = 2;
-export const SNOOZE_DAYS = 7;
+const SNOOZE_DAYS = 7;
 
 /** Later rejections in a cycle act as snoozes, so a long cycle does not ask every other day. */
 const MAX_SHORT_REASK_COUNT = 3;
 
-/** Returns no edits when the answer is stale: the period is already logged, or she is pregnant. */
+/** Returns no edits when the answer is stale: the period is already logged, or no cycle is open. */
 export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): FactEdit[] {
   const lastStart = listCycleSpans(facts).at(-1)?.start ?? -Infinity;
-  if (periodStart - lastStart < MIN_CYCLE_LENGTH || getActivePregnancy(facts, periodStart))
-    return [];
+  const isAlreadyLogged = periodStart - lastStart < MIN_CYCLE_LENGTH;
+  if (isAlreadyLogged || !getOpenCycleSpan(facts, periodStart)) return [];
 
   const id = toIsoDate(periodStart);
   const override: FactEdit = { kind: 'periodOverride', id, value: 'period' };
@@ -25,8 +26,10 @@ export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): Fa
   if (loggedFlow !== 'none') return [override];
 
   const flow: FactEdit = { kind: 'flow', id, value: { flow: 'medium', source: 'confirmation' } };
-  // Flow that joins an existing bleed would not start a cycle by itself.
-  return findBleed(facts, periodStart) ? [flow, override] : [flow];
+  // Flow that joins a bleed, or follows a pregnancy closely, would not start a cycle by itself.
+  const needsOverride =
+    findBleed(facts, periodStart) !== null || isRecoveryDay(listPregnancies(facts), periodStart);
+  return needsOverride ? [flow, override] : [flow];
 }
 
 /** Keeps any flow that she entered herself. */

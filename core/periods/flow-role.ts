@@ -28,7 +28,6 @@ export function getFlowRole(facts: FactTable, day: Day): FlowRole | null {
   const bleed = findBleed(facts, day);
   if (!bleed || !isPeriodFlow(flow)) return 'spotting';
   if (bleed.isMarkedNotPeriod) return 'marked_not_period';
-  const followsPregnancy =
-    !span || listPregnancies(facts).some((pregnancy) => isRecoveryDay(pregnancy, day));
+  const followsPregnancy = !span || isRecoveryDay(listPregnancies(facts), day);
   return followsPregnancy ? 'after_pregnancy' : 'too_soon';
 }

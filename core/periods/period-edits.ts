@@ -52,7 +52,7 @@ export function createPeriodRangeEdits(
   // Logging a period is her statement that this bleed is one.
   const needsOverride =
     days.some((day) => findBleed(facts, day)?.isMarkedNotPeriod) ||
-    listPregnancies(facts).some((pregnancy) => isRecoveryDay(pregnancy, range.first));
+    isRecoveryDay(listPregnancies(facts), range.first);
   return needsOverride ? [...flowEdits, createOverrideEdit(range.first, 'period')] : flowEdits;
 }
 

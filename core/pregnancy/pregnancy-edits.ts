@@ -33,7 +33,7 @@ function createPregnancyEdit({ id, lastPeriodDay, dueDay, endDay, outcome }: Pre
   };
 }
 
-/** There is more than one when two offline phones each entered the pregnancy with their own date. */
+/** There is more than one when two offline phones entered the pregnancy with different dates. */
 function listUnendedPregnancies(facts: FactTable): Pregnancy[] {
   return listPregnancies(facts).filter((pregnancy) => pregnancy.endDay === null);
 }

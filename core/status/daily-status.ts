@@ -15,7 +15,7 @@ export type TrackingState =
 
 export type DailyStatus = TrackingState & {
   day: Day;
-  /** The night that ended on `day`. An older night is never passed off as last night. */
+  /** The night that ended on `day`, or null if there is none. It is never an older night. */
   lastNight: NightSummary | null;
 };
 

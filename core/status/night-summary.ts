@@ -35,7 +35,7 @@ export interface NightSummary {
 function selectBaseline(facts: FactTable, night: Night): Baseline | null {
   const span = findCycleSpan(facts, night.day);
   // The night began on the previous date, so the one that ends on a pregnancy's endDay counts.
-  const isPregnant = span?.isPregnancy && getActivePregnancy(facts, night.day - 1) !== null;
+  const isPregnant = getActivePregnancy(facts, night.day - 1) !== null;
   const isPaused = span?.end === null && getSetting(facts, 'goal') === 'paused';
   if (!span || isPregnant || isPaused) return getRollingBaseline(facts, night);
   return getCycleBaseline(facts, span, night) ?? getProvisionalBaseline(facts, span, night);

@@ -1,6 +1,5 @@
 import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
 import { buildNightEdits } from '../../test/support/rule-builders';
-import { getValue } from '../facts/fact-table';
 import { summarizeNight } from '../status/night-summary';
 import { toDay } from '../time/day';
 import { PARAMETER_IDS, PARAMETERS } from './parameters';
