@@ -11,7 +11,7 @@ interface SectionProps {
 
 export function Section({ title, action, children }: SectionProps) {
   return (
-    <Stack>
+    <Stack gap={action ? 'xs' : 'md'}>
       <Row justify="space-between" wrap>
         <Text role="heading" variant="heading">
           {title}

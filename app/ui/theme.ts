@@ -55,7 +55,7 @@ export const FONTS = {
 };
 
 export const TYPE = {
-  hero: { fontFamily: FONTS.display, fontSize: 40, lineHeight: 46, letterSpacing: -0.6 },
+  hero: { fontFamily: FONTS.display, fontSize: 37, lineHeight: 44, letterSpacing: -0.6 },
   title: { fontFamily: FONTS.display, fontSize: 31, lineHeight: 37, letterSpacing: -0.4 },
   figure: { fontFamily: FONTS.display, fontSize: 26, lineHeight: 32, letterSpacing: -0.2 },
   heading: { fontFamily: FONTS.display, fontSize: 21, lineHeight: 27 },

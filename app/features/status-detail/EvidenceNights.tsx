@@ -11,9 +11,10 @@ import { useFacts, useToday } from '../../state/hooks';
 import { ListRow, ListSection } from '../../ui/list';
 
 const MAX_NIGHT_COUNT = 5;
+const NO_BREAK_SPACE = '\u00a0';
 
 const SIGNALS = [
-  { parameter: 'temperature', label: 'Temperature' },
+  { parameter: 'temperature', label: 'Skin' },
   { parameter: 'pulse', label: 'Pulse' },
   { parameter: 'hrv', label: 'HRV' },
 ] as const;
@@ -34,7 +35,8 @@ function describeNight(summary: NightSummary | null, unit: TemperatureUnit): str
     const value = PARAMETERS[parameter].getValue(summary, unit);
     const baseline = PARAMETERS[parameter].getBaseline(summary, unit);
     if (value === null || baseline === null) return [];
-    return `${label} ${formatParameterChange(parameter, value - baseline, unit)}`;
+    const change = `${label} ${formatParameterChange(parameter, value - baseline, unit)}`;
+    return change.replaceAll(' ', NO_BREAK_SPACE);
   });
   return changes.length > 0 ? changes.join(' · ') : 'No baseline to compare with yet';
 }

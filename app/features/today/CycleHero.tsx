@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Svg, { Circle } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 import { getCycleTimeline, mergeTimelines, predictTimeline } from '../../../core/calendar/timeline';
 import type { Fertility, Outlook } from '../../../core/fertility/outlook';
 import { isInRange } from '../../../core/time/day';
 import { useFacts, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
-import { Legend } from '../../ui/Legend';
 import { RingFrame } from '../../ui/RingFrame';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
-import { CycleRing, PHASE_PAINTS } from './CycleRing';
+import { CycleRing } from './CycleRing';
+import { RingLegend } from './RingLegend';
 import { describeReason, FERTILITY_LABELS, STATUS_QUALIFIERS } from './status-text';
 
 const DISC_RADIUS = 101;
@@ -41,18 +41,10 @@ export function CycleHero({ outlook }: { outlook: Outlook }) {
     predictTimeline(facts, today),
   ]);
   const phases = timeline.phases.filter((phase) => isInRange(phase.first, cycle));
-  const legendEntries = PHASE_PAINTS.map(({ label, color }) => ({
-    label,
-    swatch: (
-      <Svg width={10} height={10}>
-        <Circle cx={5} cy={5} r={5} fill={colors[color]} />
-      </Svg>
-    ),
-  }));
 
   return (
     <Stack gap="lg">
-      <Stack align="center">
+      <Stack gap="sm">
         <RingFrame
           drawing={
             <>
@@ -69,7 +61,7 @@ export function CycleHero({ outlook }: { outlook: Outlook }) {
             {STATUS_QUALIFIERS[reason.code]}
           </Text>
         </RingFrame>
-        <Legend entries={legendEntries} />
+        <RingLegend />
       </Stack>
       <Stack gap="xs">
         <Text align="center">{describeReason(reason, today)}</Text>
