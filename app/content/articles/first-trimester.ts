@@ -61,7 +61,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 5,
     title: 'The missed period',
     summary: 'This is the week when many people find out.',
-    size: 'About the size of a poppy seed',
+    size: 'about 1 mm, like a poppy seed',
     body: 'Levels of hCG are roughly doubling every two to three days. Your breasts may feel sore and you may need the toilet more often, or you may feel just as you always do. Joy, fear and disbelief often arrive together. Contact a midwife or doctor now to start your care, and speak to them before you stop any prescribed medicine.',
     baby: 'The embryo is a flat disc that is sorting itself into three layers. One becomes the nervous system and skin, one the heart, muscles and bones, and one the lungs and gut. A tiny yolk sac feeds it until the placenta is ready.',
     bracelet:
@@ -75,7 +75,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 6,
     title: 'A heart takes shape',
     summary: 'The first organs are forming, and you may be deeply tired.',
-    size: 'About 2 mm, like a sesame seed',
+    size: 'about 2 mm, like a sesame seed',
     body: 'Progesterone can bring a tiredness that an early night does not fix, so rest where you can. Mild pulling low in your tummy is common. Pain on one side, pain at the tip of your shoulder, bleeding or faintness is different. These can be signs of an ectopic pregnancy, one growing outside the womb, and need urgent care.',
     baby: 'A groove along the embryo’s back is folding into the neural tube, which becomes the brain and spinal cord. The heart begins as a simple tube too, and makes its first twitches around now. A scan this early may show only a small sac.',
     bracelet:
@@ -89,7 +89,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 7,
     title: 'When sickness arrives',
     summary: 'It is called morning sickness, but it keeps no hours.',
-    size: 'About 5 mm, like a lentil',
+    size: 'about 5 mm, like a lentil',
     body: 'Nausea often begins at around 6 weeks. An empty stomach tends to make it worse, so try something plain before you get up, small meals and frequent sips. You do not have to put up with it, as there are anti-sickness medicines for pregnancy. Call straight away if you cannot keep fluids down for a day or your urine turns very dark.',
     baby: 'The embryo is curled like a comma, with four buds where the arms and legs will be. Small dimples mark the ears, and thickened patches the eyes. An internal scan can sometimes pick up the flicker of a heartbeat.',
     bracelet:
@@ -103,7 +103,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 8,
     title: 'Food tastes different',
     summary: 'Smells sharpen, favourites fall away, and a few foods are best skipped.',
-    size: 'About 10 mm, like a blueberry',
+    size: 'about 10 mm, like a blueberry',
     body: 'A metallic taste, extra saliva and sudden dislikes are all ordinary. Eat what you can manage, as you need no extra calories yet. Leave out alcohol, liver, pâté, undercooked meat, unpasteurised milk, and soft blue or mould-ripened cheese unless it is cooked until steaming. Check that any supplement is free of vitamin A, which may be listed as retinol.',
     baby: 'The brain is growing faster than anything else, giving the embryo a large, rounded forehead. Nostrils are starting to show. The arm buds have lengthened and flattened at the ends into paddles, which will soon be hands.',
     bracelet:
@@ -117,7 +117,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 9,
     title: 'Your first appointment',
     summary: 'A long conversation that shapes the rest of your care.',
-    size: 'About 16 mm, like a raspberry',
+    size: 'about 16 mm, like a raspberry',
     body: 'Your womb is growing, though it is still tucked inside your pelvis, and a tight waistband is mostly bloating. The first antenatal visit usually falls between 8 and 10 weeks and lasts about an hour. Expect blood and urine tests, a blood pressure check, and questions about your health, your family and how things are at home.',
     baby: 'Ridges on the hands show where fingers will separate, and the legs are following a few days behind the arms. The upper lip and nose have formed. The embryo is beginning to straighten and to make small movements that you cannot feel.',
     bracelet:
@@ -131,7 +131,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 10,
     title: 'The hardest stretch, for many',
     summary: 'Pregnancy hormones are near their peak, and feelings can be too.',
-    size: 'About 23 mm, like an olive',
+    size: 'about 23 mm, like an olive',
     body: 'The hormone hCG is close to its highest level, and sickness and exhaustion often crest with it. It can be lonely to feel this rough before you have told anyone. Moods that swing within an hour are usual. Worry or sadness that stays for most of the day, most days, deserves the same care as any physical symptom.',
     baby: 'Elbows can bend, toes are appearing and eyelids are starting to cover the eyes. The little tail of the early weeks has almost gone. The heart now has four chambers and beats about twice as fast as yours.',
     bracelet:
@@ -145,7 +145,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 11,
     title: 'From embryo to fetus',
     summary: 'The basic plan is in place, and there are choices to think over.',
-    size: 'About 3 cm, like a strawberry',
+    size: 'about 3 cm, like a strawberry',
     body: 'You are making more blood, and veins may stand out on your chest and legs. Progesterone slows your gut, so water, fibre and a daily walk are your allies against constipation. Around now you will be offered screening for Down’s, Edwards’ and Patau’s syndromes. It gives a chance and not a diagnosis, and whether to have it is entirely your decision.',
     baby: 'Every essential organ has begun to form, and from here your baby is called a fetus. Fingers and toes have lost their webbing. The outer ears are taking shape, and the buds of milk teeth lie in the jaw.',
     bracelet:
@@ -159,7 +159,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 12,
     title: 'A first look',
     summary: 'The dating scan measures your baby and may move your due date.',
-    size: 'About 4 cm, like a fig',
+    size: 'about 4 cm, like a fig',
     body: 'A dating scan is usually offered between 10 and 14 weeks and takes about twenty minutes. You may be asked to come with a full bladder. The sonographer looks for a heartbeat, checks how many babies there are and measures from head to bottom. Feeling nervous beforehand is natural, above all after a loss, so bring someone if you can.',
     baby: 'The head still makes up nearly half of your baby’s length, but the body is about to catch up. The liver is producing red blood cells. On the screen you might see a stretch, a bounce or a whole somersault.',
     bracelet:
@@ -173,7 +173,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 13,
     title: 'The placenta takes over',
     summary: 'You have reached 12 weeks, and a new organ is doing the work.',
-    size: 'About 5.5 cm, like a plum',
+    size: 'about 5.5 cm, like a plum',
     body: 'The placenta now makes the hormones that your ovary supplied at first, and many people start to feel more like themselves. Your womb is rising to the rim of your pelvis, which can give your bladder some relief. The chance of miscarriage is much lower from here. Some people share their news now and others wait, and neither is the right way.',
     baby: 'Oxygen and food reach your baby through the umbilical cord, and waste travels back the same way. The intestines, which grew for a while inside the cord, have moved into the abdomen. Fingernails are just beginning.',
     bracelet:
@@ -187,7 +187,7 @@ export const FIRST_TRIMESTER_ARTICLES: Article[] = [
     week: 14,
     title: 'Moving again',
     summary: 'As the first trimester closes, energy often begins to return.',
-    size: 'About 7 cm, like a peach',
+    size: 'about 7 cm, like a peach',
     body: 'If you feel up to it, aim for about 150 minutes of moderate activity over a week, at a pace where you can still talk. Walking and swimming are good places to start. Avoid contact sports, scuba diving and anything with a real risk of falling. If sickness has not let go yet, it usually does by 16 to 20 weeks.',
     baby: 'Your baby swallows a little amniotic fluid, and the kidneys return it as urine. Soft cartilage is hardening into bone, beginning with the skull and the long bones of the arms and legs. The skin is still thin enough to see through.',
     bracelet:

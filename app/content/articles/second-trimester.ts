@@ -5,7 +5,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 15,
     title: 'The second trimester',
     summary: 'For many people, the most comfortable months start here.',
-    size: 'About 8.5 cm, like a lemon',
+    size: 'about 8.5 cm, like a lemon',
     body: 'Your appetite may be back, sometimes with force. You still do not need to eat for two, but regular meals with iron and calcium in them will serve you well. Thin, milky discharge increases in pregnancy and helps to keep infection out. Tell your midwife if it smells unpleasant, changes colour or comes with itching or soreness.',
     baby: 'A proper neck now lifts the chin away from the chest, and the arms are nearly in proportion with the body. The spleen has joined in making red blood cells. Small muscles in the face are trying out their first squints and frowns.',
     bracelet:
@@ -19,7 +19,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 16,
     title: 'More blood, everywhere',
     summary: 'A stuffy nose and tender gums share the same cause.',
-    size: 'About 10 cm, like an apple',
+    size: 'about 10 cm, like an apple',
     body: 'By late pregnancy you will carry nearly half as much blood again as you did before. Together with your hormones, it swells the delicate linings of your nose and mouth, so congestion, small nosebleeds and bleeding gums are common. Keep brushing twice a day with a soft brush. Dental check-ups are safe, as long as the dentist knows that you are pregnant.',
     baby: 'Fine, downy hair called lanugo is starting to spread over your baby’s skin. On the scalp, the pattern in which hair will grow is already being laid down. The skeleton keeps hardening and will show clearly at your next scan.',
     bracelet:
@@ -33,7 +33,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 17,
     title: 'Results and routines',
     summary: 'The 16-week visit sets the pattern for the check-ups ahead.',
-    size: 'About 12 cm, like an avocado',
+    size: 'about 12 cm, like an avocado',
     body: 'At this appointment your midwife goes through your blood results, including your blood group and iron level. Your blood pressure and urine will be checked now and at every visit, because they can reveal a problem before you feel it. Urine infections are more likely in pregnancy and need prompt treatment, so call the same day if it stings to go.',
     baby: 'Your baby holds their head more upright, and their eyes move slowly behind closed lids. The ears have nearly reached their final place. Arms and legs are beginning to work together, and the hands can close into fists.',
     bracelet:
@@ -47,7 +47,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 18,
     title: 'Making room',
     summary: 'Your womb is rising, and the ligaments that hold it are stretching.',
-    size: 'About 13 cm, like a large pear',
+    size: 'about 13 cm, like a large pear',
     body: 'A quick, sharp twinge low on one side when you cough, stand or roll over is often a round ligament being tugged. It should pass in moments and ease with rest. Changing position slowly helps. Pain that is severe, keeps returning in waves, or comes with bleeding or fever needs to be checked straight away.',
     baby: 'Toenails are starting to grow, and the first stores of fat will soon gather under the skin. The umbilical cord is becoming longer and thicker, with a springy jelly around its three blood vessels that stops them from kinking as your baby rolls.',
     bracelet:
@@ -61,7 +61,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 19,
     title: 'Was that a kick?',
     summary: 'First movements are easy to mistake for bubbles.',
-    size: 'About 14 cm, like a sweet pepper',
+    size: 'about 14 cm, like a sweet pepper',
     body: 'Most people first feel their baby between 16 and 24 weeks, as a flutter, a swirl or a tiny tap. In a first pregnancy it is often after 20 weeks, and a placenta at the front of the womb can muffle things. Blood pressure is near its lowest in mid-pregnancy, so take your time when you get up.',
     baby: 'The ears now stand out from the head, and hearing is starting to develop. The first sounds will be your heartbeat, your breathing and the gurgle of your digestion. There is still plenty of space for turning head over heels.',
     bracelet:
@@ -75,7 +75,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 20,
     title: 'The detailed scan',
     summary: 'Between 18 and 21 weeks, your baby is checked from head to toe.',
-    size: 'About 15 cm, like a mango',
+    size: 'about 15 cm, like a mango',
     body: 'The mid-pregnancy scan looks closely at the brain, face, spine, heart, kidneys, abdomen and bones, and notes where your placenta lies. The sonographer may go quiet while concentrating. Most scans find a baby developing as expected, though they cannot pick up everything. Say at the start whether or not you would like to know the sex.',
     baby: 'A creamy white coating called vernix is beginning to cover your baby. It works like a barrier cream, protecting new skin through months of soaking in fluid. The downy hair that grew a few weeks ago helps to hold it in place.',
     bracelet:
@@ -89,7 +89,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 21,
     title: 'Halfway',
     summary: 'Twenty weeks are behind you, with about twenty to go.',
-    size: 'About 26 cm from head to heel, like a banana',
+    size: 'about 26 cm from head to heel, like a banana',
     body: 'The top of your womb has reached your navel. A dark line may appear down the middle of your tummy, and patches of skin on your face can darken in the sun, so use sunscreen. Both usually fade after the birth. In the UK the whooping cough vaccine is offered about now, while some countries give it from 27 weeks.',
     baby: 'Until now, length was measured from head to bottom because the legs were tightly curled. From here it is given from head to heel, which explains the sudden jump. Your baby weighs around 300 grams and has spells of sleeping and waking.',
     bracelet:
@@ -103,7 +103,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 22,
     title: 'A new centre of gravity',
     summary: 'Your back and pelvis are adjusting to the load.',
-    size: 'About 27 cm, as long as a carrot',
+    size: 'about 27 cm, as long as a carrot',
     body: 'Hormones loosen your ligaments just as your bump begins to pull you forwards, and your lower back takes the strain. Bend at the knees, wear supportive shoes and split heavy shopping between two hands. Pain at the front or back of your pelvis on stairs or when turning in bed may be pelvic girdle pain. Physiotherapy helps, especially when started early.',
     baby: 'The sucking reflex is developing, and a thumb sometimes finds its way into the mouth. Flavours from your meals pass into the fluid that your baby swallows. From about now, your baby weighs more than the placenta.',
     bracelet:
@@ -117,7 +117,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 23,
     title: 'Skin under tension',
     summary: 'Stretch marks, warmth and a changing reflection.',
-    size: 'About 28 cm and 430 g',
+    size: 'about 28 cm and 430 g',
     body: 'Stretch marks appear in most pregnancies, as pink, red, purple or brown streaks on the tummy, breasts or thighs. Whether you get them is largely down to your skin type, and there is little evidence that any cream prevents them. They fade with time. It is fine to love your changing shape, to find it strange, or to do both in one day.',
     baby: 'Eyebrows and the hair on the head are becoming visible. Your baby is laying down brown fat, a special kind that produces heat after birth. Their hands explore whatever is within reach, including their face, their feet and the cord.',
     bracelet:
@@ -131,7 +131,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 24,
     title: 'Knowing the early signs',
     summary: 'Premature labour is unlikely, and worth being able to recognise.',
-    size: 'About 29 cm and 500 g',
+    size: 'about 29 cm and 500 g',
     body: 'Your bump may occasionally go firm for half a minute and then soften. These practice tightenings are irregular and do not build. Before 37 weeks, call your maternity unit at once about regular tightenings, period-like pains, unusual backache, pressure in your pelvis or any leak of fluid. There are treatments that help a baby who may come early, and they work best when given in time.',
     baby: 'Ridges on the palms and soles are settling into prints that no one else will ever have. Your baby has begun to make rapid eye movements. Small, rhythmic jerks in your bump are probably hiccups.',
     bracelet:
@@ -145,7 +145,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 25,
     title: 'Sugar and the placenta',
     summary: 'Testing for gestational diabetes usually falls between 24 and 28 weeks.',
-    size: 'About 30 cm, as long as an ear of corn',
+    size: 'about 30 cm, as long as an ear of corn',
     body: 'Hormones from the placenta make your body less responsive to insulin, leaving more sugar in your blood for the baby. Sometimes the level climbs too far, usually without symptoms. Depending on your history and where you live, you may be offered a glucose test, with blood taken before and after a sweet drink. Gestational diabetes is nobody’s fault and can be managed well.',
     baby: 'The skin is wrinkled, waiting for fat to fill it out. Babies born at 24 weeks have a chance of surviving with intensive care, and every further week improves it. If you have not felt any movement yet, tell your midwife now.',
     bracelet:
@@ -159,7 +159,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 26,
     title: 'A familiar voice',
     summary: 'Your baby is listening, and your bump is being measured.',
-    size: 'About 34 cm and 660 g',
+    size: 'about 34 cm and 660 g',
     body: 'From about now, your midwife runs a tape from your pubic bone to the top of your womb. The centimetres roughly match your weeks, and the trend matters more than one figure or any stranger’s opinion. Heartburn is common as your stomach is nudged upwards. Smaller meals, and finishing dinner about three hours before bed, often calm it.',
     baby: 'Your baby may move in answer to sounds, and a slammed door can bring a jump. Your voice carries best of all, because it travels through your body as well as the air. Newborns recognise it from their first days.',
     bracelet:
@@ -173,7 +173,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 27,
     title: 'Legs that will not rest',
     summary: 'Cramps and fidgety legs have a way of waiting for bedtime.',
-    size: 'About 36 cm, as long as a cucumber',
+    size: 'about 36 cm, as long as a cucumber',
     body: 'For a night cramp, pull your toes firmly up towards your shin and rub the muscle. An urge to keep moving your legs in the evening can be linked to low iron, so mention it. Pregnancy also makes blood clot more easily. One leg that is painful, swollen, warm or red needs urgent attention, and should not be massaged.',
     baby: 'The lungs have started to make surfactant, a slippery substance that will keep their air sacs from sticking shut between breaths. Eyelashes have grown. The eyelids, sealed since the first trimester, are almost ready to part.',
     bracelet:
@@ -187,7 +187,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
     week: 28,
     title: 'Learning your baby’s pattern',
     summary: 'There is no correct number of kicks, only what is usual for yours.',
-    size: 'About 37 cm and 875 g',
+    size: 'about 37 cm and 875 g',
     body: 'You are probably getting to know when your baby is lively and when they rest. That knowledge matters, because a change can be the first sign that a baby is unwell. If movements slow, stop or feel different, ring your maternity unit immediately, even in the middle of the night. Call every time it happens, however recently you were checked.',
     baby: 'The brain is growing quickly, and its smooth surface is beginning to fold. Your baby naps for around 20 to 40 minutes at a time and is often busiest in the afternoon and evening. New fat is smoothing out the skin.',
     bracelet:

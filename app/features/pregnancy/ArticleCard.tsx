@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ruler from 'lucide-react-native/icons/ruler';
 import { getArticle } from '../../content/articles/articles';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -8,7 +9,7 @@ import { Text } from '../../ui/Text';
 
 export function ArticleCard({ week }: { week: number }) {
   const navigation = useNavigation();
-  const { title, summary } = getArticle(week);
+  const { title, summary, size } = getArticle(week);
   return (
     <Card onPress={() => navigation.navigate('Article', { week })}>
       <Row gap="md">
@@ -23,6 +24,12 @@ export function ArticleCard({ week }: { week: number }) {
         </Stack>
         <Icon icon={ChevronRight} size={18} />
       </Row>
+      {size !== null && (
+        <Row>
+          <Icon icon={Ruler} color="accent" size={16} />
+          <Text variant="small">{`Baby: ${size}`}</Text>
+        </Row>
+      )}
     </Card>
   );
 }

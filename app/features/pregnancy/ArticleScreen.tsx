@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Ruler from 'lucide-react-native/icons/ruler';
+import { capitalizeText } from '../../../core/format/text';
 import { MAX_PREGNANCY_WEEK } from '../../../core/pregnancy/pregnancy-progress';
 import { getArticle } from '../../content/articles/articles';
 import type { MainScreenProps } from '../../navigation/routes';
@@ -68,9 +69,9 @@ export function ArticleScreen({ navigation, route }: MainScreenProps<'Article'>)
             <Icon icon={Ruler} color="accent" size={24} />
             <Stack gap="none" fill>
               <Text variant="small" color="textMuted">
-                Average size
+                An average baby this week
               </Text>
-              <Text variant="bodyStrong">{article.size}</Text>
+              <Text variant="bodyStrong">{capitalizeText(article.size)}</Text>
             </Stack>
           </Row>
         </Card>

@@ -9,10 +9,13 @@ export function PostTermBanner() {
       tone="warning"
       icon={Phone}
       title="Call your midwife or doctor today"
-      body="By these dates you have reached 42 weeks, so you need to be checked. If you are no longer pregnant, you can end pregnancy mode whenever you are ready."
+      body="By these dates you have reached 42 weeks, so you and your baby need to be checked."
       actions={[
-        { label: 'End pregnancy mode', onPress: () => navigation.navigate('EndPregnancy') },
-        { label: 'Check dates', onPress: () => navigation.navigate('DueDate') },
+        {
+          label: 'I’m no longer pregnant',
+          variant: 'plain',
+          onPress: () => navigation.navigate('EndPregnancy'),
+        },
       ]}
     />
   );

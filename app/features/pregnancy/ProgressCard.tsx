@@ -46,7 +46,7 @@ export function ProgressCard({ pregnancy }: { pregnancy: PregnancyProgress }) {
           {formatPregnancyWeek(pregnancy)}
         </Text>
         <Text variant="small" color="textMuted">
-          {`A clinician would say ${formatCount(weeks, 'week')} and ${formatCount(days, 'day')}.`}
+          {`Clinicians say ${formatCount(weeks, 'week')} and ${formatCount(days, 'day')}.`}
         </Text>
       </Stack>
       <WeekTrack currentWeek={pregnancy.week} />

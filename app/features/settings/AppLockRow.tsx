@@ -31,7 +31,7 @@ export function AppLockRow() {
       <SwitchRow
         icon={Lock}
         label="App lock"
-        description="Open with your face, fingerprint or passcode."
+        description="Face, fingerprint or passcode"
         isOn={isAppLockOn}
         onChange={changeAppLock}
       />

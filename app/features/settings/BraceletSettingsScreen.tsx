@@ -13,6 +13,7 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow, ListSection } from '../../ui/list';
+import { BRACELET_FAILURE_TEXT } from '../pairing/bracelet-failure-text';
 import { BatteryCard } from './BatteryCard';
 
 export function BraceletSettingsScreen({ navigation }: MainScreenProps<'BraceletSettings'>) {
@@ -49,11 +50,7 @@ export function BraceletSettingsScreen({ navigation }: MainScreenProps<'Bracelet
   return (
     <DetailScreen title="Bracelet">
       {device.isFirmwareOutdated && (
-        <Banner
-          tone="warning"
-          title="Firmware update needed"
-          body="This bracelet cannot sync until its firmware is updated."
-        />
+        <Banner tone="warning" {...BRACELET_FAILURE_TEXT.firmware_outdated} />
       )}
       <BatteryCard device={device} />
       <ListSection>

@@ -1,6 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import Sun from 'lucide-react-native/icons/sun';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 import { createSettingEdit, DEFAULT_SETTINGS, getSetting } from '../../../core/facts/settings';
 import { MIN_VALID_HOURS } from '../../../core/nights/nights';
@@ -19,6 +20,7 @@ import { formatSleepWindow } from './format-settings';
 const PRESETS = [
   { label: 'I sleep at night', icon: Moon, value: DEFAULT_SETTINGS.sleepWindow },
   { label: 'I sleep by day', icon: Sun, value: { start: '04:00', end: '20:00' } },
+  { label: 'My shifts rotate', icon: SunMoon, value: { start: '00:00', end: '00:00' } },
 ];
 
 /** The window that fits the latest sleep of the past week that fell outside the current one. */

@@ -66,7 +66,11 @@ export function TrackingSection() {
       <ListRow
         icon={Bell}
         label="Notifications"
-        value={describeReminders(getSetting(facts, 'reminders'), hasPermission)}
+        value={
+          goal === 'paused'
+            ? 'Paused'
+            : describeReminders(getSetting(facts, 'reminders'), hasPermission)
+        }
         onPress={() => navigation.navigate('Notifications')}
       />
     </ListSection>
