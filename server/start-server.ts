@@ -6,7 +6,8 @@ import { createPool } from './database/pool';
 import { createHttpServer, type LogStream } from './http/http-server';
 import { createRateLimiters } from './http/rate-limits';
 import { registerRoutes } from './http/routes';
-import { runDueJobs, startJobRunner } from './jobs/job-runner';
+import { runDueJobs, startJobRunner, type JobRunner } from './jobs/job-runner';
+import { createTaskGroups } from './jobs/tasks';
 import { createMailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { recordClusterId } from './sync/cursor';
@@ -32,7 +33,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const pool = createPool(settings.DATABASE_URL, 10, app.log);
   const ledgerPool = createPool(settings.DELETION_LEDGER_URL, 2, app.log);
   // Separate, so that a backlog of jobs cannot take the connections that requests need.
-  const jobPool = createPool(settings.DATABASE_URL, 8, app.log);
+  const jobPool = createPool(settings.DATABASE_URL, 10, app.log);
   const context: Context = {
     pool,
     ledgerPool,
@@ -44,10 +45,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     log: app.log,
   };
   const jobContext = { ...context, pool: jobPool };
-  let stopJobRunner: (() => Promise<void>) | undefined;
+  const jobRunners: JobRunner[] = [];
 
   async function close(): Promise<void> {
-    await Promise.all([app.close(), stopJobRunner?.()]);
+    await Promise.all([app.close(), ...jobRunners.map((runner) => runner.stop())]);
     await Promise.all([pool.end(), ledgerPool.end(), jobPool.end()]);
   }
 
@@ -55,7 +56,9 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     await migrateDatabases(pool, ledgerPool);
     await recordClusterId(pool);
     await applyDeletionLedger(context);
-    stopJobRunner = await startJobRunner(jobContext);
+    for (const group of createTaskGroups(jobContext)) {
+      jobRunners.push(await startJobRunner(jobContext, group));
+    }
     await registerRoutes(app, context);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
     app.log.info({ url, pushServices: Object.keys(pushSenders) }, 'server started');

@@ -1,6 +1,6 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { Cycle } from '../../core/cycles/cycle';
 import { listCycleSpans } from '../../core/cycles/cycle-spans';
-import type { Fact } from '../../core/facts/fact';
-import { EMPTY_FACT_TABLE, putFacts } from '../../core/facts/fact-table';
 import { getSetting } from '../../core/facts/settings';
 import { deriveCycle } from '../../core/fertility/derive-cycle';
 import { derivePeriodConfirmation } from '../../core/periods/period-confirmation';
@@ -10,6 +10,12 @@ import { getInstantAt, getLocalDay } from '../../core/time/zone';
 import type { Context } from '../context';
 import { runInTransaction } from '../database/pool';
 import { MAX_REMINDER_DELAY_MS, scheduleReminders } from '../reminders/schedule-reminders';
+import {
+  findFirstChangedDay,
+  listSpansFromPrevious,
+  loadFactsWithoutNights,
+  loadNights,
+} from './load-facts';
 import { storeConfirmation, storeCycles } from './store-results';
 
 /** After this long without an upload, passing days no longer change any result. */
@@ -46,33 +52,48 @@ async function findAccount({ pool }: Context, accountId: string): Promise<Accoun
   return rows[0];
 }
 
-async function deriveAndStore({ pool, clock }: Context, account: Account): Promise<void> {
-  const { rows } = await pool.query<{ fact: Fact }>(
-    'SELECT fact FROM facts WHERE account_id = $1',
-    [account.id],
+async function deriveAndStore(context: Context, account: Account): Promise<void> {
+  const { keptCycleStarts, cycles, confirmation, reminders, nextMidnight } = await deriveResults(
+    context,
+    account,
   );
-  const facts = putFacts(
-    EMPTY_FACT_TABLE,
-    rows.map((row) => row.fact),
-  );
-  const now = clock.now();
-  const timeZone = getSetting(facts, 'timeZone');
-  const today = getLocalDay(now, timeZone);
-  const cycles = listCycleSpans(facts).map((span) => deriveCycle(facts, span, today));
-  const confirmation = derivePeriodConfirmation(facts, today);
-  const reminders = listReminders(facts, now - MAX_REMINDER_DELAY_MS);
-  const isDormant = now - account.factsChangedAt.getTime() > DORMANCY_MS;
-  const deriveAt = isDormant ? null : new Date(getInstantAt(today + 1, '00:00', timeZone));
-
-  await runInTransaction(pool, async (client) => {
+  const isDormant = nextMidnight - account.factsChangedAt.getTime() > DORMANCY_MS;
+  await runInTransaction(context.pool, async (client) => {
     const { rowCount } = await client.query(
       'UPDATE accounts SET derived_version = $2, derive_at = $3 WHERE id = $1 AND last_version = $2',
-      [account.id, account.lastVersion, deriveAt],
+      [account.id, account.lastVersion, isDormant ? null : new Date(nextMidnight)],
     );
     // An upload since findAccount has made the results stale, and has scheduled another derivation.
     if (rowCount === 0) return;
-    await storeCycles(client, account.id, cycles);
+    await storeCycles(client, account.id, cycles, keptCycleStarts);
     await storeConfirmation(client, account.id, confirmation);
     await scheduleReminders(client, account, reminders);
   });
+}
+
+/** Derives only the cycles that can have changed, so that the cost does not grow with history. */
+async function deriveResults({ pool, clock }: Context, account: Account) {
+  let facts = await loadFactsWithoutNights(pool, account.id);
+  const now = clock.now();
+  const timeZone = getSetting(facts, 'timeZone');
+  const today = getLocalDay(now, timeZone);
+
+  const firstChangedDay = await findFirstChangedDay(pool, account.id, account.derivedVersion);
+  const changedSpans = listSpansFromPrevious(facts, Math.min(firstChangedDay, today));
+  const keptSpans = listCycleSpans(facts).slice(0, -changedSpans.length);
+  if (changedSpans[0]) facts = await loadNights(pool, account.id, facts, changedSpans[0]);
+
+  const cycles: Cycle[] = [];
+  for (const span of changedSpans) {
+    cycles.push(deriveCycle(facts, span, today));
+    // Ten years of cycles take about a second, which must not block requests.
+    await yieldToEventLoop();
+  }
+  return {
+    cycles,
+    keptCycleStarts: keptSpans.map((span) => span.start),
+    confirmation: derivePeriodConfirmation(facts, today),
+    reminders: listReminders(facts, now - MAX_REMINDER_DELAY_MS),
+    nextMidnight: getInstantAt(today + 1, '00:00', timeZone),
+  };
 }

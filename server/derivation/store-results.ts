@@ -7,7 +7,13 @@ function toNullableDate(day: Day | null): IsoDate | null {
   return day === null ? null : toIsoDate(day);
 }
 
-export async function storeCycles(client: PoolClient, accountId: string, cycles: Cycle[]) {
+/** Replaces every stored cycle other than those that start on one of `keptStarts`. */
+export async function storeCycles(
+  client: PoolClient,
+  accountId: string,
+  cycles: Cycle[],
+  keptStarts: Day[],
+): Promise<void> {
   const rows = cycles.map((cycle) => ({
     account_id: accountId,
     start_date: toIsoDate(cycle.start),
@@ -19,7 +25,10 @@ export async function storeCycles(client: PoolClient, accountId: string, cycles:
     ovulation_estimate: toNullableDate(cycle.ovulationEstimate),
     state: cycle.end === null ? 'open' : 'closed',
   }));
-  await client.query('DELETE FROM cycles WHERE account_id = $1', [accountId]);
+  await client.query('DELETE FROM cycles WHERE account_id = $1 AND start_date <> ALL ($2)', [
+    accountId,
+    keptStarts.map(toIsoDate),
+  ]);
   await client.query('INSERT INTO cycles SELECT * FROM json_populate_recordset(NULL::cycles, $1)', [
     JSON.stringify(rows),
   ]);

@@ -40,6 +40,8 @@ export function createHttpServer(settings: Settings, logStream?: LogStream): Fas
       { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
       'request completed',
     );
+    // A keep-alive connection that was busy when shutdown began would otherwise hold it up.
+    if (!app.server.listening) app.server.closeIdleConnections();
     done();
   });
   return app;

@@ -1,24 +1,26 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type Runner } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 import type { Context } from '../context';
 import { enqueueDueJobs } from './enqueue-jobs';
-import { createTaskList, CRONTAB } from './tasks';
+import type { TaskGroup } from './tasks';
 
-/** Above the pool's size, because a push spends most of its time waiting on the network. */
-const CONCURRENT_JOBS = 50;
 const RESTART_DELAY_MS = 1000;
 const DRAIN_POLL_INTERVAL_MS = 5;
 
-/** Starts working the queue. Resolves to a function that waits for running jobs and stops. */
-export async function startJobRunner(context: Context): Promise<() => Promise<void>> {
-  let runner: Runner | null = await createRunner(context);
+export interface JobRunner {
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
+
+export async function startJobRunner(context: Context, group: TaskGroup): Promise<JobRunner> {
+  let runner: Runner | null = await createRunner(context, group);
   let isStopping = false;
 
   // The runner shuts itself down when it loses its connection while it completes a job.
   async function superviseRunner(): Promise<void> {
     while (!isStopping) {
       try {
-        runner ??= await createRunner(context);
+        runner ??= await createRunner(context, group);
         await (isStopping ? runner.stop() : runner.promise);
       } catch (error) {
         context.log.error({ err: error }, 'job runner stopped');
@@ -29,10 +31,12 @@ export async function startJobRunner(context: Context): Promise<() => Promise<vo
   }
 
   const supervision = superviseRunner();
-  return async function stopJobRunner() {
-    isStopping = true;
-    // stop() rejects if the runner is already shutting itself down.
-    await Promise.allSettled([runner?.stop(), supervision]);
+  return {
+    async stop() {
+      isStopping = true;
+      // stop() rejects if the runner is already shutting itself down.
+      await Promise.allSettled([runner?.stop(), supervision]);
+    },
   };
 }
 
@@ -53,19 +57,22 @@ async function hasUnfinishedJobs({ pool }: Context): Promise<boolean> {
   return rowCount === 1;
 }
 
-function createRunner(context: Context): Promise<Runner> {
+function createRunner(
+  context: Context,
+  { taskList, cronItems, concurrency }: TaskGroup,
+): Promise<Runner> {
   return run({
     pgPool: context.pool,
-    taskList: createTaskList(context),
-    crontab: CRONTAB,
+    taskList,
+    parsedCronItems: parseCronItems(cronItems),
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error') context.log.error(message);
     }),
     preset: {
       worker: {
-        concurrentJobs: CONCURRENT_JOBS,
-        localQueue: { size: 2 * CONCURRENT_JOBS },
+        concurrentJobs: concurrency,
+        localQueue: { size: 2 * concurrency },
         // Without batching, a lost connection during either step is an unhandled rejection.
         completeJobBatchDelay: 0,
         failJobBatchDelay: 0,

@@ -50,17 +50,24 @@ export async function startTestServer(options: TestServerOptions = {}) {
   let fixedTime = options.time ? Date.parse(options.time) : undefined;
   const clock = { now: () => fixedTime ?? Date.now() };
 
-  function startInstance(port = '0'): Promise<Server> {
-    return startServer({
+  const instances: Server[] = [];
+
+  async function startInstance(port = '0'): Promise<Server> {
+    const instance = await startServer({
       settings: parseSettings({ ...environment, PORT: port }),
       clock,
       pushSenders: options.pushSenders ?? { apns: recordingSender, fcm: recordingSender },
       logStream: { write: (line) => logLines.push(line) },
     });
+    instances.push(instance);
+    return instance;
+  }
+
+  async function stopInstances(): Promise<void> {
+    await Promise.all(instances.splice(0).map((instance) => instance.close()));
   }
 
   let primary = await startInstance();
-  const replicas: Server[] = [];
   const { url } = primary;
   const request = (route: string, init?: RequestOptions) => sendRequest(url, route, init);
 
@@ -97,22 +104,21 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
 
     /** Starts another server on the same databases, clock and inbox. */
-    async startReplica(): Promise<Server> {
-      const replica = await startInstance();
-      replicas.push(replica);
-      return replica;
-    },
+    startReplica: () => startInstance(),
+
+    /** Keeps the databases and the inbox. */
+    stopInstances,
 
     /** Stops the server, restores a `database.dump()` and starts the server at the same URL. */
     async restoreDump(dump: Buffer) {
-      await primary.close();
+      await stopInstances();
       await database.restore(dump);
       primary = await startInstance(new URL(url).port);
     },
 
     async close() {
-      await Promise.all([primary, ...replicas, inbox].map((server) => server.close()));
-      await Promise.all([database.drop(), ledgerDatabase.drop()]);
+      await stopInstances();
+      await Promise.all([inbox.close(), database.drop(), ledgerDatabase.drop()]);
     },
   };
 }
