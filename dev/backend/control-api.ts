@@ -18,6 +18,12 @@ export function createControlApi(state: Observable<BackendState>, runDueJobs: ()
     reply.raw.on('close', state.subscribe(sendState));
   });
 
+  app.post('/initial-clock', async (request) => {
+    const { clockOffsetMs } = clockBodySchema.parse(request.body);
+    if (state.get().clockOffsetMs === null) state.set({ ...state.get(), clockOffsetMs });
+    return {};
+  });
+
   app.post('/clock', async (request) => {
     // Recent writes are derived at the old time, as they would be had the time really passed.
     await runDueJobs();

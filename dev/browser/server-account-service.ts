@@ -14,10 +14,6 @@ async function postControl(path: string, body: object): Promise<Response> {
   return response;
 }
 
-async function setClockOffset(clockOffsetMs: number): Promise<void> {
-  await postControl('/clock', { clockOffsetMs });
-}
-
 /** Keeps this page's inbox, clock and notifications in step with the backend. */
 function followBackend({ state, notifier }: AccountServiceContext): void {
   async function claimPushes(): Promise<void> {
@@ -33,9 +29,11 @@ function followBackend({ state, notifier }: AccountServiceContext): void {
     const clock = state.clock.get();
     state.mails.set(mails);
     // A restarted backend takes the page's clock; otherwise every page takes the backend's.
-    if (clockOffsetMs === null) void setClockOffset(clock.offsetMs);
-    else if (clockOffsetMs !== clock.offsetMs)
+    if (clockOffsetMs === null) {
+      void postControl('/initial-clock', { clockOffsetMs: clock.offsetMs });
+    } else if (clockOffsetMs !== clock.offsetMs) {
       state.clock.set({ ...clock, offsetMs: clockOffsetMs });
+    }
     if (pushes.some(({ to }) => to === state.notifier.get().pushToken)) void claimPushes();
   });
   state.isOnline.subscribe(() => void claimPushes());
@@ -49,7 +47,9 @@ export const serverAccountService: AccountService = {
     return {
       auth: createHttpAuthProvider(http),
       syncClient: createHttpSyncClient(http),
-      setClockOffset,
+      async setClockOffset(clockOffsetMs) {
+        await postControl('/clock', { clockOffsetMs });
+      },
     };
   },
 };

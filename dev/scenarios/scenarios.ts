@@ -81,3 +81,5 @@ export const SCENARIOS = {
   },
   'ten-years': { label: 'Ten years', history: createYearsOfHistory(10) },
 } satisfies Record<string, Scenario & { label: string }>;
+
+export type ScenarioName = keyof typeof SCENARIOS;

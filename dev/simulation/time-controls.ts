@@ -13,9 +13,9 @@ export function getToday({ ports: { clock } }: Simulation): Day {
 /** Moves the server's clock and the phone's together. */
 export async function moveToInstant(simulation: Simulation, instant: Instant): Promise<void> {
   const { store, accounts, state } = simulation;
+  const offsetMs = instant - Date.now();
   // An upload in flight would have finished long before the new time.
   await store.dispatch(syncWithServer());
-  const offsetMs = instant - Date.now();
   await accounts.setClockOffset?.(offsetMs);
   state.clock.set({ ...state.clock.get(), offsetMs });
 }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -20,3 +20,11 @@ function findChromium(): string {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
 }
+
+export const CONTEXT_OPTIONS = {
+  viewport: { width: 1280, height: 900 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+  reducedMotion: 'reduce',
+} satisfies BrowserContextOptions;

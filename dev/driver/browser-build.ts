@@ -1,0 +1,42 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { build, preview, type ProxyOptions } from 'vite';
+import { createViteConfig } from '../vite-config';
+
+interface Site {
+  url: string;
+  close(): Promise<void>;
+}
+
+interface BrowserBuild {
+  directory: string;
+  remove: () => Promise<void>;
+}
+
+/** Writes a production build of the browser entry to a temporary directory. */
+export async function buildBrowserApp(options: { hasServer: boolean }): Promise<BrowserBuild> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'morrow-build-'));
+  await build({
+    ...createViteConfig({ mode: 'production', ...options }),
+    logLevel: 'error',
+    build: { outDir: directory, reportCompressedSize: false },
+  });
+  return { directory, remove: () => rm(directory, { recursive: true }) };
+}
+
+/** Serves a build on a free loopback port. */
+export async function serveBrowserApp(
+  buildDirectory: string,
+  proxy?: Record<string, ProxyOptions>,
+): Promise<Site> {
+  const server = await preview({
+    configFile: false,
+    logLevel: 'silent',
+    build: { outDir: buildDirectory },
+    preview: { host: '127.0.0.1', port: 0, proxy },
+  });
+  const url = server.resolvedUrls?.local[0];
+  if (!url) throw new Error('The preview server has no local URL');
+  return { url, close: () => server.close() };
+}
