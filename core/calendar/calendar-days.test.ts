@@ -133,3 +133,23 @@ describe('a sync gap', () => {
     expect(listDates(edits, '2026-03-05', isSyncGap)).toEqual([]);
   });
 });
+
+describe('a pregnancy', () => {
+  const isFirstWeek = ({ pregnancyWeek }) => pregnancyWeek === 1;
+
+  test('numbers its weeks from the last period', () => {
+    expect(listDates([buildPregnancyEdit('2026-03-01')], '2026-05-01', isFirstWeek)).toHaveLength(
+      7,
+    );
+  });
+
+  test('has no week numbers once it has ended', () => {
+    const edit = buildPregnancyEdit('2026-03-01', { endedAt: '2026-04-20', outcome: 'loss' });
+    expect(listDates([edit], '2026-05-01', isFirstWeek)).toEqual([]);
+  });
+
+  test('extends the calendar to the due date', () => {
+    const facts = buildFactTable([buildPregnancyEdit('2026-03-01')]);
+    expect(getLastCalendarMonth(facts, toDay('2026-05-01'))).toBe(getMonth(toDay('2026-12-06')));
+  });
+});

@@ -2,6 +2,8 @@ import { lruMemoize } from 'reselect';
 import { findCycleSpan, getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { listNights } from '../nights/nights';
+import { getActivePregnancy, type Pregnancy } from '../pregnancy/pregnancy';
+import { getPregnancyProgress } from '../pregnancy/pregnancy-progress';
 import { isPaused } from '../status/daily-status';
 import { isInRange, listDays, type Day, type DayRange } from '../time/day';
 import { getDayLog, type DayLog } from './day-log';
@@ -14,6 +16,7 @@ import {
   type Ovulation,
   type Phase,
 } from './timeline';
+import { listUpcomingEvents } from './upcoming';
 
 const PHASE_PRECEDENCE: Phase['kind'][] = ['period', 'peak', 'fertile'];
 
@@ -21,6 +24,8 @@ export interface CalendarDay {
   day: Day;
   /** Null in the future, outside any cycle, and during a pregnancy or a break. */
   cycleDay: number | null;
+  /** Null outside the active pregnancy, so that no week is shown once it has ended. */
+  pregnancyWeek: number | null;
   phase: Phase | null;
   ovulation: Ovulation | null;
   /** The night is missing or insufficient. Last night is not missing until tomorrow. */
@@ -28,7 +33,7 @@ export interface CalendarDay {
   log: DayLog;
 }
 
-function findPhase(phases: Phase[], day: Day): Phase | null {
+export function findPhase(phases: Phase[], day: Day): Phase | null {
   const candidates = phases.filter((phase) => isInRange(day, phase));
   return (
     PHASE_PRECEDENCE.flatMap((kind) => candidates.filter((phase) => phase.kind === kind))[0] ?? null
@@ -41,12 +46,18 @@ function findCycleDay(facts: FactTable, day: Day, today: Day): number | null {
   return span.end === null && isPaused(facts, today) ? null : getCycleDay(span, day);
 }
 
+function findPregnancyWeek(pregnancy: Pregnancy, day: Day): number | null {
+  const { week, gestationStart, isPastLastWeek } = getPregnancyProgress(pregnancy, day);
+  return day < gestationStart || isPastLastWeek ? null : week;
+}
+
 export function listCalendarDays(facts: FactTable, range: DayRange, today: Day): CalendarDay[] {
   const { phases, ovulations } = mergeTimelines([
     getRangeTimeline(facts, range, today),
     predictTimeline(facts, today),
   ]);
   const qualityByDay = new Map(listNights(facts, range).map(({ day, quality }) => [day, quality]));
+  const pregnancy = getActivePregnancy(facts, today);
   const expectedNights = { first: findFirstNightDay(facts) ?? Infinity, last: today - 1 };
 
   return listDays(range).map((day) => {
@@ -54,6 +65,7 @@ export function listCalendarDays(facts: FactTable, range: DayRange, today: Day):
     return {
       day,
       cycleDay: findCycleDay(facts, day, today),
+      pregnancyWeek: pregnancy && findPregnancyWeek(pregnancy, day),
       phase: findPhase(phases, day),
       ovulation: ovulations.find((ovulation) => ovulation.day === day) ?? null,
       isSyncGap: quality ? quality === 'insufficient' : isInRange(day, expectedNights),
@@ -69,8 +81,11 @@ export const listMonthDays = lruMemoize(
   { maxSize: 3 },
 );
 
-/** The month of the furthest prediction, and at least next month. */
+/** The month of the furthest prediction or the due date, and at least next month. */
 export function getLastCalendarMonth(facts: FactTable, today: Day): Month {
-  const predictedMonths = predictTimeline(facts, today).phases.map(({ last }) => getMonth(last));
-  return Math.max(getMonth(today) + 1, ...predictedMonths);
+  const ranges = [
+    ...predictTimeline(facts, today).phases,
+    ...listUpcomingEvents(facts, today).map(({ range }) => range),
+  ];
+  return Math.max(getMonth(today) + 1, ...ranges.map(({ last }) => getMonth(last)));
 }

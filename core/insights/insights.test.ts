@@ -47,6 +47,10 @@ describe('after_ovulation', () => {
     expect(findInsight(edits, 'pulse', 'after_ovulation')).toBeUndefined();
   });
 
+  test('is omitted for stress', () => {
+    expect(findInsight(TWO_CYCLES, 'stress', 'after_ovulation')).toBeUndefined();
+  });
+
   test('is omitted during a pregnancy', () => {
     expect(
       findInsight([...TWO_CYCLES, buildPregnancyEdit('2026-04-28')], 'pulse', 'after_ovulation'),

@@ -90,7 +90,8 @@ function listCycleInsights(
 ): (Insight | null)[] {
   const confirmedCycles = listConfirmedCycles(facts, today);
   return [
-    findOvulationChange(facts, parameter, confirmedCycles),
+    // Stress is derived from HRV, which normally falls after ovulation; that is not a finding.
+    parameter === 'stress' ? null : findOvulationChange(facts, parameter, confirmedCycles),
     PERIOD_PARAMETERS.includes(parameter) ? findPeriodChange(facts, parameter, today) : null,
     parameter === 'temperature' ? findOvulationTiming(confirmedCycles) : null,
   ];

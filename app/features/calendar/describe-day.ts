@@ -22,9 +22,15 @@ export function getPhaseLabel({ kind, isPredicted }: Pick<Phase, 'kind' | 'isPre
   return PHASE_LABELS[kind][isPredicted ? 'predicted' : 'actual'];
 }
 
-export function listCycleLabels({ cycleDay, phase, ovulation }: CalendarDay): string[] {
+export function listCycleLabels({
+  cycleDay,
+  pregnancyWeek,
+  phase,
+  ovulation,
+}: CalendarDay): string[] {
   return [
     cycleDay === null ? null : `Cycle day ${cycleDay}`,
+    pregnancyWeek === null ? null : `Pregnancy week ${pregnancyWeek}`,
     phase && getPhaseLabel(phase),
     ovulation && getOvulationLabel(ovulation),
   ].filter((label) => label !== null);

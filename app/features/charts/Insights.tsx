@@ -25,7 +25,7 @@ const PARAMETER_EXPLANATIONS: Record<ParameterId, string> = {
     'Bio impedance is your skin’s electrical resistance, which changes with water and sweat.',
   sleepQuality:
     'Sleep quality combines how long you slept with how much of it was deep or REM sleep.',
-  stress: `Stress is how far your heart rate variability (HRV) fell below your baseline. Under ${MEDIUM_STRESS_DROP_PERCENT.min}% is low and over ${MEDIUM_STRESS_DROP_PERCENT.max}% is high.`,
+  stress: `Stress is how far your heart rate variability (HRV) fell below your baseline. Under ${MEDIUM_STRESS_DROP_PERCENT.min}% is low and over ${MEDIUM_STRESS_DROP_PERCENT.max}% is high. HRV often dips after ovulation, so a rise then need not mean stress.`,
 };
 
 export function Insights({ parameter }: { parameter: ParameterId }) {

@@ -5,7 +5,6 @@ import Heart from 'lucide-react-native/icons/heart';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import TestTubeDiagonal from 'lucide-react-native/icons/test-tube-diagonal';
 import { createSymptomToggleEdits, getDayLog } from '../../../core/calendar/day-log';
-import { shouldOfferPregnancyMode } from '../../../core/calendar/pregnancy-offer';
 import { CERVICAL_FLUIDS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../../core/facts/fact-kinds';
 import {
   CERVICAL_FLUID_LABELS,
@@ -13,6 +12,7 @@ import {
   SYMPTOM_LABELS,
   TEST_RESULT_LABELS,
 } from '../../../core/format/log-labels';
+import { findPositiveTestNotice } from '../../../core/notices/conception-notices';
 import { getActivePregnancy } from '../../../core/pregnancy/pregnancy';
 import { toIsoDate, type Day } from '../../../core/time/day';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
@@ -61,7 +61,7 @@ export function EntryEditors({ day }: { day: Day }) {
         value={log.pregnancyTest}
         onChange={(value) => saveEdits([{ kind: 'pregnancyTest', id, value }])}
       />
-      {shouldOfferPregnancyMode(facts, day, today) && (
+      {log.pregnancyTest === 'positive' && findPositiveTestNotice(facts, today) && (
         <Banner
           title="Would you like pregnancy mode?"
           body="It follows your weeks and stops fertility and period predictions. There is no hurry: it is also in Settings."

@@ -29,6 +29,8 @@ export function NoteEditor({
                 : undefined
             }
             multiline
+            // The field grows with its text, so that only the screen scrolls.
+            scrollEnabled={false}
             maxLength={MAX_NOTE_LENGTH}
             value={text}
             onChangeText={(nextText) => editNote({ id, text: nextText })}

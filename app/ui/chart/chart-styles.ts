@@ -17,17 +17,25 @@ interface SeriesStyle extends LineStyle {
 /** Beyond this many points, single nights read as noise. */
 const MAX_SPARSE_POINT_COUNT = 60;
 
-const SERIES_STYLES: Record<ChartSeries['role'], SeriesStyle> = {
+type StylesByRole = Record<ChartSeries['role'], SeriesStyle>;
+
+const SPARSE_STYLES: StylesByRole = {
   primary: { color: 'accent', width: 1.75, dotRadius: 2.75, zIndex: 2 },
   trend: { color: 'fertile', width: 4.5, zIndex: 0 },
   comparison: { color: 'outline', width: 1.25, dotRadius: 1.25, zIndex: 1 },
 };
 
-/** A dense chart emphasises the trend. */
-const DENSE_SERIES_STYLES: Record<ChartSeries['role'], SeriesStyle> = {
-  primary: { color: 'fertile', width: 1, dotRadius: 1.5, zIndex: 2 },
-  trend: { color: 'accent', width: 2.25, zIndex: 3 },
-  comparison: { color: 'outline', width: 0.75, dotRadius: 0.75, zIndex: 1 },
+const DENSE_OVERLAY_STYLES: StylesByRole = {
+  primary: { color: 'accent', width: 1.5, dotRadius: 1.25, zIndex: 2 },
+  trend: { color: 'fertile', width: 3, zIndex: 0 },
+  comparison: { color: 'outline', width: 1, dotRadius: 0.75, zIndex: 1 },
+};
+
+/** With no other cycle to compare the nights with, a dense chart emphasises the trend. */
+const DENSE_STYLES: StylesByRole = {
+  ...DENSE_OVERLAY_STYLES,
+  primary: { color: 'fertile', width: 1, dotRadius: 1.5, zIndex: 0 },
+  trend: { color: 'accent', width: 2.25, zIndex: 1 },
 };
 
 const DOTTED_LINE = { width: 1.75, dash: [0.1, 4] };
@@ -39,10 +47,14 @@ export const BAND_COLORS: Record<ChartBand['kind'], { fill: ColorName; edge: Col
   fertile: { fill: 'accentTint', edge: 'accent' },
 };
 
+function selectStyles({ xRange, series }: ChartData): StylesByRole {
+  if (countPoints(xRange) <= MAX_SPARSE_POINT_COUNT) return SPARSE_STYLES;
+  return series.some(({ role }) => role === 'comparison') ? DENSE_OVERLAY_STYLES : DENSE_STYLES;
+}
+
 /** The second series of a role is dotted, so that colour is not needed to tell the two apart. */
 export function getSeriesStyle(chart: ChartData, series: ChartSeries): SeriesStyle {
-  const isDense = countPoints(chart.xRange) > MAX_SPARSE_POINT_COUNT;
-  const style = (isDense ? DENSE_SERIES_STYLES : SERIES_STYLES)[series.role];
+  const style = selectStyles(chart)[series.role];
   const firstOfRole = chart.series.find(({ role }) => role === series.role);
   return series === firstOfRole ? style : { ...style, ...DOTTED_LINE };
 }
