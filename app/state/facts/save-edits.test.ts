@@ -66,6 +66,12 @@ test('an imported fact does not replace her own entry', () => {
   expect(phone.getValue('flow', '2026-05-01').flow).toBe('heavy');
 });
 
+test('two imported readings of one night are merged', () => {
+  const readings = [7.5, 3].map((validHours) => buildNightEdit('2026-05-10', { validHours }));
+  phone.dispatch(saveImportedFacts(readings.map((edit) => ({ ...edit, stamp: 0, importId: 'a' }))));
+  expect(phone.getValue('night', '2026-05-10/BR-00A1').validHours).toBe(7.5);
+});
+
 test('re-entering an imported value detaches it from the import', () => {
   importFact(buildFlowEdit('2026-05-01'));
   phone.save(buildFlowEdit('2026-05-01'));

@@ -1,7 +1,7 @@
 import stringify from 'fast-json-stable-stringify';
 import { getFactKey, type Fact, type FactEdit } from '../../../core/facts/fact';
 import { factSchema, isFutureObservation } from '../../../core/facts/fact-schema';
-import { getFact } from '../../../core/facts/fact-table';
+import { getFact, type FactTable } from '../../../core/facts/fact-table';
 import { isNewerVersion, stampEdit } from '../../../core/facts/merge';
 import type { AppThunk } from '../app-thunk';
 import { saveFailed, type SaveFailure } from './save-failure-slice';
@@ -43,16 +43,23 @@ function validateAndStoreFacts(versions: readonly Fact[]): AppThunk<SaveFailure 
     if (!parsed.success) return 'invalid_value';
     if (parsed.data.some((fact) => isFutureObservation(fact, time.today))) return 'future_date';
 
-    const newerFacts = parsed.data.filter((fact) =>
-      isNewerVersion(fact, getFact(facts, fact.kind, fact.id)),
-    );
     try {
-      dispatch(storeFacts(account, newerFacts, 'local'));
+      dispatch(storeFacts(account, filterNewerVersions(parsed.data, facts), 'local'));
       return null;
     } catch {
       return 'write_failed';
     }
   };
+}
+
+/** Returns at most one version of each key. */
+function filterNewerVersions(versions: Fact[], table: FactTable): Fact[] {
+  const newestByKey = new Map<string, Fact>();
+  for (const fact of versions) {
+    const newest = newestByKey.get(getFactKey(fact)) ?? getFact(table, fact.kind, fact.id);
+    if (isNewerVersion(fact, newest)) newestByKey.set(getFactKey(fact), fact);
+  }
+  return [...newestByKey.values()];
 }
 
 // Re-entering an imported value is not redundant: it must survive an undo of the import.

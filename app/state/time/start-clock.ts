@@ -16,8 +16,10 @@ import { clockChanged, readClock } from './time-slice';
  * do not overwrite each other in a loop.
  */
 export function startClock(store: AppStore, { clock }: Ports): Unsubscribe {
+  const updateTime = () => store.dispatch(clockChanged(readClock(clock)));
+  updateTime();
   return combineSubscriptions([
-    clock.subscribe(() => store.dispatch(clockChanged(readClock(clock)))),
+    clock.subscribe(updateTime),
     observeStore(store, selectUnreportedTimeZone, (timeZone) => {
       if (timeZone) store.dispatch(reportTimeZone());
     }),
