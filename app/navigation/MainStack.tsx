@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { LogPeriodScreen } from '../features/calendar/LogPeriodScreen';
 import { DayDetailScreen } from '../features/day-detail/DayDetailScreen';
+import { HistoryScreen } from '../features/history/HistoryScreen';
 import { LogScreen } from '../features/log/LogScreen';
 import { PairBraceletScreen } from '../features/pairing/PairBraceletScreen';
 import { StatusDetailScreen } from '../features/status-detail/StatusDetailScreen';
@@ -15,6 +16,8 @@ import { DueDateScreen } from '../features/pregnancy/DueDateScreen';
 import { EndPregnancyScreen } from '../features/pregnancy/EndPregnancyScreen';
 import { StartPregnancyScreen } from '../features/pregnancy/StartPregnancyScreen';
 import { WarningSignsScreen } from '../features/pregnancy/WarningSignsScreen';
+import { ClinicianSummaryScreen } from '../features/report/ClinicianSummaryScreen';
+import { CycleReportScreen } from '../features/report/CycleReportScreen';
 import { BackupScreen } from '../features/settings/BackupScreen';
 import { BraceletSettingsScreen } from '../features/settings/BraceletSettingsScreen';
 import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen';
@@ -40,6 +43,10 @@ export function MainStack() {
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen name="Log" component={LogScreen} />
       <Stack.Screen name="LogPeriod" component={LogPeriodScreen} />
+
+      <Stack.Screen name="CycleHistory" component={HistoryScreen} />
+      <Stack.Screen name="CycleReport" component={CycleReportScreen} />
+      <Stack.Screen name="ClinicianSummary" component={ClinicianSummaryScreen} />
 
       <Stack.Screen name="StartPregnancy" component={StartPregnancyScreen} />
       <Stack.Screen name="EndPregnancy" component={EndPregnancyScreen} />

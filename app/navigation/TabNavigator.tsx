@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getActivePregnancy } from '../../core/pregnancy/pregnancy';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { ChartsScreen } from '../features/charts/ChartsScreen';
+import { HistoryScreen } from '../features/history/HistoryScreen';
 import { PregnancyScreen } from '../features/pregnancy/PregnancyScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TodayScreen } from '../features/today/TodayScreen';
@@ -24,7 +25,11 @@ export function TabNavigator() {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Charts" component={ChartsScreen} />
-      {isPregnant && <Tab.Screen name="Pregnancy" component={PregnancyScreen} />}
+      {isPregnant ? (
+        <Tab.Screen name="Pregnancy" component={PregnancyScreen} />
+      ) : (
+        <Tab.Screen name="History" component={HistoryScreen} />
+      )}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

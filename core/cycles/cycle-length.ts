@@ -5,10 +5,10 @@ import { toIsoDate, type Day } from '../time/day';
 import type { CycleSpan } from './cycle';
 import { listCycleSpans } from './cycle-spans';
 
-const RECENT_CYCLE_COUNT = 6;
+export const RECENT_CYCLE_COUNT = 6;
 
 /** A longer span is treated as a gap in logging, such as months away from the app. */
-const MAX_COUNTED_CYCLE_LENGTH = 99;
+export const MAX_COUNTED_CYCLE_LENGTH = 99;
 
 export type ClosedCycleSpan = CycleSpan & { end: Day };
 

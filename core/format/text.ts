@@ -19,3 +19,8 @@ export function formatList(items: readonly string[]): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "27–31", or "28" when both ends are equal. */
+export function formatNumberRange(min: number, max: number): string {
+  return min === max ? String(min) : `${min}–${max}`;
+}

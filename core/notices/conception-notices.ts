@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { getOpenCycleSpan } from '../cycles/cycle-spans';
 import { getFactDay } from '../facts/fact';
 import { SINGLETON_ID } from '../facts/fact-kinds';
@@ -6,7 +5,8 @@ import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { getProfile, getSetting } from '../facts/settings';
 import type { Outlook } from '../fertility/outlook';
 import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
-import { MS_PER_DAY, toDay, toIsoDate, type Day } from '../time/day';
+import { countWholeMonths } from '../time/count-months';
+import { toDay, toIsoDate, type Day } from '../time/day';
 import { SOURCES, type Notice } from './notice';
 
 /** A test can stay positive for weeks after a pregnancy has ended. */
@@ -14,12 +14,6 @@ const RESIDUAL_POSITIVE_DAYS = 42;
 const TEST_LOOKBACK_DAYS = 90;
 const TRYING_MONTHS = 12;
 const TRYING_MONTHS_FROM_AGE_35 = 6;
-
-function countWholeMonths(first: Day, last: Day): number {
-  const start = DateTime.fromMillis(first * MS_PER_DAY, { zone: 'utc' });
-  const end = DateTime.fromMillis(last * MS_PER_DAY, { zone: 'utc' });
-  return Math.floor(end.diff(start, 'months').months);
-}
 
 /** -Infinity when no pregnancy has ended by `today`. */
 function getLastPregnancyEnd(facts: FactTable, today: Day): Day {

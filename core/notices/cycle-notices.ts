@@ -1,5 +1,12 @@
 import { listBleeds } from '../cycles/bleeds';
-import { getCycleLength, listRecentCycles, type ClosedCycleSpan } from '../cycles/cycle-length';
+import {
+  getCycleLength,
+  isCountedCycle,
+  listRecentCycles,
+  RECENT_CYCLE_COUNT,
+  type ClosedCycleSpan,
+} from '../cycles/cycle-length';
+import { listCycleSpans } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import type { Outlook } from '../fertility/outlook';
@@ -16,11 +23,13 @@ const NO_RECENT_PERIOD_DAYS = 90;
 /** Just under 2, because two shorter-than-usual cycles can also merge into one. */
 const UNLOGGED_PERIOD_LENGTH_RATIO = 1.75;
 
+type UnloggedPeriodNotice = Extract<Notice, { code: 'unlogged_period' }>;
+
 function findUnloggedPeriodNotice(
   facts: FactTable,
   cycle: ClosedCycleSpan,
   recentCycles: ClosedCycleSpan[],
-): Notice | null {
+): UnloggedPeriodNotice | null {
   const { typicalCycleLength, isIrregular } = getSetting(facts, 'cycleSettings');
   const otherLengths = recentCycles.filter((other) => other !== cycle).map(getCycleLength);
   const usualLength = Math.round(getMedian(otherLengths) ?? typicalCycleLength);
@@ -35,9 +44,25 @@ function findUnloggedPeriodNotice(
   };
 }
 
-export function listUnloggedPeriodNotices(facts: FactTable, today: Day): Notice[] {
+export function listUnloggedPeriodNotices(facts: FactTable, today: Day): UnloggedPeriodNotice[] {
   const cycles = listRecentCycles(facts, today);
   return cycles.flatMap((cycle) => findUnloggedPeriodNotice(facts, cycle, cycles) ?? []).reverse();
+}
+
+/** A cycle older than her recent ones is compared with the cycles that follow it. */
+export function findUnloggedPeriodQuestion(
+  facts: FactTable,
+  cycleStart: Day,
+  today: Day,
+): UnloggedPeriodNotice | null {
+  const laterCycles = listCycleSpans(facts).filter(
+    (span) => span.start >= cycleStart && isCountedCycle(span),
+  );
+  const notices = listUnloggedPeriodNotices(facts, laterCycles[RECENT_CYCLE_COUNT]?.start ?? today);
+  return (
+    notices.find((notice) => notice.cycle.first === cycleStart && !isDismissed(facts, notice)) ??
+    null
+  );
 }
 
 export function findCycleLengthNotice(facts: FactTable, today: Day): Notice | null {

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { getCycleDay } from '../../../core/cycles/cycle-spans';
+import { listBeads, type BeadKind } from '../../../core/report/cycle-beads';
+import type { CycleSummary } from '../../../core/report/cycle-summary';
+import { DropMark, OvulationMark } from '../../ui/chart/marks';
+import type { ColorName } from '../../ui/theme';
+import { useColors } from '../../ui/use-colors';
+
+const HEIGHT = 36;
+const MARK_RADIUS = 6;
+const BEAD_CENTER_Y = 25;
+/** The share of a day's width that its bead fills. */
+const BEAD_WIDTH_RATIO = 0.7;
+
+/** Each kind has its own height, so that colour is not needed to tell them apart. */
+export const BEAD_STYLES: Record<BeadKind, { color: ColorName; height: number }> = {
+  period: { color: 'period', height: 16 },
+  fertile: { color: 'fertile', height: 14 },
+  peak: { color: 'accent', height: 21 },
+  other: { color: 'border', height: 7 },
+};
+
+interface CycleBarProps {
+  cycle: CycleSummary;
+  /** The number of days that fill the width. A longer cycle is compressed to fit. */
+  scaleDayCount: number;
+}
+
+/** One bead a day. Decorative: the text beside it gives the same dates. */
+export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const beads = listBeads(cycle);
+  const dayWidth = width / Math.max(scaleDayCount, beads.length);
+  const beadWidth = dayWidth * BEAD_WIDTH_RATIO;
+  const getMarkX = (cycleDay: number) =>
+    Math.max((cycleDay - 1) * dayWidth + beadWidth / 2, MARK_RADIUS);
+
+  return (
+    <View
+      aria-hidden
+      style={styles.bar}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={HEIGHT}>
+          {beads.map((kind, index) => {
+            const { color, height } = BEAD_STYLES[kind];
+            return (
+              <Rect
+                key={index}
+                x={index * dayWidth}
+                y={BEAD_CENTER_Y - height / 2}
+                width={beadWidth}
+                height={height}
+                rx={Math.min(beadWidth, height) / 2}
+                fill={colors[color]}
+              />
+            );
+          })}
+          <DropMark x={getMarkX((1 + getCycleDay(cycle, cycle.periodEnd)) / 2)} y={MARK_RADIUS} />
+          {cycle.ovulation && (
+            <OvulationMark
+              x={getMarkX(getCycleDay(cycle, cycle.ovulation.day))}
+              y={MARK_RADIUS}
+              isConfirmed={cycle.ovulation.isConfirmed}
+            />
+          )}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: HEIGHT } });

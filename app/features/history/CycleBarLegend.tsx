@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import Svg, { Rect } from 'react-native-svg';
+import { DropMark, OvulationMark } from '../../ui/chart/marks';
+import { Legend } from '../../ui/Legend';
+import { useColors } from '../../ui/use-colors';
+import { BEAD_STYLES } from './CycleBar';
+
+const SWATCH_SIZE = 16;
+const CENTER = { x: SWATCH_SIZE / 2, y: SWATCH_SIZE / 2 };
+const BEAD_WIDTH = 6;
+
+function Bead({ kind }: { kind: 'fertile' | 'peak' }) {
+  const colors = useColors();
+  const height = (BEAD_STYLES[kind].height / BEAD_STYLES.peak.height) * SWATCH_SIZE;
+  return (
+    <Rect
+      x={CENTER.x - BEAD_WIDTH / 2}
+      y={CENTER.y - height / 2}
+      width={BEAD_WIDTH}
+      height={height}
+      rx={BEAD_WIDTH / 2}
+      fill={colors[BEAD_STYLES[kind].color]}
+    />
+  );
+}
+
+function createEntry(label: string, shape: ReactNode) {
+  return {
+    label,
+    swatch: (
+      <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
+        {shape}
+      </Svg>
+    ),
+  };
+}
+
+const ENTRIES = [
+  createEntry('Period', <DropMark {...CENTER} />),
+  createEntry('Confirmed ovulation', <OvulationMark {...CENTER} isConfirmed />),
+  createEntry('Fertile', <Bead kind="fertile" />),
+  createEntry('Estimated ovulation', <OvulationMark {...CENTER} isConfirmed={false} />),
+  createEntry('Peak', <Bead kind="peak" />),
+];
+
+export function CycleBarLegend() {
+  return <Legend entries={ENTRIES} />;
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { formatDay, formatDayRange } from '../../../core/format/dates';
+import { formatCount } from '../../../core/format/text';
+import {
+  describeUncountedCycle,
+  formatConfirmation,
+  formatPeriodLength,
+} from '../../../core/report/cycle-figures';
+import type { CycleSummary } from '../../../core/report/cycle-summary';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row, Stack } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { CycleBar } from './CycleBar';
+
+interface DetailProps {
+  label: string;
+  value: string;
+  /** Fixed, so that the columns line up from card to card. */
+  width: `${number}%`;
+  warning?: string;
+}
+
+function Detail({ label, value, width, warning }: DetailProps) {
+  return (
+    <Stack gap="none" style={{ width: useIsLargeText() ? '100%' : width }}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="label">{value}</Text>
+      {warning !== undefined && (
+        <Text variant="caption" color="warning">
+          {warning}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function CycleCard({
+  cycle,
+  scaleDayCount,
+}: {
+  cycle: CycleSummary;
+  scaleDayCount: number;
+}) {
+  const navigation = useNavigation();
+  const { window, ovulation } = cycle;
+  const isOpen = cycle.end === null;
+  const remark = describeUncountedCycle(cycle);
+  return (
+    <Card onPress={() => navigation.navigate('CycleReport', { cycleStart: cycle.start })}>
+      <Stack gap="xs">
+        <Row gap="xs">
+          <Row justify="space-between" gap="xs" fill wrap>
+            <Text variant="heading">
+              {isOpen ? `Day ${cycle.length}` : formatCount(cycle.length, 'day')}
+            </Text>
+            <Text variant="small" color="textMuted">
+              {isOpen
+                ? `Since ${formatDay(cycle.start, 'withYear')}`
+                : formatDayRange(cycle.days, 'withYear')}
+            </Text>
+          </Row>
+          <Icon icon={ChevronRight} size={18} />
+        </Row>
+        {remark !== null && (
+          <Text variant="small" color="textMuted">
+            {remark}
+          </Text>
+        )}
+        <CycleBar cycle={cycle} scaleDayCount={scaleDayCount} />
+      </Stack>
+      <Row gap="xs" align="flex-start" wrap>
+        <Detail label="Period" value={formatPeriodLength(cycle)} width="25%" />
+        {window && <Detail label="Fertile window" value={formatDayRange(window)} width="40%" />}
+        {ovulation && (
+          <Detail
+            label="Ovulation"
+            value={`About ${formatDay(ovulation.day)}`}
+            warning={ovulation.isConfirmed ? undefined : formatConfirmation(ovulation)}
+            width="31%"
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

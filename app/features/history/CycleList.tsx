@@ -1,0 +1,59 @@
+import { memo, useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { CycleSpan } from '../../../core/cycles/cycle';
+import { listRecentCycles } from '../../../core/cycles/cycle-length';
+import { listCycleSpans } from '../../../core/cycles/cycle-spans';
+import { getScaleDayCount } from '../../../core/report/cycle-beads';
+import { summarizeCycle } from '../../../core/report/cycle-summary';
+import { useFacts, useToday } from '../../state/hooks';
+import { Stack } from '../../ui/layout';
+import { SCREEN_MARGIN, SPACE } from '../../ui/theme';
+import { CycleCard } from './CycleCard';
+import { HistoryOverview } from './HistoryOverview';
+import { UnloggedPeriodQuestion } from './UnloggedPeriodQuestion';
+
+/** Each row derives its cycle when it mounts, so few are mounted at a time. */
+const ROW_BATCH_SIZE = 3;
+const WINDOW_SIZE_IN_SCREENS = 5;
+
+interface CycleRowProps {
+  span: CycleSpan;
+  scaleDayCount: number;
+}
+
+const CycleRow = memo(function CycleRow({ span, scaleDayCount }: CycleRowProps) {
+  const cycle = summarizeCycle(useFacts(), span, useToday());
+  return (
+    <Stack gap="xs" style={styles.row}>
+      <CycleCard cycle={cycle} scaleDayCount={scaleDayCount} />
+      <UnloggedPeriodQuestion cycleStart={span.start} />
+    </Stack>
+  );
+});
+
+export function CycleList() {
+  const facts = useFacts();
+  const today = useToday();
+  const spans = listCycleSpans(facts);
+  const latestFirst = useMemo(() => [...spans].reverse(), [spans]);
+  const scaleDayCount = getScaleDayCount(listRecentCycles(facts, today));
+  return (
+    <FlatList
+      data={latestFirst}
+      keyExtractor={({ start }) => String(start)}
+      renderItem={({ item }) => <CycleRow span={item} scaleDayCount={scaleDayCount} />}
+      ListHeaderComponent={HistoryOverview}
+      initialNumToRender={ROW_BATCH_SIZE}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
+      windowSize={WINDOW_SIZE_IN_SCREENS}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -SCREEN_MARGIN, marginTop: -SPACE.md },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACE.xl },
+  row: { paddingTop: SPACE.md },
+});

@@ -1,0 +1,49 @@
+import { getCycleTimeline, type Ovulation, type Timeline } from '../calendar/timeline';
+import type { CycleSpan } from '../cycles/cycle';
+import { getCycleDay } from '../cycles/cycle-spans';
+import { getValue, type FactTable } from '../facts/fact-table';
+import { toIsoDate, type Day, type DayRange } from '../time/day';
+
+/** What happened in one cycle. It holds no prediction. */
+export interface CycleSummary extends CycleSpan {
+  /** Ends today while the cycle is open. */
+  days: DayRange;
+  length: number;
+  /** Null when she gave only the start date. */
+  periodLength: number | null;
+  window: DayRange | null;
+  ovulation: Ovulation | null;
+  /** Null unless the cycle is closed and its ovulation is confirmed. */
+  lutealLength: number | null;
+  timeline: Timeline;
+}
+
+/** A confirmation stores a default intensity, which she did not choose. */
+export function isFlowIntensityAssumed(facts: FactTable, day: Day): boolean {
+  return getValue(facts, 'flow', toIsoDate(day))?.source === 'confirmation';
+}
+
+function getObservedTimeline(facts: FactTable, span: CycleSpan, today: Day): Timeline {
+  const { phases, ovulations } = getCycleTimeline(facts, span, today);
+  return {
+    phases: phases.filter(({ isPredicted }) => !isPredicted),
+    ovulations: ovulations.filter(({ isConfirmed }) => isConfirmed || span.end !== null),
+  };
+}
+
+export function summarizeCycle(facts: FactTable, span: CycleSpan, today: Day): CycleSummary {
+  const days = { first: span.start, last: span.end ?? Math.max(today, span.start) };
+  const timeline = getObservedTimeline(facts, span, today);
+  const ovulation = timeline.ovulations[0] ?? null;
+  const isStartOnly = span.periodEnd === span.start && isFlowIntensityAssumed(facts, span.start);
+  return {
+    ...span,
+    days,
+    length: getCycleDay(span, days.last),
+    periodLength: isStartOnly ? null : getCycleDay(span, span.periodEnd),
+    window: timeline.phases.find(({ kind }) => kind === 'fertile') ?? null,
+    ovulation,
+    lutealLength: ovulation?.isConfirmed && span.end !== null ? span.end - ovulation.day : null,
+    timeline,
+  };
+}

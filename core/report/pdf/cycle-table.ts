@@ -1,0 +1,97 @@
+import { buildAnnotations } from '../../charts/annotations';
+import { isClosedCycle, isCountedCycle } from '../../cycles/cycle-length';
+import { getCycleDay } from '../../cycles/cycle-spans';
+import type { FactTable } from '../../facts/fact-table';
+import { formatDay } from '../../format/dates';
+import { formatCount } from '../../format/text';
+import { listUsableNights } from '../../nights/nights';
+import { getScaleDayCount } from '../cycle-beads';
+import { formatConfirmation, formatPeriodLength } from '../cycle-figures';
+import type { CycleSummary } from '../cycle-summary';
+import { MISSING_VALUE } from '../figure';
+import { listAnnotationEntries } from './chart-grid';
+import { drawAnnotations, writeLegend } from './marks';
+import type { PdfFlow } from './pdf-flow';
+import type { Box, PdfPage } from './pdf-page';
+import { COLORS, TEXT_STYLES } from './pdf-style';
+import { writeTable, type TableColumn } from './table';
+
+const BAR_HEIGHT = 11;
+const LEGEND_GAP = 6;
+
+function getAnnotations(cycle: CycleSummary, scaleDayCount: number) {
+  const visibleDays = {
+    first: cycle.start,
+    last: Math.min(cycle.days.last, cycle.start + scaleDayCount - 1),
+  };
+  return buildAnnotations(cycle.timeline, visibleDays, (day) => getCycleDay(cycle, day));
+}
+
+function drawCycleBar(page: PdfPage, cell: Box, cycle: CycleSummary, scaleDayCount: number): void {
+  const dayWidth = cell.width / scaleDayCount;
+  const centerY = cell.y + cell.height / 2;
+  const width = Math.min(cycle.length, scaleDayCount) * dayWidth;
+  page.drawBox({ x: cell.x, y: centerY - 1.5, width, height: 3 }, COLORS.rule);
+  drawAnnotations(page, getAnnotations(cycle, scaleDayCount), {
+    y: centerY - BAR_HEIGHT / 2,
+    height: BAR_HEIGHT,
+    getX: (cycleDay) => cell.x + (cycleDay - 0.5) * dayWidth,
+  });
+}
+
+function formatOvulation(cycle: CycleSummary): string {
+  const { ovulation } = cycle;
+  if (!ovulation) return MISSING_VALUE;
+  return `Day ${getCycleDay(cycle, ovulation.day)}, ${formatConfirmation(ovulation).toLowerCase()}`;
+}
+
+export function writeCycleTable(flow: PdfFlow, facts: FactTable, cycles: CycleSummary[]): void {
+  const scaleDayCount = getScaleDayCount(cycles.filter(isClosedCycle));
+  const isUncounted = (cycle: CycleSummary) => !isCountedCycle(cycle);
+  const columns: TableColumn<CycleSummary>[] = [
+    {
+      label: 'Began',
+      width: 58,
+      formatCell: (cycle) =>
+        `${formatDay(cycle.start, 'withYear')}${isUncounted(cycle) ? ' *' : ''}`,
+    },
+    {
+      label: 'Length',
+      width: 40,
+      isNumeric: true,
+      formatCell: ({ length }) => formatCount(length, 'day'),
+    },
+    { label: 'Period', width: 46, isNumeric: true, formatCell: formatPeriodLength },
+    {
+      label: 'Luteal',
+      width: 42,
+      isNumeric: true,
+      formatCell: ({ lutealLength }) =>
+        lutealLength === null ? MISSING_VALUE : formatCount(lutealLength, 'day'),
+    },
+    {
+      label: 'Nights',
+      width: 34,
+      isNumeric: true,
+      formatCell: ({ days }) => String(listUsableNights(facts, days).length),
+    },
+    { label: 'Ovulation estimate', width: 98, formatCell: formatOvulation },
+    {
+      label: `Day 1 to ${scaleDayCount}`,
+      drawCell: (page, box, cycle) => drawCycleBar(page, box, cycle, scaleDayCount),
+    },
+  ];
+  flow.writeHeading('Cycle by cycle');
+  writeTable(flow, columns, cycles, isUncounted);
+  flow.addGap(LEGEND_GAP);
+  writeLegend(
+    flow,
+    listAnnotationEntries(cycles.map((cycle) => getAnnotations(cycle, scaleDayCount))),
+  );
+  if (cycles.some(isUncounted)) {
+    flow.writeParagraph(
+      '* Not in the figures above: left out by the user, or long enough that periods may have gone unlogged.',
+      TEXT_STYLES.caption,
+    );
+  }
+}

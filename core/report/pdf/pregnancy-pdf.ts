@@ -1,0 +1,116 @@
+import { getPrimaryValue, hasEnoughValues, type ChartData } from '../../charts/chart-data';
+import { getSetting } from '../../facts/settings';
+import { formatDayRange } from '../../format/dates';
+import { formatParameterNumber } from '../../format/parameters';
+import { formatGestationalAge } from '../../format/pregnancy';
+import type { Pregnancy } from '../../pregnancy/pregnancy';
+import { getPregnancyProgress } from '../../pregnancy/pregnancy-progress';
+import {
+  createWeeklyChart,
+  listPregnancyWeeks,
+  type PregnancyWeek,
+} from '../../pregnancy/weekly-trend';
+import type { Day } from '../../time/day';
+import type { ParameterId } from '../../units/parameters';
+import type { TemperatureUnit } from '../../units/temperature';
+import { getPregnancyDays, listPregnancyFigures } from '../clinician-summary';
+import { formatParameterCell, getParameterHeading } from '../night-table';
+import { BASELINE_PAINT, SERIES_PAINTS } from './chart';
+import { createParameterPanel, writeChartGrid } from './chart-grid';
+import { writeLogSection } from './log-section';
+import { createLineEntry, writeLegend } from './marks';
+import { MEASUREMENT_NOTE } from './method-notes';
+import type { PdfFlow } from './pdf-flow';
+import { TEXT_STYLES } from './pdf-style';
+import { createReportPdf, type PdfContext } from './report-document';
+import { writeTable, type TableColumn } from './table';
+
+const REPORTED_PARAMETERS: ParameterId[] = [
+  'pulse',
+  'hrv',
+  'temperature',
+  'breathing',
+  'sleep',
+  'sleepQuality',
+];
+const DATING_NOTE =
+  'The due date is self-reported, and weeks are counted from it: week 9 runs from 8w 0d to 8w 6d.';
+
+interface WeeklyChart {
+  parameter: ParameterId;
+  chart: ChartData;
+}
+
+function formatGestation(pregnancy: Pregnancy, day: Day): string {
+  return formatGestationalAge(getPregnancyProgress(pregnancy, day).gestationalAge);
+}
+
+function writeCharts(flow: PdfFlow, charts: WeeklyChart[], unit: TemperatureUnit): void {
+  const panels = charts
+    .filter(({ chart }) => hasEnoughValues(chart))
+    .map(({ parameter, chart }) => ({
+      ...createParameterPanel(chart, parameter, unit, 'Week'),
+      caption:
+        chart.baseline === null
+          ? undefined
+          : `Before: ${formatParameterNumber(parameter, chart.baseline)}`,
+    }));
+  flow.writeHeading('Through the pregnancy');
+  if (panels.length === 0) {
+    flow.writeParagraph('Too few weeks were recorded for a chart.', TEXT_STYLES.body);
+    return;
+  }
+  const entries = [createLineEntry('Weekly mean', SERIES_PAINTS.primary)];
+  if (panels.some(({ chart }) => chart.baseline !== null)) {
+    entries.push(createLineEntry('Mean of the four weeks before pregnancy', BASELINE_PAINT));
+  }
+  writeLegend(flow, entries);
+  writeChartGrid(flow, panels, { columnCount: 2, height: 175 });
+}
+
+function listWeekColumns(
+  pregnancy: Pregnancy,
+  charts: WeeklyChart[],
+  unit: TemperatureUnit,
+): TableColumn<PregnancyWeek>[] {
+  return [
+    { label: 'Week', width: 24, formatCell: ({ week }) => String(week) },
+    { label: 'From', width: 46, formatCell: ({ days }) => formatGestation(pregnancy, days.first) },
+    { label: 'Dates', width: 80, formatCell: ({ days }) => formatDayRange(days) },
+    { label: 'Nights', isNumeric: true, formatCell: ({ summaries }) => String(summaries.length) },
+    ...charts.map(({ parameter, chart }): TableColumn<PregnancyWeek> => ({
+      ...getParameterHeading(parameter, unit),
+      isNumeric: true,
+      formatCell: ({ week }) => formatParameterCell(parameter, getPrimaryValue(chart, week)),
+    })),
+  ];
+}
+
+export function createPregnancyPdf(context: PdfContext, pregnancy: Pregnancy): Promise<Uint8Array> {
+  const { facts, today } = context;
+  const unit = getSetting(facts, 'temperatureUnit');
+  const days = getPregnancyDays(pregnancy, today);
+  const charts = REPORTED_PARAMETERS.map((parameter) => ({
+    parameter,
+    chart: createWeeklyChart(facts, pregnancy, parameter, days.last),
+  }));
+  const header = {
+    title: 'Pregnancy summary',
+    days,
+    figures: listPregnancyFigures(facts, pregnancy, today),
+  };
+  return createReportPdf(context, header, (flow) => {
+    writeCharts(flow, charts, unit);
+    flow.writeParagraph(`${DATING_NOTE} ${MEASUREMENT_NOTE}`, TEXT_STYLES.caption);
+    flow.writeHeading('Week by week');
+    writeTable(
+      flow,
+      listWeekColumns(pregnancy, charts, unit),
+      listPregnancyWeeks(facts, pregnancy, days.last),
+    );
+    writeLogSection(flow, context, [days], {
+      label: 'Gestation',
+      formatPosition: (day) => formatGestation(pregnancy, day),
+    });
+  });
+}
