@@ -9,6 +9,7 @@ export interface Message {
   payload: Buffer;
 }
 
+const MAX_ATTRIBUTE_BYTES = 512;
 const FRAME_HEADER_BYTES = 2;
 const MESSAGE_HEADER_BYTES = 3;
 const CHECKSUM_BYTES = 4;
@@ -43,7 +44,7 @@ function decodeMessage(requestId: number, bytes: Buffer): Message | 'corrupt' {
 
 export function encodeFrames(message: Message, mtu: number): Buffer[] {
   const bytes = encodeMessage(message);
-  const fragmentSize = mtu - ATT_HEADER_BYTES - FRAME_HEADER_BYTES;
+  const fragmentSize = Math.min(mtu - ATT_HEADER_BYTES, MAX_ATTRIBUTE_BYTES) - FRAME_HEADER_BYTES;
   const frameCount = Math.ceil(bytes.length / fragmentSize);
   return Array.from({ length: frameCount }, (_, sequence) => {
     const control = sequence === frameCount - 1 ? sequence | LAST_FRAME_FLAG : sequence;

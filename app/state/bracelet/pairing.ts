@@ -1,12 +1,14 @@
 import type { FactEdit } from '../../../core/facts/fact';
 import { getValue, listFacts, type FactTable } from '../../../core/facts/fact-table';
-import type { Bracelet, BraceletInfo } from '../../ports/bracelet';
+import type { Bracelet, BraceletInfo, BraceletTarget } from '../../ports/bracelet';
 import type { Unsubscribe } from '../../ports/subscription';
 import type { AppThunk } from '../app-thunk';
 import { saveEdits } from '../facts/save-edits';
 import { selectFacts, selectSubject } from '../selectors';
 import { toBraceletFailure } from './bracelet-failure';
 import { braceletActions } from './bracelet-slice';
+import { configureBracelet } from './configure-bracelet';
+import { isFirmwareOutdated } from './paired-device';
 import { selectPairing } from './selectors';
 
 // A function cannot be kept in Redux state.
@@ -14,6 +16,19 @@ const activeScans = new WeakMap<Bracelet, Unsubscribe>();
 
 function createUnpairEdits(facts: FactTable): FactEdit[] {
   return listFacts(facts, 'device').map(({ id }) => ({ kind: 'device', id, value: null }));
+}
+
+function bindBracelet(target: BraceletTarget): AppThunk<Promise<BraceletInfo>> {
+  return async (dispatch, _getState, { ports }) => {
+    const connection = await ports.bracelet.pair(target);
+    try {
+      const { info } = connection;
+      if (!isFirmwareOutdated(info.firmware)) await dispatch(configureBracelet(connection));
+      return info;
+    } finally {
+      await connection.close();
+    }
+  };
 }
 
 function savePairedDevice({ serial, firmware, batteryPct }: BraceletInfo): AppThunk<boolean> {
@@ -50,17 +65,16 @@ export function stopScan(): AppThunk<void> {
 
 /** Replaces any paired bracelet. Resolves with whether this call paired it. */
 export function pairBracelet(serial: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { ports }) => {
+  return async (dispatch, getState) => {
     const ownerId = selectSubject(getState());
     if (ownerId === null || selectPairing(getState()).status === 'pairing') return false;
     dispatch(stopScan());
     dispatch(braceletActions.pairingStarted(serial));
     try {
-      const connection = await ports.bracelet.pair({ serial, ownerId });
-      await connection.close();
+      const info = await dispatch(bindBracelet({ serial, ownerId }));
       if (selectSubject(getState()) !== ownerId) return false;
 
-      const isSaved = dispatch(savePairedDevice(connection.info));
+      const isSaved = dispatch(savePairedDevice(info));
       if (isSaved) dispatch(braceletActions.pairedDeviceChanged());
       else dispatch(braceletActions.pairingFailed('save_failed'));
       return isSaved;

@@ -1,6 +1,5 @@
 import type { FactValue } from '../../../core/facts/fact';
 import { getValue } from '../../../core/facts/fact-table';
-import { getSetting } from '../../../core/facts/settings';
 import { getNightId, type NightRecord } from '../../../core/nights/night-record';
 import type { IsoDate } from '../../../core/time/day';
 import type { BraceletConnection, BraceletTarget } from '../../ports/bracelet';
@@ -10,6 +9,7 @@ import type { RootState } from '../root-reducer';
 import { selectFacts, selectSubject } from '../selectors';
 import { toBraceletFailure, type BraceletFailure } from './bracelet-failure';
 import { braceletActions } from './bracelet-slice';
+import { configureBracelet } from './configure-bracelet';
 import { isNightNeeded } from './needed-nights';
 import { isFirmwareOutdated } from './paired-device';
 import { selectBraceletSync, selectPairedDevice, selectPairing } from './selectors';
@@ -48,13 +48,12 @@ async function fetchNight(
 }
 
 function transferNights(connection: BraceletConnection, target: BraceletTarget): SyncStep {
-  return async (dispatch, getState, { ports: { clock } }) => {
+  return async (dispatch, getState) => {
     if (!isTargetCurrent(getState(), target)) return 'not_paired';
     if (isFirmwareOutdated(connection.info.firmware)) return 'firmware_outdated';
 
     dispatch(braceletActions.syncProgressed({ stage: 'listing' }));
-    const sleepWindow = getSetting(selectFacts(getState()), 'sleepWindow');
-    await connection.configure({ now: clock.now(), timeZone: clock.getTimeZone(), sleepWindow });
+    await dispatch(configureBracelet(connection));
     const neededNights = (await connection.listNights()).filter((listed) =>
       isNightNeeded(selectFacts(getState()), target.serial, listed),
     );

@@ -1,0 +1,202 @@
+import { createSettingEdit } from '../../../core/facts/settings';
+import { getNight } from '../../../core/nights/nights';
+import { summarizeNight } from '../../../core/status/night-summary';
+import { toDay } from '../../../core/time/day';
+import { createBraceletSimulator } from '../../../dev/bracelet/bracelet-simulator';
+import { OUTDATED_FIRMWARE } from '../../../dev/bracelet/simulator-state';
+import { interceptNotifications, removeByte } from '../../../test/support/bluetooth';
+import { createBraceletPhone } from '../../../test/support/bracelet-phone';
+import { buildNight } from '../../../test/support/fact-builders';
+import { createFaultyStorage } from '../../../test/support/faulty-storage';
+import { TEST_NOW } from '../../../test/support/test-phone';
+import { selectFacts } from '../selectors';
+import { signOut } from '../session/account-thunks';
+import { unpairBracelet } from './pairing';
+import { selectBraceletSync, selectPairedDevice } from './selectors';
+import { syncBracelet } from './sync-bracelet';
+
+const NIGHTS = [
+  buildNight('2026-05-07'),
+  buildNight('2026-05-08', { pulseBpm: 58.4 }),
+  buildNight('2026-05-09'),
+];
+
+let simulator;
+let phone;
+
+async function setUpPairedPhone(simulatorOptions = {}, portOverrides = {}) {
+  simulator = createBraceletSimulator(simulatorOptions);
+  NIGHTS.forEach(simulator.addNight);
+  phone = await createBraceletPhone(simulator, portOverrides);
+  phone.pair();
+  await jest.advanceTimersByTimeAsync(1_000);
+}
+
+async function runSync(options) {
+  phone.dispatch(syncBracelet(options));
+  await jest.advanceTimersByTimeAsync(15_000);
+  return phone.select(selectBraceletSync);
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('syncBracelet', () => {
+  beforeEach(() => setUpPairedPhone());
+
+  it('stores every night', async () => {
+    expect(await runSync()).toEqual({ status: 'succeeded', savedCount: 3 });
+    expect(phone.listNights()).toEqual(NIGHTS);
+  });
+
+  it('updates the sync time and battery level', async () => {
+    simulator.setState({ batteryPct: 9 });
+    await runSync();
+    expect(phone.select(selectPairedDevice)).toMatchObject({ lastSyncAt: TEST_NOW, batteryPct: 9 });
+  });
+
+  it('fetches no night that is already stored', async () => {
+    await runSync();
+    expect(await runSync()).toEqual({ status: 'succeeded', savedCount: 0 });
+  });
+
+  it.each([
+    ['validHours', { validHours: 3.2 }],
+    ['sleepMinutes', { sleepMinutes: 400 }],
+  ])('fetches a night again once its %s has grown', async (_, partialValues) => {
+    simulator.addNight(buildNight('2026-05-09', partialValues));
+    await runSync();
+    simulator.addNight(NIGHTS[2]);
+    await runSync();
+    expect(phone.listNights()).toEqual(NIGHTS);
+  });
+
+  it("sends the phone's UTC offset", async () => {
+    phone.ports.clock.update({ timeZone: 'America/St_Johns' });
+    await runSync();
+    expect(simulator.getState().settings.utcOffsetMinutes).toBe(-150);
+  });
+
+  it('connects once on a double tap', async () => {
+    const connect = jest.spyOn(simulator.bracelet, 'connect');
+    await Promise.all([phone.dispatch(syncBracelet()), phone.dispatch(syncBracelet())]);
+    expect(connect).toHaveBeenCalledTimes(1);
+  });
+
+  it('fetches nothing from outdated firmware', async () => {
+    simulator.setState({ firmware: OUTDATED_FIRMWARE });
+    expect(await runSync()).toMatchObject({ failure: 'firmware_outdated' });
+    expect(phone.listNights()).toEqual([]);
+  });
+
+  it('records outdated firmware without advancing the sync time', async () => {
+    simulator.setState({ firmware: OUTDATED_FIRMWARE });
+    await runSync();
+    expect(phone.select(selectPairedDevice)).toMatchObject({
+      isFirmwareOutdated: true,
+      lastSyncAt: null,
+    });
+  });
+
+  it('fails without a paired bracelet', async () => {
+    phone.dispatch(unpairBracelet());
+    expect(await runSync()).toMatchObject({ failure: 'not_paired' });
+  });
+});
+
+describe('a sleep from 08:30 to 15:30', () => {
+  const day = toDay('2026-05-06');
+  const getInsufficientReason = () =>
+    summarizeNight(phone.select(selectFacts), day).insufficientReason;
+
+  beforeEach(async () => {
+    await setUpPairedPhone();
+    const measurements = { sleepMinutes: 400 };
+    simulator.addSleep({
+      start: '2026-05-06T08:30:00+01:00',
+      end: '2026-05-06T15:30:00+01:00',
+      measurements,
+    });
+    await runSync();
+  });
+
+  it('is insufficient because of the default sleep window', () => {
+    expect(getInsufficientReason()).toHaveProperty('suggestedWindow');
+  });
+
+  it('is valid once the suggested window is synced', async () => {
+    phone.save(createSettingEdit('sleepWindow', getInsufficientReason().suggestedWindow));
+    await runSync();
+    expect(getNight(phone.select(selectFacts), day)).toMatchObject({
+      quality: 'valid',
+      validHours: 7,
+    });
+  });
+});
+
+describe('an automatic sync that fails', () => {
+  beforeEach(async () => {
+    await setUpPairedPhone();
+    simulator.setState({ isInRange: false });
+  });
+
+  it('shows no failure', async () => {
+    expect(await runSync({ isAutomatic: true })).toEqual({ status: 'idle' });
+  });
+
+  it('shows its failure when she tapped during it', async () => {
+    phone.dispatch(syncBracelet({ isAutomatic: true }));
+    expect(await runSync()).toMatchObject({ failure: 'not_found' });
+  });
+
+  it('does not hide a failure that was already shown', async () => {
+    await runSync();
+    expect(await runSync({ isAutomatic: true })).toMatchObject({ failure: 'not_found' });
+  });
+});
+
+describe('a sync that is interrupted after its first night', () => {
+  beforeEach(async () => {
+    await setUpPairedPhone({ frameDelayMs: 10 });
+    phone.dispatch(syncBracelet());
+    const isRunning = () => phone.select(selectBraceletSync).status === 'running';
+    while (isRunning() && phone.listNights().length === 0) await jest.advanceTimersByTimeAsync(10);
+  });
+
+  it('has reported its progress', () => {
+    expect(phone.select(selectBraceletSync)).toMatchObject({
+      stage: 'transferring',
+      savedCount: 1,
+      totalCount: 3,
+    });
+  });
+
+  it('does not restore a device that she unpaired', async () => {
+    phone.dispatch(unpairBracelet());
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(phone.select(selectPairedDevice)).toBeNull();
+  });
+
+  it('writes no night to the account that signs in next', async () => {
+    await phone.dispatch(signOut());
+    await phone.signInToNewAccount();
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(phone.listNights()).toEqual([]);
+  });
+});
+
+it('keeps the other nights when one is corrupt on every attempt', async () => {
+  const decorateManager = interceptNotifications((frame) => [
+    frame.includes('58.4') ? removeByte(frame, frame.indexOf('58.4')) : frame,
+  ]);
+  await setUpPairedPhone({ decorateManager });
+  expect(await runSync()).toEqual({ status: 'failed', failure: 'invalid_response', savedCount: 2 });
+  expect(phone.listNights()).toEqual([NIGHTS[0], NIGHTS[2]]);
+});
+
+it('reports a night that could not be saved', async () => {
+  const storage = createFaultyStorage();
+  await setUpPairedPhone({}, { storage });
+  storage.remainingWriteCount = 0;
+  expect(await runSync()).toEqual({ status: 'failed', failure: 'save_failed', savedCount: 0 });
+});
