@@ -3,7 +3,16 @@ function createTransformIgnorePatterns(packageNames) {
   return [`/node_modules/(?!(.*/node_modules/)?(${packageNames.join('|')})/)`];
 }
 
-const ESM_PACKAGES = ['jose', 'postgrator', 'until-async', 'rettime', '@open-draft', 'cookie'];
+const ESM_PACKAGES = [
+  '@exodus',
+  'unpdf',
+  'jose',
+  'postgrator',
+  'until-async',
+  'rettime',
+  '@open-draft',
+  'cookie',
+];
 
 module.exports = {
   testTimeout: 30_000,
