@@ -10,7 +10,12 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, justify, fill, style, ...props }: LayoutProps) {
-  const layout = { gap: SPACE[gap], alignItems: align, justifyContent: justify };
+  const layout = {
+    rowGap: SPACE[gap],
+    columnGap: SPACE[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...props} style={[layout, fill && { flex: 1 }, style]} />;
 }
 

@@ -100,8 +100,8 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
         aria-label={content.label}
         value={isOn}
         onValueChange={onChange}
-        trackColor={{ false: colors.outline, true: colors.fertile }}
-        thumbColor={isOn ? colors.accent : colors.surface}
+        trackColor={{ false: colors.border, true: colors.fertile }}
+        thumbColor={isOn ? colors.accent : colors.outline}
       />
     </View>
   );

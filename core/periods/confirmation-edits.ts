@@ -14,6 +14,15 @@ const SNOOZE_DAYS = 7;
 /** Later rejections in a cycle act as snoozes, so a long cycle does not ask every other day. */
 const MAX_SHORT_REASK_COUNT = 3;
 
+/** For a period of which she gave only the first day. The source marks the intensity as assumed. */
+export function createPeriodStartEdit(periodStart: Day): FactEdit {
+  return {
+    kind: 'flow',
+    id: toIsoDate(periodStart),
+    value: { flow: 'medium', source: 'confirmation' },
+  };
+}
+
 /** Returns no edits when the answer is stale: the period is already logged, or no cycle is open. */
 export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): FactEdit[] {
   const lastStart = listCycleSpans(facts).at(-1)?.start ?? -Infinity;
@@ -25,7 +34,7 @@ export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): Fa
   const loggedFlow = getValue(facts, 'flow', id)?.flow ?? 'none';
   if (loggedFlow !== 'none') return [override];
 
-  const flow: FactEdit = { kind: 'flow', id, value: { flow: 'medium', source: 'confirmation' } };
+  const flow = createPeriodStartEdit(periodStart);
   // Flow that joins a bleed, or follows a pregnancy closely, would not start a cycle by itself.
   const needsOverride =
     findBleed(facts, periodStart) !== null || isRecoveryDay(listPregnancies(facts), periodStart);

@@ -28,7 +28,11 @@ export function AppLock({ children }: { children: ReactNode }) {
 
   return (
     <CoveredContext value={isCovered}>
-      <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        style={[styles.fill, isLocked && styles.hidden]}
+      >
         {children}
       </View>
       {isCovered && (
@@ -49,4 +53,8 @@ export function AppLock({ children }: { children: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A cover alone would leave the controls beneath reachable from a hardware keyboard.
+  hidden: { display: 'none' },
+});

@@ -1,7 +1,7 @@
 import type { FactEdit, FactValue } from '../../../core/facts/fact';
 import type { FactTable } from '../../../core/facts/fact-table';
 import { createSettingEdit, DEFAULT_SETTINGS } from '../../../core/facts/settings';
-import { createConfirmPeriodEdits } from '../../../core/periods/confirmation-edits';
+import { createPeriodStartEdit } from '../../../core/periods/confirmation-edits';
 import {
   createStartPregnancyEdits,
   type PregnancyDating,
@@ -43,7 +43,7 @@ function createTrackingEdits(facts: FactTable, answers: OnboardingAnswers, today
   return [
     ...createGoalEdits(facts, goal ?? DEFAULT_SETTINGS.goal, today),
     createSettingEdit('cycleSettings', answers.cycleSettings),
-    ...(lastPeriodDay === null ? [] : createConfirmPeriodEdits(facts, lastPeriodDay)),
+    ...(lastPeriodDay === null ? [] : [createPeriodStartEdit(lastPeriodDay)]),
   ];
 }
 
