@@ -63,6 +63,11 @@ describe('a closed cycle', () => {
   });
 });
 
+test('a confirmed window stays marked when the period is long overdue', () => {
+  const edits = MARCH_CYCLE.filter(({ id }) => id !== '2026-03-29');
+  expect(listDates(edits, '2026-07-01', isActual('peak'))).toEqual(['03-12', '03-13']);
+});
+
 describe('predictions', () => {
   test('cover three periods', () => {
     expect(

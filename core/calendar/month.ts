@@ -3,7 +3,7 @@ import { MS_PER_DAY, type Day, type DayRange } from '../time/day';
 /** A calendar month as the number of months since January 1970. */
 export type Month = number;
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 const EPOCH_YEAR = 1970;
 

@@ -1,4 +1,4 @@
-import type { CycleSpan } from '../cycles/cycle';
+import type { Cycle, CycleSpan } from '../cycles/cycle';
 import { isCountedCycle } from '../cycles/cycle-length';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { listFacts, type FactTable } from '../facts/fact-table';
@@ -55,22 +55,20 @@ function createWindowTimeline(window: DayRange, ovulation: Ovulation, lastKnownD
   return { phases: [...phases, peak], ovulations: [ovulation] };
 }
 
-function getClosedWindow(facts: FactTable, span: CycleSpan, today: Day): Timeline {
-  const { fertileStart, fertileEnd, fertileConfirmed, ovulationEstimate } = deriveCycle(
-    facts,
-    span,
-    today,
-  );
+/** The window of a cycle that has closed or whose ovulation is confirmed. */
+function getFinalWindow(cycle: Cycle): Timeline {
+  const { fertileStart, fertileEnd, fertileConfirmed, ovulationEstimate } = cycle;
   if (fertileStart === null || fertileEnd === null || ovulationEstimate === null)
     return EMPTY_TIMELINE;
   // An estimate says nothing about a span that is really a gap in logging.
-  if (!fertileConfirmed && !isCountedCycle({ ...span, isExcluded: false })) return EMPTY_TIMELINE;
+  if (!fertileConfirmed && !isCountedCycle({ ...cycle, isExcluded: false })) return EMPTY_TIMELINE;
 
   const ovulation = { day: ovulationEstimate, isConfirmed: fertileConfirmed };
   return createWindowTimeline({ first: fertileStart, last: fertileEnd }, ovulation, Infinity);
 }
 
 function getOpenWindow({ cycle, window, ovulation }: Outlook, today: Day): Timeline {
+  if (cycle.fertileConfirmed && !window) return getFinalWindow(cycle);
   if (!window || !ovulation) return EMPTY_TIMELINE;
   const lastKnownDay = cycle.fertileStart === null ? -Infinity : today;
   return createWindowTimeline(
@@ -103,7 +101,8 @@ export function getCycleTimeline(facts: FactTable, span: CycleSpan, today: Day):
     { isPredicted: false },
   );
   if (span.isPregnancy) return period;
-  if (span.end !== null) return mergeTimelines([period, getClosedWindow(facts, span, today)]);
+  if (span.end !== null)
+    return mergeTimelines([period, getFinalWindow(deriveCycle(facts, span, today))]);
 
   const state = deriveTrackingState(facts, today);
   return state.mode === 'cycle'

@@ -14,7 +14,7 @@ const MIN_PHASE_NIGHT_COUNT = 3;
 const MIN_STANDARD_ERRORS = 2.5;
 
 /** Two parts of one cycle. */
-export interface PhasePair {
+interface PhasePair {
   reference: DayRange;
   phase: DayRange;
 }

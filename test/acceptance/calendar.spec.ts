@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
-import { swipeLeft } from './gestures';
+import { swipeLeft } from '../../dev/driver/gestures';
 import { buildSteadyScenario } from './histories';
 import { listServerCycles } from './server-records';
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { toDay } from '../../core/time/day';
 import { countLineSegments, getChart, readPlottedPoints } from './chart-reader';
 import { test } from './fixtures';
-import { pinchByScale, swipeLeft, swipeRight } from './gestures';
+import { pinchByScale, swipeLeft, swipeRight } from '../../dev/driver/gestures';
 import { buildSteadyScenario } from './histories';
 
 /** The first and last dates of the scenario's closed cycles, latest first. */

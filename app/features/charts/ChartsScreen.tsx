@@ -1,9 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { hasEnoughNights } from '../../../core/charts/date-chart';
 import { listCycleSpans } from '../../../core/cycles/cycle-spans';
 import { deriveTrackingState } from '../../../core/status/daily-status';
+import type { ParameterId } from '../../../core/units/parameters';
 import type { TabRoutes } from '../../navigation/routes';
 import { useFacts, useToday } from '../../state/hooks';
 import { ParameterPicker } from '../../ui/chart/ParameterPicker';
@@ -26,6 +27,8 @@ export function ChartsScreen({ route, navigation }: BottomTabScreenProps<TabRout
   const facts = useFacts();
   const today = useToday();
   const parameter = route.params?.parameter ?? 'temperature';
+  // Insights derive six cycles, so they render after the chart is on screen.
+  const insightParameter = useDeferredValue<ParameterId | null>(parameter, null);
   const [chosenRange, setChosenRange] = useState<ChartRange | null>(null);
   // Counted from the latest page, so that she stays on it when a new cycle begins.
   const [pageOffset, setPageOffset] = useState(0);
@@ -77,7 +80,7 @@ export function ChartsScreen({ route, navigation }: BottomTabScreenProps<TabRout
         pageIndex={Math.max(0, lastPageIndex - pageOffset)}
         onPageChange={(pageIndex) => setPageOffset(lastPageIndex - pageIndex)}
       />
-      <Insights parameter={parameter} />
+      {insightParameter && <Insights parameter={insightParameter} />}
     </Screen>
   );
 }

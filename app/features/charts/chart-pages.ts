@@ -15,6 +15,7 @@ import {
   buildCycleChartView,
   createCycleAxis,
   NIGHTLY_SERIES_LABELS,
+  TREND_LABEL,
 } from '../../ui/chart/cycle-chart-view';
 
 export type ChartRange = 'cycle' | 'threeCycles' | 'sixMonths';
@@ -71,6 +72,10 @@ function createSpanPage(span: CycleSpan, view: ChartView, today: Day): ChartPage
   return { ...describeSpan(span), view, findDay };
 }
 
+function getCycleLabel({ start }: CycleSpan): string {
+  return `${formatDay(start)} cycle`;
+}
+
 function buildOverlayView({ facts, parameter, today }: ChartQuery, span: CycleSpan): ChartView {
   const comparisonSpans = listComparisonSpans(facts, span);
   return {
@@ -78,10 +83,7 @@ function buildOverlayView({ facts, parameter, today }: ChartQuery, span: CycleSp
     unit: getSetting(facts, 'temperatureUnit'),
     chart: buildOverlayChart(facts, span, comparisonSpans, parameter, today),
     xAxis: createCycleAxis(span),
-    seriesLabels: [
-      ...NIGHTLY_SERIES_LABELS,
-      ...comparisonSpans.map(({ start }) => `${formatDay(start)} cycle`),
-    ],
+    seriesLabels: [getCycleLabel(span), TREND_LABEL, ...comparisonSpans.map(getCycleLabel)],
   };
 }
 

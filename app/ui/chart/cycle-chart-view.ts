@@ -7,7 +7,8 @@ import type { Day } from '../../../core/time/day';
 import type { ParameterId } from '../../../core/units/parameters';
 import type { ChartView, XAxis } from './chart-view';
 
-export const NIGHTLY_SERIES_LABELS = ['Each night', '7-night average'];
+export const TREND_LABEL = '7-night average';
+export const NIGHTLY_SERIES_LABELS = ['Each night', TREND_LABEL];
 
 export function createCycleAxis(span: CycleSpan): XAxis {
   return {
