@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS } from '../../core/facts/settings';
 import type { StoredNight } from './night-memory';
 import { toMinuteWindow, type RecorderSettings } from './night-recorder';
 
-export const CURRENT_FIRMWARE = '2.10.0';
+const CURRENT_FIRMWARE = '2.10.0';
 export const OUTDATED_FIRMWARE = '1.9.4';
 
 /** Plain JSON, so that it can be persisted. */

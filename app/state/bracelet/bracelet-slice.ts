@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DiscoveredBracelet } from '../../ports/bracelet';
 import type { BraceletFailure } from './bracelet-failure';
 
-export interface PairingState {
+interface PairingState {
   status: 'idle' | 'scanning' | 'pairing';
   discovered: DiscoveredBracelet[];
   pairingSerial: string | null;
@@ -15,7 +15,7 @@ export interface SyncProgress {
   totalCount: number;
 }
 
-export type BraceletSyncState =
+type BraceletSyncState =
   | { status: 'idle' }
   | ({ status: 'running'; isAutomatic: boolean } & SyncProgress)
   | { status: 'succeeded'; savedCount: number }
