@@ -6,7 +6,7 @@ import { getActivePregnancy, listPregnancies, type Pregnancy } from './pregnancy
 const AFTERCARE_DAYS = 42;
 const CONCEPTION_OFFSET_DAYS = 14;
 
-export type EndedPregnancy = Pregnancy & { endDay: Day };
+type EndedPregnancy = Pregnancy & { endDay: Day };
 
 function getLastEndedPregnancy(facts: FactTable): EndedPregnancy | null {
   const isEnded = (pregnancy: Pregnancy): pregnancy is EndedPregnancy => pregnancy.endDay !== null;

@@ -25,19 +25,12 @@ export function DeleteAccountScreen({ navigation }: MainScreenProps<'DeleteAccou
   }
 
   const footer = (
-    <>
-      <Button
-        variant="danger"
-        label="Delete my account"
-        isLoading={isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      <Button
-        variant="plain"
-        label="Export my data first"
-        onPress={() => navigation.navigate('Export')}
-      />
-    </>
+    <Button
+      variant="danger"
+      label="Delete my account"
+      isLoading={isPending}
+      onPress={() => setIsConfirming(true)}
+    />
   );
 
   return (
@@ -59,7 +52,7 @@ export function DeleteAccountScreen({ navigation }: MainScreenProps<'DeleteAccou
         <ListRow
           icon={Smartphone}
           label="Your phones"
-          description="This one is cleared at once, and any other when Morrow next connects on it."
+          description="This one is cleared at once, and others when they next connect. On a phone where you have signed out, remove the app."
         />
         <ListRow
           icon={Cloud}
@@ -72,6 +65,11 @@ export function DeleteAccountScreen({ navigation }: MainScreenProps<'DeleteAccou
           description="It holds up to ten nights, and erases them when it is paired with another account."
         />
       </ListSection>
+      <Button
+        variant="secondary"
+        label="Export my data first"
+        onPress={() => navigation.navigate('Export')}
+      />
       {isConfirming && (
         <ConfirmSheet
           title="Delete everything?"
