@@ -39,7 +39,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     ledgerPool,
     clock,
     pushSenders,
-    keys: await deriveKeys(settings.TOKEN_SECRET),
+    keys: deriveKeys(settings.TOKEN_SECRET),
     mailer: createMailer(settings),
     rateLimiters: createRateLimiters(pool, settings),
     log: app.log,

@@ -1,22 +1,14 @@
-import { createHmac, hkdfSync, subtle } from 'node:crypto';
+import { createHmac, hkdfSync } from 'node:crypto';
 
-export type Keys = Awaited<ReturnType<typeof deriveKeys>>;
+export type Keys = ReturnType<typeof deriveKeys>;
 
 /** Derives one key per purpose, so that no token is valid as another kind. */
-export async function deriveKeys(secret: string) {
-  const deriveBytes = (purpose: string) =>
-    new Uint8Array(hkdfSync('sha256', secret, '', purpose, 32));
+export function deriveKeys(secret: string) {
+  const deriveKey = (purpose: string) => Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
   return {
-    // Imported once, because jose would import raw bytes on every request.
-    accessToken: await subtle.importKey(
-      'raw',
-      deriveBytes('access-token'),
-      { name: 'HMAC', hash: 'SHA-256' },
-      false,
-      ['sign', 'verify'],
-    ),
-    refreshToken: deriveBytes('refresh-token'),
-    hash: deriveBytes('hash'),
+    accessToken: deriveKey('access-token'),
+    refreshToken: deriveKey('refresh-token'),
+    hash: deriveKey('hash'),
   };
 }
 

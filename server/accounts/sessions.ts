@@ -84,7 +84,7 @@ async function issueTokens(context: Context, claims: RefreshClaims): Promise<Ses
   return {
     subject: claims.accountId,
     email: claims.email,
-    accessToken: await signAccessToken(context, claims),
+    accessToken: signAccessToken(context, claims),
     expiresInSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
     refreshToken: await encryptRefreshToken(context, claims),
   };

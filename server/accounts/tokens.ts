@@ -1,4 +1,5 @@
-import { EncryptJWT, jwtDecrypt, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier } from 'fast-jwt';
+import { EncryptJWT, jwtDecrypt } from 'jose';
 import { MS_PER_DAY } from '../../core/time/day';
 import type { Instant } from '../../core/time/zone';
 import type { Context } from '../context';
@@ -21,25 +22,35 @@ export interface RefreshClaims extends AccessClaims {
 
 type TokenContext = Pick<Context, 'keys' | 'clock'>;
 
-export function signAccessToken({ keys, clock }: TokenContext, claims: AccessClaims) {
-  return new SignJWT({ sub: claims.accountId, sid: claims.sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime(new Date(clock.now() + ACCESS_TOKEN_LIFETIME_SECONDS * 1000))
-    .sign(keys.accessToken);
+export function signAccessToken({ keys, clock }: TokenContext, claims: AccessClaims): string {
+  const signPayload = createSigner({
+    key: keys.accessToken,
+    algorithm: 'HS256',
+    clockTimestamp: clock.now(),
+    expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS * 1000,
+  });
+  return signPayload({ sub: claims.accountId, sid: claims.sessionId });
 }
 
-/** Resolves to null for a malformed, forged or expired token. */
-export function verifyAccessToken(
-  { keys, clock }: TokenContext,
-  token: string,
-): Promise<AccessClaims | null> {
-  return jwtVerify<{ sub: string; sid: string }>(token, keys.accessToken, {
+/**
+ * The verifier returns null for a malformed, forged or expired token. It runs on every request, so
+ * it uses fast-jwt, which is synchronous; jose would queue behind password hashes in the thread pool.
+ */
+export function createAccessTokenVerifier({ keys, clock }: TokenContext) {
+  // The library reads the system clock, so expiry is checked below against `clock`.
+  const verifySignature = createVerifier({
+    key: keys.accessToken,
     algorithms: ['HS256'],
-    currentDate: new Date(clock.now()),
-  }).then(
-    ({ payload }) => ({ accountId: payload.sub, sessionId: payload.sid }),
-    () => null,
-  );
+    ignoreExpiration: true,
+  });
+  return function verifyAccessToken(token: string): AccessClaims | null {
+    try {
+      const { sub, sid, exp }: { sub: string; sid: string; exp: number } = verifySignature(token);
+      return clock.now() < exp * 1000 ? { accountId: sub, sessionId: sid } : null;
+    } catch {
+      return null;
+    }
+  };
 }
 
 export function encryptRefreshToken({ keys, clock }: TokenContext, claims: RefreshClaims) {

@@ -5,6 +5,9 @@ import { ApiError } from './api-error';
 import { handleError } from './error-handler';
 import { serializeError, serializeRequest } from './log-serializers';
 
+/** The app abandons a request after this long, so shutdown need not wait longer for one. */
+const DRAIN_TIMEOUT_MS = 10_000;
+
 export interface LogStream {
   write(line: string): void;
 }
@@ -40,9 +43,21 @@ export function createHttpServer(settings: Settings, logStream?: LogStream): Fas
       { method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) },
       'request completed',
     );
-    // A keep-alive connection that was busy when shutdown began would otherwise hold it up.
-    if (!app.server.listening) app.server.closeIdleConnections();
     done();
   });
+  closeConnectionsOnShutdown(app);
   return app;
+}
+
+/** Fastify closes only the connections that are idle when shutdown begins, and waits for the rest. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  const { server } = app;
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!server.listening) server.closeIdleConnections();
+    done();
+  });
+  app.addHook('preClose', (done) => {
+    setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+    done();
+  });
 }

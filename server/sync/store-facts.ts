@@ -18,7 +18,8 @@ export async function storeFacts(
   claims: AccessClaims,
   facts: Fact[],
 ): Promise<Fact[]> {
-  if (facts.length > 0 && (await insertNewFacts(context, claims, facts))) return [];
+  const onlyFact = facts.length === 1 ? facts[0] : undefined;
+  if (onlyFact && (await insertNewFact(context, claims, onlyFact))) return [];
   await assertSessionActive(context, claims);
   return runInTransaction(context.pool, (client) =>
     mergeFacts(context, client, claims.accountId, facts),
@@ -26,41 +27,29 @@ export async function storeFacts(
 }
 
 /**
- * The usual upload in one round trip: an active session, room in the quota and only new keys.
- * Returns whether every fact was inserted. Otherwise the caller merges, which is idempotent.
+ * The morning upload in one round trip instead of seven. Inserts nothing and returns false unless
+ * the key is new, the session is active and the quota has room.
  */
-async function insertNewFacts(
-  { pool, clock }: Context,
-  claims: AccessClaims,
-  facts: Fact[],
-): Promise<boolean> {
+async function insertNewFact({ pool, clock }: Context, claims: AccessClaims, fact: Fact) {
   const { rowCount } = await pool.query({
-    name: 'insert-new-facts',
+    name: 'insert-new-fact',
     text: `
       WITH account AS (
         UPDATE accounts
-        SET last_version = last_version + $3, fact_count = fact_count + $3,
-          facts_changed_at = $6, derive_at = '-infinity'
+        SET last_version = last_version + 1, fact_count = fact_count + 1,
+          facts_changed_at = $5, derive_at = '-infinity'
         WHERE id = $1
-          AND fact_count + $3 <= ${MAX_FACTS_PER_ACCOUNT}
+          AND fact_count < ${MAX_FACTS_PER_ACCOUNT}
           AND EXISTS (SELECT FROM sessions WHERE id = $2 AND NOT is_revoked)
-          AND NOT EXISTS (SELECT FROM facts WHERE account_id = $1 AND key = ANY ($4))
-        RETURNING last_version - $3 AS base_version
+          AND NOT EXISTS (SELECT FROM facts WHERE account_id = $1 AND key = $3)
+        RETURNING last_version
       )
       INSERT INTO facts (account_id, key, version, fact)
-      SELECT $1, key, base_version + ordinal, fact
-      FROM account, unnest($4::text[], $5::json[]) WITH ORDINALITY AS incoming (key, fact, ordinal)
+      SELECT $1, $3, last_version, $4 FROM account
       ON CONFLICT DO NOTHING`,
-    values: [
-      claims.accountId,
-      claims.sessionId,
-      facts.length,
-      facts.map(getFactKey),
-      facts,
-      new Date(clock.now()),
-    ],
+    values: [claims.accountId, claims.sessionId, getFactKey(fact), fact, new Date(clock.now())],
   });
-  return rowCount === facts.length;
+  return rowCount === 1;
 }
 
 async function mergeFacts(
