@@ -1,7 +1,7 @@
 import { findBleed, isPeriodFlow } from '../cycles/bleeds';
 import { findCycleSpan } from '../cycles/cycle-spans';
 import { getValue, type FactTable } from '../facts/fact-table';
-import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
+import { findPregnancyOnDay, listPregnancies } from '../pregnancy/pregnancy';
 import { isRecoveryDay } from '../pregnancy/recovery';
 import { toIsoDate, type Day } from '../time/day';
 
@@ -23,7 +23,7 @@ export function getFlowRole(facts: FactTable, day: Day): FlowRole | null {
   const span = findCycleSpan(facts, day);
   if (span?.start === day) return 'period_start';
   if (span && day <= span.periodEnd) return 'period';
-  if (getActivePregnancy(facts, day)) return 'pregnancy';
+  if (findPregnancyOnDay(facts, day)) return 'pregnancy';
 
   const bleed = findBleed(facts, day);
   if (!bleed || !isPeriodFlow(flow)) return 'spotting';

@@ -2,7 +2,7 @@ import { findBleed, isPeriodFlow, listBleeds, type Flow } from '../cycles/bleeds
 import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
 import type { FactEdit, FactValue } from '../facts/fact';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
-import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
+import { findPregnancyOnDay, listPregnancies } from '../pregnancy/pregnancy';
 import { isRecoveryDay } from '../pregnancy/recovery';
 import { isInRange, listDays, toIsoDate, type Day, type DayRange } from '../time/day';
 
@@ -69,7 +69,7 @@ export function createPeriodOverrideEdits(
 
   // In a long bleed, or one that began during a pregnancy, the period starts on the chosen day.
   const startsOnChosenDay =
-    day - range.first >= MIN_CYCLE_LENGTH || getActivePregnancy(facts, range.first) !== null;
+    day - range.first >= MIN_CYCLE_LENGTH || findPregnancyOnDay(facts, range.first) !== null;
   const edit = createOverrideEdit(startsOnChosenDay ? day : range.first, override);
   return [...deletions.filter(({ id }) => id !== edit.id), edit];
 }

@@ -32,8 +32,13 @@ export function isPregnancyActive({ lastPeriodDay, endDay }: Pregnancy, day: Day
   return day >= lastPeriodDay && (endDay === null || day < endDay);
 }
 
+/** The pregnancy, ended or not, that includes `day`. */
+export function findPregnancyOnDay(facts: FactTable, day: Day): Pregnancy | null {
+  return listPregnancies(facts).findLast((pregnancy) => isPregnancyActive(pregnancy, day)) ?? null;
+}
+
+/** An ended pregnancy is never active again, even when travel moves `today` before its `endDay`. */
 export function getActivePregnancy(facts: FactTable, today: Day): Pregnancy | null {
-  return (
-    listPregnancies(facts).findLast((pregnancy) => isPregnancyActive(pregnancy, today)) ?? null
-  );
+  const pregnancy = findPregnancyOnDay(facts, today);
+  return pregnancy?.endDay === null ? pregnancy : null;
 }

@@ -62,3 +62,14 @@ test('after months away, one logged period restores a prediction of her usual le
   const { outlook } = deriveDailyStatus(returnedFacts, toDay('2026-09-02'));
   expect(outlook.nextPeriod.day).toBe(toDay('2026-09-29'));
 });
+
+test('an ended pregnancy stays ended when the date line moves today back', () => {
+  const value = {
+    lastPeriodDate: '2026-03-01',
+    dueDate: '2026-12-06',
+    endedAt: '2026-05-10',
+    outcome: 'loss',
+  };
+  const endedFacts = buildFactTable([{ kind: 'pregnancy', id: '2026-03-01', value }], facts);
+  expect(deriveDailyStatus(endedFacts, toDay('2026-05-09')).mode).toBe('no_cycle');
+});

@@ -12,7 +12,7 @@ import { getSleepScore } from '../nights/sleep-score';
 import { getInsufficientReason, type InsufficientReason } from '../nights/sleep-window';
 import { getHrvDropPercent, getStressLevel, type StressLevel } from '../nights/stress';
 import { roundDecimal } from '../nights/thresholds';
-import { getActivePregnancy } from '../pregnancy/pregnancy';
+import { findPregnancyOnDay } from '../pregnancy/pregnancy';
 import type { Day, DayRange } from '../time/day';
 
 /** Removes floating-point error and keeps enough precision to round once more for display. */
@@ -35,7 +35,7 @@ export interface NightSummary {
 function selectBaseline(facts: FactTable, night: Night): Baseline | null {
   const span = findCycleSpan(facts, night.day);
   // The night began on the previous date, so the one that ends on a pregnancy's endDay counts.
-  const isPregnant = getActivePregnancy(facts, night.day - 1) !== null;
+  const isPregnant = findPregnancyOnDay(facts, night.day - 1) !== null;
   const isPaused = span?.end === null && getSetting(facts, 'goal') === 'paused';
   if (!span || isPregnant || isPaused) return getRollingBaseline(facts, night);
   return getCycleBaseline(facts, span, night) ?? getProvisionalBaseline(facts, span, night);

@@ -1,7 +1,7 @@
 import { findCycleSpan } from '../../core/cycles/cycle-spans';
 import type { FactTable } from '../../core/facts/fact-table';
 import { getSetting } from '../../core/facts/settings';
-import { getActivePregnancy } from '../../core/pregnancy/pregnancy';
+import { findPregnancyOnDay } from '../../core/pregnancy/pregnancy';
 import type { Day } from '../../core/time/day';
 import type { BodyState } from '../bracelet/physiology';
 
@@ -35,7 +35,7 @@ export function getBodyState(
   day: Day,
   cycleLength = getSetting(facts, 'cycleSettings').typicalCycleLength,
 ): BodyState {
-  const pregnancy = getActivePregnancy(facts, day);
+  const pregnancy = findPregnancyOnDay(facts, day);
   if (pregnancy) return getPregnantBodyState(pregnancy.lastPeriodDay, day);
   const span = findCycleSpan(facts, day);
   return span ? getCycleBodyState(span.start, cycleLength, day) : RESTING_BODY_STATE;

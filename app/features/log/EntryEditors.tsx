@@ -13,7 +13,7 @@ import {
   TEST_RESULT_LABELS,
 } from '../../../core/format/log-labels';
 import { findPositiveTestNotice } from '../../../core/notices/conception-notices';
-import { getActivePregnancy } from '../../../core/pregnancy/pregnancy';
+import { findPregnancyOnDay } from '../../../core/pregnancy/pregnancy';
 import { toIsoDate, type Day } from '../../../core/time/day';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
@@ -29,7 +29,7 @@ export function EntryEditors({ day }: { day: Day }) {
   const log = getDayLog(facts, day);
   const id = toIsoDate(day);
 
-  const showsOvulationTest = log.ovulationTest !== null || !getActivePregnancy(facts, day);
+  const showsOvulationTest = log.ovulationTest !== null || !findPregnancyOnDay(facts, day);
   // Only imports write "unspecified"; its chip is there so that she can clear it.
   const sexTypes = SEX_TYPES.filter((type) => type !== 'unspecified' || type === log.sex);
 
