@@ -5,7 +5,6 @@ function createTransformIgnorePatterns(packageNames) {
 
 const ESM_PACKAGES = [
   '@exodus',
-  'unpdf',
   'jose',
   'postgrator',
   'until-async',

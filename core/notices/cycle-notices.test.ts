@@ -8,6 +8,7 @@ import {
 import { createCycleExclusionEdits } from '../cycles/cycle-edits';
 import { createSettingEdit } from '../facts/settings';
 import { toDay, toIsoDate } from '../time/day';
+import { findUnloggedPeriodQuestion } from './cycle-notices';
 import { createDismissalEdits } from './dismissal';
 import { listNotices } from './notices';
 
@@ -113,5 +114,30 @@ describe('without a logged period', () => {
     ['a break', createSettingEdit('goal', 'paused')],
   ])('%s raises nothing', (_description, edit) => {
     expect(listCodesAfter(120, [...REGULAR_CYCLES, edit])).toEqual([]);
+  });
+});
+
+describe('the unlogged-period question for one cycle', () => {
+  const today = toDay(CYCLE_START);
+  const facts = buildFactTable(buildCycleEdits([56, ...Array(9).fill(28)], CYCLE_START));
+  const longCycleStart = today - 9 * 28 - 56;
+
+  test('is asked of a cycle older than her recent ones', () => {
+    expect(findUnloggedPeriodQuestion(facts, longCycleStart, today)).toMatchObject({
+      likelyStart: longCycleStart + 28,
+    });
+  });
+
+  test('is not asked of the cycle after it', () => {
+    expect(findUnloggedPeriodQuestion(facts, longCycleStart + 56, today)).toBeNull();
+  });
+
+  test('stays dismissed', () => {
+    const dismissal = createDismissalEdits(
+      findUnloggedPeriodQuestion(facts, longCycleStart, today),
+    );
+    expect(
+      findUnloggedPeriodQuestion(buildFactTable(dismissal, facts), longCycleStart, today),
+    ).toBeNull();
   });
 });

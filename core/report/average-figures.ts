@@ -3,8 +3,8 @@ import type { CycleStatistics, Statistic } from './cycle-statistics';
 import { MISSING_VALUE, type Figure } from './figure';
 
 function describeSpread({ min, max, sampleCount }: Statistic): string {
-  const sample = `in ${formatCount(sampleCount, 'cycle')}`;
-  return min === max ? `Seen ${sample}` : `${formatNumberRange(min, max)} ${sample}`;
+  const sample = formatCount(sampleCount, 'cycle');
+  return min === max ? `From ${sample}` : `${formatNumberRange(min, max)} in ${sample}`;
 }
 
 function createFigure(

@@ -42,7 +42,11 @@ function getWindowFigure(cycle: CycleSummary): Figure {
     getCycleDay(cycle, window.first),
     getCycleDay(cycle, window.last),
   );
-  return { label, value: `Day ${range}`, caption: formatDayRange(window) };
+  return {
+    label,
+    value: `Day ${range}`,
+    caption: cycle.isWindowOpen ? 'Still open' : formatDayRange(window),
+  };
 }
 
 function getOvulationFigure(cycle: CycleSummary): Figure {

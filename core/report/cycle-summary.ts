@@ -12,6 +12,8 @@ export interface CycleSummary extends CycleSpan {
   /** Null when she gave only the start date. */
   periodLength: number | null;
   window: DayRange | null;
+  /** `window` ends today only because its later days have not happened yet. */
+  isWindowOpen: boolean;
   ovulation: Ovulation | null;
   /** Null unless the cycle is closed and its ovulation is confirmed. */
   lutealLength: number | null;
@@ -35,13 +37,15 @@ export function summarizeCycle(facts: FactTable, span: CycleSpan, today: Day): C
   const days = { first: span.start, last: span.end ?? Math.max(today, span.start) };
   const timeline = getObservedTimeline(facts, span, today);
   const ovulation = timeline.ovulations[0] ?? null;
+  const window = timeline.phases.find(({ kind }) => kind === 'fertile') ?? null;
   const isStartOnly = span.periodEnd === span.start && isFlowIntensityAssumed(facts, span.start);
   return {
     ...span,
     days,
     length: getCycleDay(span, days.last),
     periodLength: isStartOnly ? null : getCycleDay(span, span.periodEnd),
-    window: timeline.phases.find(({ kind }) => kind === 'fertile') ?? null,
+    window,
+    isWindowOpen: ovulation === null && window?.last === today,
     ovulation,
     lutealLength: ovulation?.isConfirmed && span.end !== null ? span.end - ovulation.day : null,
     timeline,

@@ -37,9 +37,8 @@ function createEntry(label: string, shape: ReactNode) {
 
 const ENTRIES = [
   createEntry('Period', <DropMark {...CENTER} />),
-  createEntry('Confirmed ovulation', <OvulationMark {...CENTER} isConfirmed />),
   createEntry('Fertile', <Bead kind="fertile" />),
-  createEntry('Estimated ovulation', <OvulationMark {...CENTER} isConfirmed={false} />),
+  createEntry('Ovulation estimate', <OvulationMark {...CENTER} isConfirmed />),
   createEntry('Peak', <Bead kind="peak" />),
 ];
 

@@ -49,19 +49,17 @@ export function CycleCard({
   const navigation = useNavigation();
   const { window, ovulation } = cycle;
   const isOpen = cycle.end === null;
-  const remark = describeUncountedCycle(cycle);
+  const remark = isOpen ? null : describeUncountedCycle(cycle);
   return (
     <Card onPress={() => navigation.navigate('CycleReport', { cycleStart: cycle.start })}>
       <Stack gap="xs">
         <Row gap="xs">
           <Row justify="space-between" gap="xs" fill wrap>
             <Text variant="heading">
-              {isOpen ? `Day ${cycle.length}` : formatCount(cycle.length, 'day')}
+              {isOpen ? 'Current cycle' : formatCount(cycle.length, 'day')}
             </Text>
             <Text variant="small" color="textMuted">
-              {isOpen
-                ? `Since ${formatDay(cycle.start, 'withYear')}`
-                : formatDayRange(cycle.days, 'withYear')}
+              {isOpen ? `Day ${cycle.length}` : formatDayRange(cycle.days, 'withYear')}
             </Text>
           </Row>
           <Icon icon={ChevronRight} size={18} />
@@ -75,7 +73,13 @@ export function CycleCard({
       </Stack>
       <Row gap="xs" align="flex-start" wrap>
         <Detail label="Period" value={formatPeriodLength(cycle)} width="25%" />
-        {window && <Detail label="Fertile window" value={formatDayRange(window)} width="40%" />}
+        {window && (
+          <Detail
+            label="Fertile window"
+            value={cycle.isWindowOpen ? `Since ${formatDay(window.first)}` : formatDayRange(window)}
+            width="40%"
+          />
+        )}
         {ovulation && (
           <Detail
             label="Ovulation"

@@ -1,10 +1,11 @@
 import { memo, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { CycleSpan } from '../../../core/cycles/cycle';
-import { listRecentCycles } from '../../../core/cycles/cycle-length';
+import { isClosedCycle, listRecentCycles } from '../../../core/cycles/cycle-length';
 import { listCycleSpans } from '../../../core/cycles/cycle-spans';
 import { getScaleDayCount } from '../../../core/report/cycle-beads';
 import { summarizeCycle } from '../../../core/report/cycle-summary';
+import { deriveTrackingState } from '../../../core/status/daily-status';
 import { useFacts, useToday } from '../../state/hooks';
 import { Stack } from '../../ui/layout';
 import { SCREEN_MARGIN, SPACE } from '../../ui/theme';
@@ -35,7 +36,12 @@ export function CycleList() {
   const facts = useFacts();
   const today = useToday();
   const spans = listCycleSpans(facts);
-  const latestFirst = useMemo(() => [...spans].reverse(), [spans]);
+  // During a pregnancy or a break, the open span is not a cycle that she is following.
+  const showsOpenCycle = deriveTrackingState(facts, today).mode === 'cycle';
+  const latestFirst = useMemo(
+    () => spans.filter((span) => showsOpenCycle || isClosedCycle(span)).reverse(),
+    [spans, showsOpenCycle],
+  );
   const scaleDayCount = getScaleDayCount(listRecentCycles(facts, today));
   return (
     <FlatList

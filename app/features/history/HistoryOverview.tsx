@@ -9,6 +9,7 @@ import { useFacts, useToday } from '../../state/hooks';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
 import { FigureTiles } from '../report/FigureTiles';
 import { CycleBarLegend } from './CycleBarLegend';
 
@@ -26,9 +27,12 @@ export function HistoryOverview() {
     <Stack gap="xl">
       <Stack>
         {statistics.cycleCount > 0 && (
-          <Section title="Your averages">
+          <Stack gap="sm">
+            <Text role="heading" variant="label" color="textMuted">
+              Your averages
+            </Text>
             <FigureTiles figures={listAverageFigures(statistics)} />
-          </Section>
+          </Stack>
         )}
         <ListSection>
           <ListRow

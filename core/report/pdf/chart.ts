@@ -2,12 +2,12 @@ import { listRoundTicks } from '../../charts/axes';
 import type { ChartData, ChartSeries } from '../../charts/chart-data';
 import { countPoints } from '../../charts/viewport';
 import { listDays } from '../../time/day';
-import { drawAnnotations } from './marks';
+import { drawAnnotations, MARK_ROW_HEIGHT } from './marks';
 import type { Box, Paint, PdfPage } from './pdf-page';
 import { COLORS, TEXT_STYLES } from './pdf-style';
 
 const INSETS = { top: 14, left: 24, bottom: 20 };
-const MIN_TICK_SPACING = { x: 26, y: 15 };
+const MIN_TICK_SPACING = { x: 26, y: 13 };
 const VALUE_STEPS = [0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 
 /** From back to front. */
@@ -40,13 +40,14 @@ function createPlot(box: Box, { chart, yDomain: [min, max] }: ChartPanel): Plot 
   const y = box.y + INSETS.top;
   const width = box.width - INSETS.left;
   const height = box.height - INSETS.top - INSETS.bottom;
+  const markHeight = chart.bands.length > 0 ? MARK_ROW_HEIGHT : 0;
   return {
     x,
     y,
     width,
     height,
     getX: (point) => x + ((point - chart.xRange.first + 0.5) / countPoints(chart.xRange)) * width,
-    getY: (value) => y + ((max - value) / (max - min)) * height,
+    getY: (value) => y + markHeight + ((max - value) / (max - min)) * (height - markHeight),
   };
 }
 

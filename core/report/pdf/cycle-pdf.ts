@@ -10,6 +10,7 @@ import type { ParameterId } from '../../units/parameters';
 import { listCycleFigures } from '../cycle-figures';
 import type { CycleSummary } from '../cycle-summary';
 import { describeUncountedNight, listNightColumns } from '../night-table';
+import { describeIntermenstrualBleeding } from '../other-bleeding';
 import type { ChartPanel } from './chart';
 import { createParameterPanel, listNightlyLegendEntries, writeChartGrid } from './chart-grid';
 import { CYCLE_DAY_COLUMN, writeLogSection } from './log-section';
@@ -53,7 +54,7 @@ function writeCharts(flow: PdfFlow, context: PdfContext, cycle: CycleSummary): v
     return;
   }
   writeLegend(flow, listNightlyLegendEntries(panels.map(({ chart }) => chart)));
-  writeChartGrid(flow, panels.slice(0, 1), { columnCount: 1, height: 215 });
+  writeChartGrid(flow, panels.slice(0, 1), { columnCount: 1, height: 205 });
   writeChartGrid(flow, panels.slice(1), { columnCount: 2, height: 132 });
 }
 
@@ -87,6 +88,7 @@ export function createCyclePdf(context: PdfContext, cycle: CycleSummary): Promis
     title: 'Cycle report',
     days: cycle.days,
     figures: listCycleFigures(context.facts, cycle),
+    remark: describeIntermenstrualBleeding(context.facts, [cycle]),
   };
   return createReportPdf(context, header, (flow) => {
     writeCharts(flow, context, cycle);

@@ -1,5 +1,5 @@
 import { buildAnnotations } from '../../charts/annotations';
-import { isClosedCycle, isCountedCycle } from '../../cycles/cycle-length';
+import { isClosedCycle, isCountedCycle, MAX_COUNTED_CYCLE_LENGTH } from '../../cycles/cycle-length';
 import { getCycleDay } from '../../cycles/cycle-spans';
 import type { FactTable } from '../../facts/fact-table';
 import { formatDay } from '../../format/dates';
@@ -10,13 +10,12 @@ import { formatConfirmation, formatPeriodLength } from '../cycle-figures';
 import type { CycleSummary } from '../cycle-summary';
 import { MISSING_VALUE } from '../figure';
 import { listAnnotationEntries } from './chart-grid';
-import { drawAnnotations, writeLegend } from './marks';
+import { drawAnnotations, MARK_ROW_HEIGHT, writeLegend } from './marks';
 import type { PdfFlow } from './pdf-flow';
 import type { Box, PdfPage } from './pdf-page';
 import { COLORS, TEXT_STYLES } from './pdf-style';
 import { writeTable, type TableColumn } from './table';
 
-const BAR_HEIGHT = 11;
 const LEGEND_GAP = 6;
 
 function getAnnotations(cycle: CycleSummary, scaleDayCount: number) {
@@ -33,8 +32,8 @@ function drawCycleBar(page: PdfPage, cell: Box, cycle: CycleSummary, scaleDayCou
   const width = Math.min(cycle.length, scaleDayCount) * dayWidth;
   page.drawBox({ x: cell.x, y: centerY - 1.5, width, height: 3 }, COLORS.rule);
   drawAnnotations(page, getAnnotations(cycle, scaleDayCount), {
-    y: centerY - BAR_HEIGHT / 2,
-    height: BAR_HEIGHT,
+    y: centerY - MARK_ROW_HEIGHT / 2,
+    height: MARK_ROW_HEIGHT,
     getX: (cycleDay) => cell.x + (cycleDay - 0.5) * dayWidth,
   });
 }
@@ -90,7 +89,7 @@ export function writeCycleTable(flow: PdfFlow, facts: FactTable, cycles: CycleSu
   );
   if (cycles.some(isUncounted)) {
     flow.writeParagraph(
-      '* Not in the figures above: left out by the user, or long enough that periods may have gone unlogged.',
+      `* Not in the figures above: marked as not typical, or longer than ${MAX_COUNTED_CYCLE_LENGTH} days.`,
       TEXT_STYLES.caption,
     );
   }

@@ -10,6 +10,15 @@ const FEATURES = { kern: false, liga: false, lnum: true };
 const INVISIBLE_CHARACTERS =
   /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
 
+/** Symbols that are common in notes and absent from the font. */
+const SUBSTITUTES: Record<string, string> = {
+  '≥': '>=',
+  '≤': '<=',
+  '≈': '~',
+  '→': '->',
+  '←': '<-',
+};
+
 export interface EmbeddedFont {
   pdfFont: PDFFont;
   /** Keeps line breaks, and replaces each character that has no glyph with MISSING_GLYPH_MARK. */
@@ -42,7 +51,7 @@ export async function embedFont(document: PDFDocument, bytes: Uint8Array): Promi
         .replace(INVISIBLE_CHARACTERS, '')
         .replace(/[^\S\n]/g, ' ');
       return Array.from(normalized, (character) =>
-        characters.has(character) ? character : MISSING_GLYPH_MARK,
+        characters.has(character) ? character : (SUBSTITUTES[character] ?? MISSING_GLYPH_MARK),
       ).join('');
     },
     measureText: (text, size) =>

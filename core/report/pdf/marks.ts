@@ -3,7 +3,7 @@ import type { PdfFlow } from './pdf-flow';
 import type { Paint, PdfPage, Point } from './pdf-page';
 import { COLORS, TEXT_STYLES } from './pdf-style';
 
-const MARK_OFFSET_Y = 5.5;
+export const MARK_ROW_HEIGHT = 11;
 const SWATCH = { width: 12, height: 9 };
 const LEGEND_HEIGHT = 16;
 const LABEL_GAP = 4;
@@ -34,7 +34,7 @@ export function drawAnnotations(
   { bands, ovulations }: Pick<ChartData, 'bands' | 'ovulations'>,
   { y, height, getX }: { y: number; height: number; getX: (x: number) => number },
 ): void {
-  const markY = y + MARK_OFFSET_Y;
+  const markY = y + MARK_ROW_HEIGHT / 2;
   for (const { kind, first, last } of bands) {
     const x = getX(first - 0.5);
     const width = getX(last + 0.5) - x;

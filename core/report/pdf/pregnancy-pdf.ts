@@ -15,6 +15,7 @@ import type { ParameterId } from '../../units/parameters';
 import type { TemperatureUnit } from '../../units/temperature';
 import { getPregnancyDays, listPregnancyFigures } from '../clinician-summary';
 import { formatParameterCell, getParameterHeading } from '../night-table';
+import { describePregnancyBleeding } from '../other-bleeding';
 import { BASELINE_PAINT, SERIES_PAINTS } from './chart';
 import { createParameterPanel, writeChartGrid } from './chart-grid';
 import { writeLogSection } from './log-section';
@@ -98,6 +99,7 @@ export function createPregnancyPdf(context: PdfContext, pregnancy: Pregnancy): P
     title: 'Pregnancy summary',
     days,
     figures: listPregnancyFigures(facts, pregnancy, today),
+    remark: describePregnancyBleeding(facts, pregnancy, days.last),
   };
   return createReportPdf(context, header, (flow) => {
     writeCharts(flow, charts, unit);

@@ -29,6 +29,8 @@ interface ReportHeader {
   title: string;
   days: DayRange;
   figures: Figure[];
+  /** A finding from her log that belongs on the first page. */
+  remark: string | null;
 }
 
 function writeTitle(
@@ -113,6 +115,10 @@ export async function createReportPdf(
   });
   writeTitle(flow, context, header);
   writeFigures(flow, header.figures);
+  if (header.remark !== null) {
+    flow.addGap(PANEL_PADDING.y / 2);
+    flow.writeParagraph(header.remark, TEXT_STYLES.body);
+  }
   writeBody(flow);
   drawFooters(flow, documentTitle, context.today);
   return document.save();

@@ -1,6 +1,6 @@
 import { hasEnoughValues } from '../../charts/chart-data';
 import { buildCycleChart, buildOverlayChart } from '../../charts/cycle-chart';
-import { isCountedCycle, type ClosedCycleSpan } from '../../cycles/cycle-length';
+import { MAX_COUNTED_CYCLE_LENGTH, type ClosedCycleSpan } from '../../cycles/cycle-length';
 import { getSetting } from '../../facts/settings';
 import { formatDayRange } from '../../format/dates';
 import { formatCount } from '../../format/text';
@@ -9,6 +9,7 @@ import { getCoveredDays } from '../clinician-summary';
 import { computeCycleStatistics } from '../cycle-statistics';
 import { summarizeCycle, type CycleSummary } from '../cycle-summary';
 import { formatParameterTitle } from '../night-table';
+import { describeIntermenstrualBleeding } from '../other-bleeding';
 import { SERIES_PAINTS, type ChartPanel } from './chart';
 import { createParameterPanel, listNightlyLegendEntries, writeChartGrid } from './chart-grid';
 import { writeCycleTable } from './cycle-table';
@@ -92,9 +93,10 @@ export function createSummaryPdf(
     title: `Summary of ${formatCount(cycles.length, 'cycle')}`,
     days: getCoveredDays(spans),
     figures: listClinicalFigures(computeCycleStatistics(cycles)),
+    remark: describeIntermenstrualBleeding(context.facts, cycles),
   };
   const charted = cycles
-    .filter(isCountedCycle)
+    .filter(({ length }) => length <= MAX_COUNTED_CYCLE_LENGTH)
     .map((cycle) => ({ cycle, panel: createCyclePanel(context, cycle) }))
     .filter(({ panel }) => hasEnoughValues(panel.chart));
   return createReportPdf(context, header, (flow) => {

@@ -1,0 +1,28 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { listCycleSpans } from '../../core/cycles/cycle-spans';
+import { summarizeCycle } from '../../core/report/cycle-summary';
+import { DEFAULT_REPORT_OPTIONS } from '../../core/report/report-log';
+import { toDay } from '../../core/time/day';
+import { buildFactTable } from './fact-builders';
+
+/** A PdfContext, plus the summary of each cycle. */
+export function buildReportContext(edits, todayDate, options = {}) {
+  const facts = buildFactTable(edits);
+  const today = toDay(todayDate);
+  return {
+    facts,
+    today,
+    options: { ...DEFAULT_REPORT_OPTIONS, ...options },
+    readFont: (fileName) => readFile(path.join(__dirname, '../../assets/fonts', fileName)),
+    cycles: listCycleSpans(facts).map((span) => summarizeCycle(facts, span, today)),
+  };
+}
+
+export function buildNoteEdit(date, text, idSuffix = 'a') {
+  return { kind: 'note', id: `${date}/${idSuffix}`, value: text };
+}
+
+export function buildConfirmedStartEdit(date) {
+  return { kind: 'flow', id: date, value: { flow: 'medium', source: 'confirmation' } };
+}
