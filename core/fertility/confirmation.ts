@@ -1,6 +1,6 @@
 import { getRiseProbability } from '../forecast/forecast';
 import type { Day } from '../time/day';
-import type { Morning, TemperatureNight } from './mornings';
+import type { Morning, TemperatureNight } from './morning';
 import { meetsThreshold, TEMPERATURE_THRESHOLD } from './signals';
 
 export const WARM_NIGHT_COUNT = 3;
@@ -9,7 +9,7 @@ export const WARM_NIGHT_COUNT = 3;
 export const WARM_NIGHT_SPAN_DAYS = 5;
 
 /** Confirming before ovulation is the costly error, so the forecast must be nearly certain. */
-const CONFIRMING_PROBABILITY = 0.95;
+const CONFIRMING_PROBABILITY = 0.85;
 
 export type WarmNights = [first: Day, second: Day, third: Day];
 

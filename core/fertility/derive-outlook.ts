@@ -1,43 +1,47 @@
 import { weakMapMemoize } from 'reselect';
 import type { Cycle } from '../cycles/cycle';
 import { getCycleDay, getOpenCycleSpan } from '../cycles/cycle-spans';
-import { getFactDay } from '../facts/fact';
-import { listFacts, type FactTable } from '../facts/fact-table';
-import { getFertileProbability, getOvulationRange, getPeriodRange } from '../forecast/forecast';
+import type { FactTable } from '../facts/fact-table';
+import {
+  getFertileProbability,
+  getOvulationRange,
+  getPeriodDay,
+  getPeriodRange,
+} from '../forecast/forecast';
+import { LONG_OVERDUE_DAYS } from '../forecast/forecaster';
 import type { Day, DayRange } from '../time/day';
 import { createCycle, getWindowAround } from './derive-cycle';
+import { MAX_OPEN_DAYS } from './ending';
 import { explainMissingBaseline } from './missing-baseline';
 import type { Outlook, Prediction } from './outlook';
-import { LONG_OVERDUE_DAYS } from './period-due';
-import { getExpectedOpeningDay, getStatus, type Status } from './status';
-import { trackCycle, type CycleProgress } from './track-cycle';
+import { getStatus, type Status } from './status';
+import type { CycleProgress } from './cycle-progress';
+import { trackCycle } from './track-cycle';
 
 function createPrediction(day: Day, { first, last }: DayRange): Prediction {
   return { day, range: { first: Math.min(first, day), last: Math.max(last, day) } };
 }
 
-function getWindowRange(cycle: Cycle, progress: CycleProgress): DayRange {
-  const { morning, ovulationDay } = progress;
-  const predicted = getWindowAround(ovulationDay, cycle.start);
-  if (cycle.fertileStart === null && !morning.baseline) return predicted;
-  const first = cycle.fertileStart ?? getExpectedOpeningDay(progress);
-  return { first, last: cycle.fertileEnd ?? Math.max(predicted.last, first, morning.day) };
-}
-
-function findPositiveTestDay(facts: FactTable, today: Day): Day | null {
-  const tests = listFacts(facts, 'ovulationTest', { first: today - 2, last: today });
-  const positiveTest = tests.findLast((test) => test.value === 'positive');
-  return positiveTest ? getFactDay(positiveTest) : null;
+function getWindowRange(cycle: Cycle, progress: CycleProgress, status: Status): DayRange {
+  const predicted = getWindowAround(progress.ovulationDay, cycle.start);
+  const first =
+    status.reason.code === 'before_window' ? status.reason.expectedOn : cycle.fertileStart;
+  if (first === null) return predicted;
+  if (cycle.fertileEnd !== null) return { first, last: cycle.fertileEnd };
+  const predictedEnd = Math.min(predicted.last, first + MAX_OPEN_DAYS - 1);
+  const earliestEnd =
+    status.fertility === 'unknown' ? first : Math.max(first, progress.morning.day);
+  return { first, last: Math.max(predictedEnd, earliestEnd) };
 }
 
 /** What is known about the open cycle on the morning of `today`. Null without an open cycle. */
 export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outlook | null => {
   const span = getOpenCycleSpan(facts, today);
   if (!span) return null;
-  const progress = trackCycle(facts, span, today);
+  const { progress } = trackCycle(facts, span, today);
   const { morning, ovulationDay, periodDueDay } = progress;
   const { forecast } = morning;
-  const cycle = createCycle(span, progress, today);
+  const cycle = createCycle(span, progress);
   const known = { cycle, cycleDay: getCycleDay(span, today), periodDueDay };
 
   if (today >= span.start + morning.expectedCycleLength + LONG_OVERDUE_DAYS) {
@@ -51,9 +55,10 @@ export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outl
       nextPeriod: null,
     };
   }
-  const status: Status = morning.baseline
-    ? getStatus(progress, findPositiveTestDay(facts, today))
-    : { fertility: 'unknown', reason: explainMissingBaseline(facts, span, today) };
+  const status: Status =
+    morning.baseline || cycle.fertileConfirmed
+      ? getStatus(progress)
+      : { fertility: 'unknown', reason: explainMissingBaseline(facts, span, today) };
   return {
     ...known,
     ...status,
@@ -63,6 +68,9 @@ export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outl
       probabilities: forecast.ovulation.slice(1),
       fertileProbability: getFertileProbability(forecast),
     },
-    nextPeriod: createPrediction(Math.max(periodDueDay, today), getPeriodRange(forecast)),
+    nextPeriod: createPrediction(
+      periodDueDay >= today ? periodDueDay : getPeriodDay(forecast),
+      getPeriodRange(forecast),
+    ),
   };
 });

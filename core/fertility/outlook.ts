@@ -61,5 +61,11 @@ export interface PredictionChange {
   subject: 'ovulation' | 'period';
   from: Day;
   to: Day;
-  cause: 'rise_seen' | 'no_rise_yet' | 'ovulation_test' | 'confirmation_withdrawn' | 'period_late';
+  cause:
+    | 'rise_seen'
+    | 'no_rise_yet'
+    | 'ovulation_test'
+    | 'confirmation_withdrawn'
+    | 'no_period_yet'
+    | 'period_late';
 }

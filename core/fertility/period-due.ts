@@ -1,27 +1,38 @@
 import { FERTILE_DAYS_BEFORE_OVULATION, getPeriodDay } from '../forecast/forecast';
 import type { Day } from '../time/day';
 import { getFallbackDay } from './fallback';
-import type { Morning } from './mornings';
+import type { Morning } from './morning';
 import type { WindowState } from './window-state';
 
-/** From this many days after the expected cycle length, there is no forecast. */
-export const LONG_OVERDUE_DAYS = 60;
-
-/** A period that has come due stays due unless the forecast puts it further ahead than this. */
-const MAX_IGNORED_DELAY_DAYS = 4;
+/** A period that has come due stays due, unless the forecast puts it further ahead than this. */
+const MAX_IGNORED_DAYS_AHEAD = 4;
 
 function isOvulationSeenOrOverdue(morning: Morning, window: WindowState): boolean {
-  if (window.phase === 'confirmed' || window.phase === 'ended') return true;
-  const calendarOvulationDay = getFallbackDay(morning) + FERTILE_DAYS_BEFORE_OVULATION;
-  return morning.temperatures.some((night) => night.day > calendarOvulationDay + 2);
+  const isSeen =
+    window.phase === 'confirmed' || window.phase === 'ended' || morning.positiveTestDay !== null;
+  return isSeen || morning.day > getFallbackDay(morning) + FERTILE_DAYS_BEFORE_OVULATION;
 }
 
-/** The day on which her period is or was due. It does not recede while she waits for it. */
-export function getPeriodDueDay(morning: Morning, window: WindowState, previousDueDay: Day): Day {
-  if (!isOvulationSeenOrOverdue(morning, window))
-    return morning.cycleStart + morning.expectedCycleLength;
+function getCalendarDueDay({ cycleStart, expectedCycleLength }: Morning): Day {
+  return cycleStart + expectedCycleLength;
+}
+
+/**
+ * Each day without a period moves the forecast later, so a wide one might never come due. Past her
+ * usual length, a due day that is only one day away is therefore kept too.
+ */
+function isDueDayKept(morning: Morning, dueDay: Day, forecastDay: Day): boolean {
+  const lastKeptDay = morning.day > getCalendarDueDay(morning) ? morning.day + 1 : morning.day;
+  return dueDay <= lastKeptDay && forecastDay - morning.day <= MAX_IGNORED_DAYS_AHEAD;
+}
+
+/** The cycle's start plus its expected length, until a night or a test moves it. */
+export function getPeriodDueDay(
+  morning: Morning,
+  window: WindowState,
+  previousDueDay = getCalendarDueDay(morning),
+): Day {
+  if (!morning.hasNewEvidence || !isOvulationSeenOrOverdue(morning, window)) return previousDueDay;
   const forecastDay = getPeriodDay(morning.forecast);
-  const staysDue =
-    previousDueDay <= morning.day && forecastDay - morning.day <= MAX_IGNORED_DELAY_DAYS;
-  return staysDue ? previousDueDay : Math.max(forecastDay, morning.day);
+  return isDueDayKept(morning, previousDueDay, forecastDay) ? previousDueDay : forecastDay;
 }

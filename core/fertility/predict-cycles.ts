@@ -2,7 +2,7 @@ import { getExpectedCycleLength } from '../cycles/cycle-length';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { getExpectedValue } from '../forecast/distribution';
-import { MIN_OVULATION_CYCLE_DAY } from '../forecast/ovulation-prior';
+import { MIN_OVULATION_CYCLE_DAY } from '../forecast/timing-prior';
 import { learnPersonalModel } from '../forecast/personal-model';
 import type { Day, DayRange } from '../time/day';
 import { getWindowAround } from './derive-cycle';

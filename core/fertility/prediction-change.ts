@@ -1,11 +1,12 @@
 import { getValue, type FactTable } from '../facts/fact-table';
+import { listUsableNights } from '../nights/nights';
 import { toIsoDate, type Day } from '../time/day';
 import { deriveOutlook } from './derive-outlook';
 import type { Outlook, PredictionChange } from './outlook';
 
 type Move = Omit<PredictionChange, 'cause'>;
 
-/** Ovulation is the subject while it lay ahead, and the period from then on. */
+/** Ovulation is the subject while it lies ahead, and the period from then on. */
 function findMove(previous: Outlook, current: Outlook, today: Day): Move | null {
   if (!previous.ovulation || !current.ovulation) return null;
   const moves: Move[] = [
@@ -17,22 +18,26 @@ function findMove(previous: Outlook, current: Outlook, today: Day): Move | null 
 
 /** The prediction that moved since yesterday morning, and why. */
 export function findPredictionChange(facts: FactTable, today: Day): PredictionChange | null {
-  const previous = deriveOutlook(facts, today - 1);
   const current = deriveOutlook(facts, today);
-  if (!previous || previous.cycle.start !== current?.cycle.start) return null;
+  if (!current || current.cycle.start === today) return null;
+  const previous = deriveOutlook(facts, today - 1);
+  if (!previous) return null;
+  if (current.nextPeriod && current.periodDueDay === today - 1)
+    return { subject: 'period', from: today - 1, to: current.nextPeriod.day, cause: 'period_late' };
+
   const move = findMove(previous, current, today);
-  if (!move) {
-    const isNewlyLate = current.periodDueDay === today - 1;
-    return isNewlyLate
-      ? { subject: 'period', from: today - 1, to: today, cause: 'period_late' }
-      : null;
+  if (!move) return null;
+  if (previous.cycle.fertileConfirmed !== current.cycle.fertileConfirmed) {
+    return {
+      ...move,
+      cause: current.cycle.fertileConfirmed ? 'rise_seen' : 'confirmation_withdrawn',
+    };
   }
-  if (previous.cycle.fertileConfirmed && !current.cycle.fertileConfirmed)
-    return { ...move, cause: 'confirmation_withdrawn' };
   if (getValue(facts, 'ovulationTest', toIsoDate(today)))
     return { ...move, cause: 'ovulation_test' };
-  return {
-    ...move,
-    cause: move.to < move.from || current.cycle.fertileConfirmed ? 'rise_seen' : 'no_rise_yet',
-  };
+  if (listUsableNights(facts, { first: today, last: today }).length === 0)
+    return { ...move, cause: 'no_period_yet' };
+  if (move.to < move.from) return { ...move, cause: 'rise_seen' };
+  const isAfterWindow = current.cycle.fertileEnd !== null && current.fertility === 'not_fertile';
+  return { ...move, cause: isAfterWindow ? 'no_period_yet' : 'no_rise_yet' };
 }

@@ -1,71 +1,114 @@
-import { FERTILE_DAYS_BEFORE_OVULATION, getRiseProbability } from '../forecast/forecast';
+import {
+  FERTILE_DAYS_BEFORE_OVULATION,
+  getFertileProbability,
+  getRiseProbability,
+  isForecastWide,
+} from '../forecast/forecast';
 import { isInRange, type Day } from '../time/day';
 import { listCurrentWarmNights } from './confirmation';
-import { FALLBACK_DAYS_BEFORE_CYCLE_END, getFallbackDay } from './fallback';
-import { CONFIRMATION_DUE_DAYS, listMissedNights } from './missed-nights';
+import type { CycleProgress } from './cycle-progress';
+import { isOvulationPast } from './ending';
+import { getFallbackDay } from './fallback';
+import { areNightsMissing, CONFIRMATION_DUE_DAYS, listMissedNights } from './missed-nights';
 import type { Opening } from './opening';
 import type { Outlook } from './outlook';
 import { getPeakRange } from './peak';
-import type { CycleProgress } from './track-cycle';
 
-/** Under this probability of a rise, an ended window is Unknown and not "Not fertile". */
+/** Under this probability of a rise, the days after the window are Unknown. */
 const MIN_RISE_PROBABILITY = 0.4;
+
+/** With a wide forecast, a day before the window is Unknown from this fertile probability on. */
+const UNCERTAIN_PROBABILITY = 0.12;
+
+/** Missing nights keep a window Fertile for no longer than this, however far off her period is. */
+const MAX_UNCONFIRMED_DAYS = 26;
+
+/** A positive test is named as the reason for Peak when ovulation follows within this many days. */
+const MAX_TEST_LEAD_DAYS = 3;
 
 export type Status = Pick<Outlook, 'fertility' | 'reason'>;
 
-export function getExpectedOpeningDay({ morning, ovulationDay }: CycleProgress): Day {
+const NO_RISE_STATUS: Status = { fertility: 'unknown', reason: { code: 'no_rise_yet' } };
+
+function getExpectedOpeningDay({ morning, ovulationDay }: CycleProgress): Day {
   const day = morning.isSteady
     ? getFallbackDay(morning)
     : ovulationDay - FERTILE_DAYS_BEFORE_OVULATION;
   return Math.max(day, morning.day + 1);
 }
 
-function getOpenStatus(
-  progress: CycleProgress,
-  opening: Opening,
-  positiveTestDay: Day | null,
-): Status {
-  const { morning, ovulationDay, periodDueDay } = progress;
-  const daysOpen = morning.day - opening.day;
-  if (morning.day >= periodDueDay || daysOpen > FALLBACK_DAYS_BEFORE_CYCLE_END + 4) {
-    return { fertility: 'unknown', reason: { code: 'period_due_unconfirmed' } };
+function getEndedStatus({ morning, ovulationDay }: CycleProgress): Status {
+  const hasRise = getRiseProbability(morning.forecast, morning.day) >= MIN_RISE_PROBABILITY;
+  if (!hasRise || ovulationDay >= morning.day) return NO_RISE_STATUS;
+  return {
+    fertility: 'not_fertile',
+    reason: { code: 'ended_unconfirmed', ovulation: ovulationDay },
+  };
+}
+
+function getWaitingStatus(progress: CycleProgress): Status {
+  const { morning } = progress;
+  const { forecast } = morning;
+  if (!morning.isSteady && isOvulationPast(morning)) return getEndedStatus(progress);
+  if (
+    !morning.isSteady &&
+    isForecastWide(forecast) &&
+    getFertileProbability(forecast) >= UNCERTAIN_PROBABILITY
+  ) {
+    return NO_RISE_STATUS;
   }
-  const missingNights = listMissedNights(morning);
-  if (daysOpen >= CONFIRMATION_DUE_DAYS && missingNights.length > 0) {
-    return { fertility: 'fertile', reason: { code: 'nights_missing', missingNights } };
+  return {
+    fertility: 'not_fertile',
+    reason: { code: 'before_window', expectedOn: getExpectedOpeningDay(progress) },
+  };
+}
+
+function getMissedNightsStatus({ morning, periodDueDay }: CycleProgress, opening: Opening): Status {
+  if (morning.day >= periodDueDay)
+    return { fertility: 'unknown', reason: { code: 'period_due_unconfirmed' } };
+  return {
+    fertility: morning.day - opening.day < MAX_UNCONFIRMED_DAYS ? 'fertile' : 'unknown',
+    reason: { code: 'nights_missing', missingNights: listMissedNights(morning, opening.day) },
+  };
+}
+
+function getPeakStatus({ morning, ovulationDay }: CycleProgress): Status {
+  const testDay = morning.positiveTestDay;
+  const positiveTestDay =
+    testDay !== null && ovulationDay - testDay <= MAX_TEST_LEAD_DAYS ? testDay : null;
+  return {
+    fertility: 'peak',
+    reason: { code: 'peak_predicted', ovulation: ovulationDay, positiveTestDay },
+  };
+}
+
+function getOpenStatus(progress: CycleProgress, opening: Opening): Status {
+  const { morning, ovulationDay } = progress;
+  if (morning.day - opening.day >= CONFIRMATION_DUE_DAYS && areNightsMissing(morning)) {
+    return getMissedNightsStatus(progress, opening);
   }
   const warmNights = listCurrentWarmNights(morning, opening.day);
   if (warmNights.length > 0 && (morning.isSteady || ovulationDay <= morning.day)) {
     return { fertility: 'fertile', reason: { code: 'rise_started', warmNights } };
   }
-  if (isInRange(morning.day, getPeakRange(ovulationDay))) {
-    return {
-      fertility: 'peak',
-      reason: { code: 'peak_predicted', ovulation: ovulationDay, positiveTestDay },
-    };
-  }
+  if (isInRange(morning.day, getPeakRange(ovulationDay))) return getPeakStatus(progress);
   return { fertility: 'fertile', reason: opening.reason };
 }
 
 /** The status of a morning that has a baseline. */
-export function getStatus(progress: CycleProgress, positiveTestDay: Day | null): Status {
-  const { morning, window, ovulationDay: ovulation } = progress;
+export function getStatus(progress: CycleProgress): Status {
+  const { window, ovulationDay } = progress;
   switch (window.phase) {
     case 'waiting':
-      return {
-        fertility: 'not_fertile',
-        reason: { code: 'before_window', expectedOn: getExpectedOpeningDay(progress) },
-      };
+      return getWaitingStatus(progress);
     case 'open':
-      return getOpenStatus(progress, window.opening, positiveTestDay);
+      return getOpenStatus(progress, window.opening);
     case 'ended':
-      return getRiseProbability(morning.forecast, morning.day) < MIN_RISE_PROBABILITY
-        ? { fertility: 'unknown', reason: { code: 'no_rise_yet' } }
-        : { fertility: 'not_fertile', reason: { code: 'ended_unconfirmed', ovulation } };
+      return getEndedStatus(progress);
     case 'confirmed':
       return {
         fertility: 'not_fertile',
-        reason: { code: 'confirmed', warmNights: window.warmNights, ovulation },
+        reason: { code: 'confirmed', warmNights: window.warmNights, ovulation: ovulationDay },
       };
   }
 }

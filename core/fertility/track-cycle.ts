@@ -1,61 +1,121 @@
 import type { CycleSpan } from '../cycles/cycle';
 import { getExpectedCycleLength } from '../cycles/cycle-length';
-import type { FactTable } from '../facts/fact-table';
-import { getOvulationDay } from '../forecast/forecast';
-import { forecastCycle } from '../forecast/forecast-cycle';
-import type { Day } from '../time/day';
-import { listMornings, type Morning } from './mornings';
-import { stabilizeOvulationDay } from './peak';
-import { getPeriodDueDay, LONG_OVERDUE_DAYS } from './period-due';
-import { advanceWindow, INITIAL_WINDOW_STATE, type WindowState } from './window-state';
+import { findCycleSpan } from '../cycles/cycle-spans';
+import { getFactDay } from '../facts/fact';
+import { listFacts, type FactTable } from '../facts/fact-table';
+import { getSetting } from '../facts/settings';
+import { createCache } from '../forecast/cache';
+import {
+  advanceForecaster,
+  createForecaster,
+  getMaxTrackedCycleDay,
+  type DayEvidence,
+  type Forecaster,
+} from '../forecast/forecaster';
+import { learnPersonalModel } from '../forecast/personal-model';
+import { getMorningForecast } from '../forecast/posterior';
+import { getBaselineRange, getCycleBaseline } from '../nights/baseline';
+import { listUsableNights, type Night } from '../nights/nights';
+import type { Day, DayRange } from '../time/day';
+import { advanceProgress, type CycleProgress } from './cycle-progress';
+import { createMorning } from './morning';
 
-/** Where a cycle stands after one morning. */
-export interface CycleProgress {
-  morning: Morning;
-  window: WindowState;
-  ovulationDay: Day;
-  periodDueDay: Day;
+interface CycleContext {
+  facts: FactTable;
+  span: CycleSpan;
+  expectedCycleLength: number;
+  previousBaselineNights: Night[];
 }
 
-function estimateOvulationDay(
-  morning: Morning,
-  window: WindowState,
-  previous: CycleProgress | null,
-): Day {
-  if (window.phase === 'confirmed' && morning.isSteady) return window.warmNights[0] - 1;
-  if (window.phase === 'open' && previous)
-    return stabilizeOvulationDay(morning.forecast, previous.ovulationDay);
-  return getOvulationDay(morning.forecast);
+export interface TrackedCycle {
+  forecaster: Forecaster;
+  /** The bracelet that recorded her latest usable night. */
+  deviceId: string | undefined;
+  progress: CycleProgress;
 }
 
-function advanceProgress(previous: CycleProgress | null, morning: Morning): CycleProgress {
-  const window = advanceWindow(previous?.window ?? INITIAL_WINDOW_STATE, morning);
+/** A cycle on the eve of its first morning has no progress yet. */
+type CycleEve = Omit<TrackedCycle, 'progress'> & { progress?: undefined };
+
+const getCachedEve = createCache<CycleEve>();
+const getCachedMorning = createCache<TrackedCycle>();
+
+function createContext(facts: FactTable, span: CycleSpan): CycleContext {
+  const previousSpan = findCycleSpan(facts, span.start - 1);
   return {
-    morning,
-    window,
-    ovulationDay: estimateOvulationDay(morning, window, previous),
-    periodDueDay: getPeriodDueDay(morning, window, previous?.periodDueDay ?? Infinity),
+    facts,
+    span,
+    expectedCycleLength: getExpectedCycleLength(facts, span),
+    previousBaselineNights: previousSpan
+      ? listUsableNights(facts, getBaselineRange(previousSpan))
+      : [],
   };
 }
 
-/** Replays a cycle morning by morning up to `today`, so the window keeps the dates that she saw. */
-export function trackCycle(facts: FactTable, span: CycleSpan, today: Day): CycleProgress {
-  const lastTrackedDay =
-    span.start + getExpectedCycleLength(facts, span) + (span.isPregnancy ? 0 : LONG_OVERDUE_DAYS);
-  const lastDay = Math.max(Math.min(today, span.end ?? Infinity, lastTrackedDay), span.start);
-  const isClosed =
-    lastDay === span.end && lastDay < today && !span.isPregnancy && lastDay - span.start >= 9;
-  const forecasts = forecastCycle(facts, span, lastDay, isClosed);
-  const progress = listMornings(facts, span, forecasts.mornings).reduce<CycleProgress | null>(
-    advanceProgress,
-    null,
+function getCycleEve({
+  facts,
+  span,
+  expectedCycleLength,
+  previousBaselineNights,
+}: CycleContext): CycleEve {
+  const model = learnPersonalModel(facts, span.start);
+  const { isIrregular } = getSetting(facts, 'cycleSettings');
+  const createEve = () => ({
+    forecaster: createForecaster(model, {
+      cycleStart: span.start,
+      expectedCycleLength,
+      isIrregular,
+    }),
+    deviceId: previousBaselineNights.at(-1)?.deviceId,
+  });
+  // A cached eve keeps every morning after it in memory, which only the open cycle repays.
+  if (span.end !== null) return createEve();
+  const keys = [facts.flow, facts.pregnancy, model, span.start, expectedCycleLength, isIrregular];
+  return getCachedEve([...keys, ...previousBaselineNights], createEve);
+}
+
+function trackMorning(
+  context: CycleContext,
+  previous: CycleEve | TrackedCycle,
+  evidence: DayEvidence,
+): TrackedCycle {
+  const { facts, span, expectedCycleLength, previousBaselineNights } = context;
+  const forecaster = advanceForecaster(previous.forecaster, evidence);
+  const forecast = getMorningForecast(forecaster);
+  const deviceId = evidence.night?.deviceId ?? previous.deviceId;
+  const morning = createMorning(previous.progress?.morning, {
+    ...evidence,
+    forecast,
+    expectedCycleLength,
+    baseline: deviceId ? getCycleBaseline(facts, span, { day: forecast.day, deviceId }) : null,
+    earlierNights: previousBaselineNights.filter((night) => night.deviceId === deviceId),
+  });
+  return { forecaster, deviceId, progress: advanceProgress(previous.progress, morning) };
+}
+
+function indexEvidence(facts: FactTable, range: DayRange): (day: Day) => DayEvidence {
+  const nights = new Map(listUsableNights(facts, range).map((night) => [night.day, night]));
+  const tests = new Map(
+    listFacts(facts, 'ovulationTest', range).map((fact) => [getFactDay(fact), fact.value]),
   );
-  if (!progress) throw new RangeError(`today (${today}) is before span.start (${span.start})`);
-  if (!isClosed) return progress;
-  const morning = { ...progress.morning, forecast: forecasts.latest };
-  return {
-    ...progress,
-    morning,
-    ovulationDay: estimateOvulationDay(morning, progress.window, null),
-  };
+  return (day) => ({ night: nights.get(day), testResult: tests.get(day) });
+}
+
+/**
+ * Replays a cycle morning by morning up to `day`, so that the window keeps the dates that she saw.
+ * Each morning is cached on the one before and its own evidence, so a new night costs one step.
+ */
+export function trackCycle(facts: FactTable, span: CycleSpan, day: Day): TrackedCycle {
+  const context = createContext(facts, span);
+  const last = Math.min(day, span.start + getMaxTrackedCycleDay(context.expectedCycleLength) - 1);
+  const getEvidence = indexEvidence(facts, { first: span.start, last });
+  const advanceCycle = (previous: CycleEve | TrackedCycle, evidence: DayEvidence) =>
+    getCachedMorning([previous, evidence.night, evidence.testResult], () =>
+      trackMorning(context, previous, evidence),
+    );
+
+  let tracked = advanceCycle(getCycleEve(context), getEvidence(span.start));
+  for (let next = span.start + 1; next <= last; next++)
+    tracked = advanceCycle(tracked, getEvidence(next));
+  return tracked;
 }

@@ -2,7 +2,7 @@
 export type Distribution = readonly number[];
 
 /** Tails heavy enough that a cycle far from her usual one is surprising but never impossible. */
-const TIMING_DEGREES_OF_FREEDOM = 4;
+const TIMING_DEGREES_OF_FREEDOM = 5;
 
 export function sumValues(values: readonly number[]): number {
   let total = 0;
@@ -41,12 +41,39 @@ export function getProbabilityBetween(
   return sumValues(distribution.slice(Math.max(min, 0), Math.max(max + 1, 0)));
 }
 
-/** The smallest value at which the cumulative probability reaches `probability`. */
-export function getQuantile(distribution: Distribution, probability: number): number {
+export function getMedianValue(distribution: Distribution): number {
   let cumulative = 0;
-  return distribution.findIndex((mass) => (cumulative += mass) >= probability);
+  return distribution.findIndex((mass) => {
+    cumulative += mass;
+    return cumulative >= 0.5;
+  });
 }
 
 export function getExpectedValue(distribution: Distribution): number {
   return sumValues(distribution.map((mass, value) => mass * value));
+}
+
+/** Linear between the whole numbers on each side of `value`. */
+export function interpolateProbability(distribution: Distribution, value: number): number {
+  const lower = Math.floor(value);
+  const upperShare = value - lower;
+  return (
+    (1 - upperShare) * (distribution[lower] ?? 0) + upperShare * (distribution[lower + 1] ?? 0)
+  );
+}
+
+/**
+ * The central interval whose probability is nearest to `probability`. A value at its edge belongs
+ * to it when most of that value's mass does; rounding outward would make narrow intervals too wide.
+ */
+export function getCentralInterval(
+  distribution: Distribution,
+  probability: number,
+): { min: number; max: number } {
+  let cumulative = 0;
+  const isInside = distribution.map((mass) => {
+    cumulative += mass;
+    return Math.abs(cumulative - mass / 2 - 0.5) <= probability / 2;
+  });
+  return { min: isInside.indexOf(true), max: isInside.lastIndexOf(true) };
 }

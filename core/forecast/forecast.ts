@@ -1,49 +1,42 @@
 import type { Day, DayRange } from '../time/day';
 import {
-  getExpectedValue,
+  getCentralInterval,
+  getMedianValue,
   getProbabilityBetween,
-  getQuantile,
-  normalizeWeights,
   type Distribution,
 } from './distribution';
-import { listSurvivalProbabilities } from './luteal-length';
 
 /** Conception is possible on the five days before ovulation and on the day itself. */
 export const FERTILE_DAYS_BEFORE_OVULATION = 5;
 
-/**
- * The probability that a range leaves out on each side. Rounding out to whole days adds about as
- * much as this takes away from 80%.
- */
-const RANGE_TAIL_PROBABILITY = 0.15;
+/** The probability with which a range holds the true day. */
+const RANGE_PROBABILITY = 0.8;
 
-/** The posterior on one morning. Both arrays are indexed by cycle day. */
+/** An ovulation range longer than this, as in long or irregular cycles, cannot place a window. */
+const WIDE_RANGE_DAYS = 14;
+
+/** The posterior on one morning. The arrays are indexed by cycle day. */
 export interface Forecast {
   cycleStart: Day;
   day: Day;
   ovulation: Distribution;
   /** The part of `ovulation` in which her nights show, or will show, a rise. */
   ovulationWithRise: readonly number[];
-  lutealLength: Distribution;
+  /** The first day of the next period. */
+  period: Distribution;
 }
 
 function toCycleDay({ cycleStart }: Forecast, day: Day): number {
   return day - cycleStart + 1;
 }
 
-function getQuantileDay(
-  { cycleStart }: Forecast,
-  distribution: Distribution,
-  probability: number,
-): Day {
-  return cycleStart + getQuantile(distribution, probability) - 1;
+function getMedianDay({ cycleStart }: Forecast, distribution: Distribution): Day {
+  return cycleStart + getMedianValue(distribution) - 1;
 }
 
-function getRange(forecast: Forecast, distribution: Distribution): DayRange {
-  return {
-    first: getQuantileDay(forecast, distribution, RANGE_TAIL_PROBABILITY),
-    last: getQuantileDay(forecast, distribution, 1 - RANGE_TAIL_PROBABILITY),
-  };
+function getRange({ cycleStart }: Forecast, distribution: Distribution): DayRange {
+  const { min, max } = getCentralInterval(distribution, RANGE_PROBABILITY);
+  return { first: cycleStart + min - 1, last: cycleStart + max - 1 };
 }
 
 /** The probability that `day` is one of the six days that end on ovulation. */
@@ -67,30 +60,22 @@ export function getRiseProbability(forecast: Forecast, lastDay: Day): number {
 }
 
 export function getOvulationDay(forecast: Forecast): Day {
-  return getQuantileDay(forecast, forecast.ovulation, 0.5);
+  return getMedianDay(forecast, forecast.ovulation);
 }
 
 export function getOvulationRange(forecast: Forecast): DayRange {
   return getRange(forecast, forecast.ovulation);
 }
 
-/** The day after a luteal phase of her usual length. It can be in the past. */
-export function getPeriodDay(forecast: Forecast): Day {
-  return getOvulationDay(forecast) + Math.round(getExpectedValue(forecast.lutealLength)) + 1;
+export function isForecastWide(forecast: Forecast): boolean {
+  const { first, last } = getOvulationRange(forecast);
+  return last - first >= WIDE_RANGE_DAYS;
 }
 
-/** The range of the next period's first day, given that it is not before the forecast's morning. */
+export function getPeriodDay(forecast: Forecast): Day {
+  return getMedianDay(forecast, forecast.period);
+}
+
 export function getPeriodRange(forecast: Forecast): DayRange {
-  const { ovulation, lutealLength } = forecast;
-  const currentCycleDay = toCycleDay(forecast, forecast.day);
-  const survival = listSurvivalProbabilities(lutealLength);
-  const weights = new Array<number>(ovulation.length + lutealLength.length).fill(0);
-  ovulation.forEach((probability, cycleDay) => {
-    const minLength = Math.max(currentCycleDay - cycleDay - 1, 0);
-    for (let length = minLength; length < lutealLength.length; length++) {
-      const weight = (probability * (lutealLength[length] ?? 0)) / (survival[minLength] ?? 1);
-      weights[cycleDay + length + 1] = (weights[cycleDay + length + 1] ?? 0) + weight;
-    }
-  });
-  return getRange(forecast, normalizeWeights(weights));
+  return getRange(forecast, forecast.period);
 }

@@ -2,7 +2,6 @@ import {
   createDistribution,
   getStudentWeight,
   normalizeWeights,
-  sumValues,
   type Distribution,
 } from './distribution';
 
@@ -10,19 +9,29 @@ import {
 export const MIN_LUTEAL_LENGTH = 4;
 export const MAX_LUTEAL_LENGTH = 22;
 
-/** The published mean. The two spreads below add up to the published 95% range of 7 to 17 days. */
-const TYPICAL_LUTEAL_LENGTH = 12.4;
-const BETWEEN_WOMEN_SCALE = 1.4;
-const WITHIN_WOMAN_SCALE = 1.3;
+/** The published 14.1 days from the LH peak, less the day from that peak to ovulation. */
+export const TYPICAL_LUTEAL_LENGTH = 13.1;
+
+/** Together these give about the published spread: 95% of luteal phases within 10 days. */
+const BETWEEN_WOMEN_SCALE = 1.2;
+const WITHIN_WOMAN_SCALE = 1.4;
+
+/** Each day by which her cycles are shorter than 30 days takes this much off the luteal phase. */
+const SHORT_CYCLE_SLOPE = 0.2;
+const SHORT_CYCLE_LENGTH = 30;
 
 function createLutealDistribution(getWeight: (length: number) => number): Distribution {
   return createDistribution(MIN_LUTEAL_LENGTH, MAX_LUTEAL_LENGTH, getWeight);
 }
 
 /** The distribution of a woman's usual luteal length before any of her cycles is seen. */
-export const USUAL_LUTEAL_LENGTH_PRIOR = createLutealDistribution((length) =>
-  getStudentWeight(length - TYPICAL_LUTEAL_LENGTH, BETWEEN_WOMEN_SCALE),
-);
+export function createUsualLutealLengthPrior(cycleLength: number): Distribution {
+  const shortening = SHORT_CYCLE_SLOPE * Math.max(SHORT_CYCLE_LENGTH - cycleLength, 0);
+  const center = TYPICAL_LUTEAL_LENGTH - shortening;
+  return createLutealDistribution((length) =>
+    getStudentWeight(length - center, BETWEEN_WOMEN_SCALE),
+  );
+}
 
 const WITHIN_WOMAN_WEIGHTS = Array.from({ length: MAX_LUTEAL_LENGTH + 1 }, (_, deviation) =>
   getStudentWeight(deviation, WITHIN_WOMAN_SCALE),
@@ -51,9 +60,4 @@ export function updateUsualLutealLength(
 /** The luteal length of one future cycle. */
 export function predictLutealLength(usual: Distribution): Distribution {
   return createLutealDistribution((length) => averageAround(length, usual));
-}
-
-/** The probability of a luteal length of at least each index. */
-export function listSurvivalProbabilities(lutealLength: Distribution): number[] {
-  return lutealLength.map((_, length) => sumValues(lutealLength.slice(length)));
 }

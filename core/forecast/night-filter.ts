@@ -1,4 +1,4 @@
-import type { NightReading } from './evidence';
+import type { NightReading } from './night-reading';
 import {
   getLogLikelihood,
   getNightNoise,
@@ -7,19 +7,19 @@ import {
   updateNoise,
   type NoiseModel,
 } from './noise';
-import { getRiseShape } from './rise';
-import { addScaledVector, mapSignals, type Vector } from './vector';
+import { getRiseShape, TRANSITION_DAYS } from './rise';
+import { addScaledVector, createVector, type Vector } from './vector';
 
 // Level variances are multiples of her noise covariance, which makes the Kalman gain a scalar.
 
 /** Her follicular level drifts with season and fitness by this variance a day. */
-const LEVEL_DRIFT_PER_DAY = 0.002;
+const LEVEL_DRIFT_PER_DAY = 0.008;
 
 /** The level variance before the first night on a bracelet. */
 const UNKNOWN_LEVEL_VARIANCE = 1000;
 
 /** Consecutive nights are correlated, so each counts as less than one independent observation. */
-const NIGHT_EVIDENCE_WEIGHT = 0.8;
+const NIGHT_EVIDENCE_WEIGHT = 0.55;
 
 /** What the nights so far imply if ovulation falls on one particular day. */
 export interface Hypothesis {
@@ -40,8 +40,47 @@ export interface NightModel {
 }
 
 /** One robust Kalman filter of her level for each hypothesis. */
-export interface NightFilter extends NightModel {
+export interface NightFilter {
+  model: NightModel;
+  noRise: Hypothesis;
+  /**
+   * One for each cycle day from `firstCycleDay` on. A day whose rise has not begun is absent,
+   * because it explains the nights so far exactly as `noRise` does.
+   */
   hypotheses: Hypothesis[];
+  firstCycleDay: number;
+}
+
+export function createNightFilter(
+  model: NightModel,
+  level: Vector,
+  firstCycleDay: number,
+): NightFilter {
+  const noRise = { ovulationCycleDay: Infinity, level, logLikelihood: 0 };
+  return { model, noRise, hypotheses: [], firstCycleDay };
+}
+
+export function getHypothesis(filter: NightFilter, ovulationCycleDay: number): Hypothesis {
+  return filter.hypotheses[ovulationCycleDay - filter.firstCycleDay] ?? filter.noRise;
+}
+
+export function findBestHypothesis({ noRise, hypotheses }: NightFilter): Hypothesis {
+  return hypotheses.reduce(
+    (best, next) => (next.logLikelihood > best.logLikelihood ? next : best),
+    noRise,
+  );
+}
+
+function listActiveHypotheses(filter: NightFilter, cycleDay: number): Hypothesis[] {
+  const hypotheses = [...filter.hypotheses];
+  for (
+    let day = filter.firstCycleDay + hypotheses.length;
+    day <= cycleDay + TRANSITION_DAYS;
+    day++
+  ) {
+    hypotheses.push({ ...filter.noRise, ovulationCycleDay: day });
+  }
+  return hypotheses;
 }
 
 function getLevelVariance(
@@ -67,16 +106,17 @@ export function getResidual(reading: NightReading, hypothesis: Hypothesis, rise:
 
 function initializeLevel(level: Vector, signals: Vector): Vector {
   if (!level.includes(NaN)) return level;
-  return mapSignals((signal) => (Number.isNaN(level[signal]) ? signals[signal] : level[signal]));
+  return createVector((signal) => (Number.isNaN(level[signal]) ? signals[signal] : level[signal]));
 }
 
 export function addNight(filter: NightFilter, reading: NightReading): NightFilter {
-  const nightNoise = getNightNoise(filter.noise, reading.signals);
-  const levelVariance = getLevelVariance(filter, reading);
+  const { rise, noise } = filter.model;
+  const nightNoise = getNightNoise(noise, reading.signals);
+  const levelVariance = getLevelVariance(filter.model, reading);
   const residualVariance = 1 + levelVariance;
 
-  const hypotheses = filter.hypotheses.map((hypothesis) => {
-    const residual = getResidual(reading, hypothesis, filter.rise);
+  function updateHypothesis(hypothesis: Hypothesis): Hypothesis {
+    const residual = getResidual(reading, hypothesis, rise);
     const distance = getSquaredDistance(nightNoise, residual) / residualVariance;
     const gain = levelVariance / (levelVariance + 1 / getNightWeight(nightNoise, distance));
     return {
@@ -85,20 +125,20 @@ export function addNight(filter: NightFilter, reading: NightReading): NightFilte
       logLikelihood:
         hypothesis.logLikelihood + NIGHT_EVIDENCE_WEIGHT * getLogLikelihood(nightNoise, distance),
     };
-  });
+  }
 
-  const residual = getResidual(reading, findBestHypothesis(filter), filter.rise);
+  const residual = getResidual(reading, findBestHypothesis(filter), rise);
   const distance = getSquaredDistance(nightNoise, residual) / residualVariance;
   const weight = getNightWeight(nightNoise, distance) / residualVariance;
   return {
-    rise: filter.rise,
-    noise: updateNoise(filter.noise, residual, weight),
-    levelVariance: levelVariance / residualVariance,
-    lastReading: reading,
-    hypotheses,
+    model: {
+      rise,
+      noise: updateNoise(noise, residual, weight),
+      levelVariance: levelVariance / residualVariance,
+      lastReading: reading,
+    },
+    noRise: updateHypothesis(filter.noRise),
+    hypotheses: listActiveHypotheses(filter, reading.cycleDay).map(updateHypothesis),
+    firstCycleDay: filter.firstCycleDay,
   };
-}
-
-export function findBestHypothesis({ hypotheses }: NightFilter): Hypothesis {
-  return hypotheses.reduce((best, next) => (next.logLikelihood > best.logLikelihood ? next : best));
 }

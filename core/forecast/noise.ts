@@ -1,7 +1,8 @@
 import {
   addOuterProduct,
+  createMatrix,
+  createVector,
   getDotProduct,
-  mapSignals,
   multiplyByVector,
   SIGNAL_INDICES,
   type Matrix,
@@ -9,7 +10,7 @@ import {
 } from './vector';
 
 /** Nights follow a Student-t distribution, so one fever or late drink cannot decide a cycle. */
-const DEGREES_OF_FREEDOM = 5;
+const DEGREES_OF_FREEDOM = 4;
 
 /** The night-to-night standard deviation of each signal that is independent of the others. */
 const TYPICAL_INDEPENDENT_NOISE: Vector = [0.25, 2, 0.1, 0.45];
@@ -38,8 +39,8 @@ function addCovariance(precision: Matrix, vector: Vector, weight: number): Matri
 
 export const TYPICAL_NOISE: NoiseModel = {
   precision: addCovariance(
-    mapSignals((row) =>
-      mapSignals((column) => (row === column ? TYPICAL_INDEPENDENT_NOISE[row] ** -2 : 0)),
+    createMatrix((row) =>
+      createVector((column) => (row === column ? TYPICAL_INDEPENDENT_NOISE[row] ** -2 : 0)),
     ),
     TYPICAL_SHARED_NOISE,
     1,
@@ -88,7 +89,7 @@ export function updateNoise(noise: NoiseModel, residual: Vector, weight: number)
   const nightCount = noise.nightCount + 1;
   const scale = nightCount / noise.nightCount;
   return {
-    precision: mapSignals((row) => mapSignals((column) => precision[row][column] * scale)),
+    precision: createMatrix((row) => createVector((column) => precision[row][column] * scale)),
     nightCount,
   };
 }

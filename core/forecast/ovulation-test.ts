@@ -1,4 +1,7 @@
-import type { OvulationTest } from './evidence';
+export interface OvulationTest {
+  cycleDay: number;
+  isPositive: boolean;
+}
 
 /** The probability of a positive test, by the number of days from the test to ovulation. */
 const POSITIVE_PROBABILITIES = new Map([

@@ -1,30 +1,40 @@
-import { weakMapMemoize } from 'reselect';
-import { getCycleLength, listRecentCycles, type ClosedCycleSpan } from '../cycles/cycle-length';
-import { listFacts, listPartitionKeys, type FactTable } from '../facts/fact-table';
-import type { Day } from '../time/day';
-import { getQuantile, normalizeWeights, sumValues, type Distribution } from './distribution';
-import { listNightReadings, listOvulationTests } from './evidence';
-import { createNightFilter, listDayLikelihoods } from './likelihood';
+import {
+  getCycleLength,
+  getExpectedCycleLength,
+  listRecentCycles,
+  type ClosedCycleSpan,
+} from '../cycles/cycle-length';
+import { getCycleDay } from '../cycles/cycle-spans';
+import { getFactDay } from '../facts/fact';
+import { getPartitionKey, listFacts, type FactTable } from '../facts/fact-table';
+import { listUsableNights } from '../nights/nights';
+import { toIsoDate, type Day } from '../time/day';
+import { createCache } from './cache';
+import { getMedianValue, normalizeWeights, sumValues, type Distribution } from './distribution';
+import { createDayLikelihood } from './likelihood';
 import {
   MAX_LUTEAL_LENGTH,
-  MIN_LUTEAL_LENGTH,
   predictLutealLength,
   updateUsualLutealLength,
-  USUAL_LUTEAL_LENGTH_PRIOR,
+  createUsualLutealLengthPrior,
 } from './luteal-length';
-import { addNight, type NightModel } from './night-filter';
+import { addNight, createNightFilter, getHypothesis, type NightModel } from './night-filter';
+import { createNightReading, FIRST_READING_CYCLE_DAY, type NightReading } from './night-reading';
 import { TYPICAL_NOISE } from './noise';
+import type { OvulationTest } from './ovulation-test';
 import { TYPICAL_RISE } from './rise';
 import { RISE_PRIOR, updateRiseEstimate, type RiseEstimate } from './rise-estimate';
-import { mapSignals, type Vector } from './vector';
+import { createVector, type Vector } from './vector';
 
-const LEARNED_CYCLE_COUNT = 12;
+export const LEARNED_CYCLE_COUNT = 12;
 
 /** The signals fall back over the last nights before a period, which the rise does not describe. */
 const PREMENSTRUAL_NIGHT_COUNT = 2;
 
 /** What her recent cycles show, each part shrunk toward the values of a typical woman. */
 export interface PersonalModel {
+  /** The length expected of the first of `cycleLengths`: for a new user, the one she typed. */
+  initialCycleLength: number;
   cycleLengths: number[];
   usualLutealLength: Distribution;
   riseEstimate: RiseEstimate;
@@ -32,80 +42,93 @@ export interface PersonalModel {
   level: Vector;
 }
 
-const TYPICAL_MODEL: PersonalModel = {
-  cycleLengths: [],
-  usualLutealLength: USUAL_LUTEAL_LENGTH_PRIOR,
-  riseEstimate: RISE_PRIOR,
-  nights: { rise: TYPICAL_RISE, noise: TYPICAL_NOISE, levelVariance: 0, lastReading: null },
-  level: [NaN, NaN, NaN, NaN],
-};
+function createInitialModel(initialCycleLength: number): PersonalModel {
+  return {
+    initialCycleLength,
+    cycleLengths: [],
+    usualLutealLength: createUsualLutealLengthPrior(initialCycleLength),
+    riseEstimate: RISE_PRIOR,
+    nights: { rise: TYPICAL_RISE, noise: TYPICAL_NOISE, levelVariance: 0, lastReading: null },
+    level: [NaN, NaN, NaN, NaN],
+  };
+}
+
+function listReadings(facts: FactTable, { start, end }: ClosedCycleSpan): NightReading[] {
+  const range = {
+    first: start + FIRST_READING_CYCLE_DAY - 1,
+    last: end - PREMENSTRUAL_NIGHT_COUNT,
+  };
+  return listUsableNights(facts, range).map((night) => createNightReading(night, start));
+}
+
+function listTests(facts: FactTable, span: ClosedCycleSpan): OvulationTest[] {
+  return listFacts(facts, 'ovulationTest', { first: span.start, last: span.end }).map((fact) => ({
+    cycleDay: getCycleDay(span, getFactDay(fact)),
+    isPositive: fact.value === 'positive',
+  }));
+}
 
 function learnCycle(facts: FactTable, model: PersonalModel, span: ClosedCycleSpan): PersonalModel {
   const cycleLength = getCycleLength(span);
-  const readings = listNightReadings(facts, span, span.end - PREMENSTRUAL_NIGHT_COUNT);
-  const filter = readings.reduce(
-    addNight,
-    createNightFilter(
-      model.nights,
-      model.level,
-      cycleLength - MAX_LUTEAL_LENGTH,
-      cycleLength - MIN_LUTEAL_LENGTH,
-    ),
+  const readings = listReadings(facts, span);
+  const emptyFilter = createNightFilter(model.nights, model.level, cycleLength - MAX_LUTEAL_LENGTH);
+  const filter = readings.reduce(addNight, emptyFilter);
+
+  // The cycle's length is known, so these arrays are indexed by luteal length.
+  const prior = predictLutealLength(model.usualLutealLength);
+  const getLikelihood = createDayLikelihood(filter, listTests(facts, span));
+  const likelihoods = prior.map((_, length) => getLikelihood(cycleLength - length).total);
+  const posterior = normalizeWeights(
+    prior.map((mass, length) => mass * (likelihoods[length] ?? 0)),
   );
-  const likelihoods = listDayLikelihoods(filter, listOvulationTests(facts, span, span.end));
-  const lutealLength = predictLutealLength(model.usualLutealLength);
-  const getPrior = (cycleDay: number) => lutealLength[cycleLength - cycleDay] ?? 0;
-  const riseWeights = likelihoods.map(({ cycleDay, withRise }) => withRise * getPrior(cycleDay));
-  const totalWeight = sumValues(
-    likelihoods.map(({ cycleDay, total }) => total * getPrior(cycleDay)),
+  const riseProbability = sumValues(
+    posterior.map((mass, length) => mass * getLikelihood(cycleLength - length).riseShare),
   );
-  const riseProbability = sumValues(riseWeights) / totalWeight;
-  const hypothesis = filter.hypotheses[1 + getQuantile(normalizeWeights(riseWeights), 0.5)];
-  const [noRise] = filter.hypotheses;
-  if (!hypothesis || !noRise) return model;
+  const hypothesis = getHypothesis(filter, cycleLength - getMedianValue(posterior));
 
   const riseEstimate = updateRiseEstimate(model.riseEstimate, {
     readings,
-    model: filter,
+    model: filter.model,
     hypothesis,
     riseProbability,
   });
   return {
+    initialCycleLength: model.initialCycleLength,
     cycleLengths: [...model.cycleLengths, cycleLength],
-    usualLutealLength: updateUsualLutealLength(
-      model.usualLutealLength,
-      lutealLength.map((_, length) => likelihoods[MAX_LUTEAL_LENGTH - length]?.total ?? 0),
-    ),
+    usualLutealLength: updateUsualLutealLength(model.usualLutealLength, likelihoods),
     riseEstimate,
-    nights: { ...filter, rise: mapSignals((signal) => riseEstimate[signal].mean) },
-    level: mapSignals(
+    nights: { ...filter.model, rise: riseEstimate.mean },
+    level: createVector(
       (signal) =>
-        riseProbability * hypothesis.level[signal] + (1 - riseProbability) * noRise.level[signal],
+        riseProbability * hypothesis.level[signal] +
+        (1 - riseProbability) * filter.noRise.level[signal],
     ),
   };
 }
 
-const getCacheEntry = weakMapMemoize<(...keys: unknown[]) => { model?: PersonalModel }>(() => ({}));
+const getCachedModel = createCache<PersonalModel>();
 
-/** Everything that learning reads. A night or a flow entry in the current cycle changes none. */
+/** Everything that learning reads. A night or a flow entry in a later month changes none of it. */
 function listCacheKeys(facts: FactTable, spans: ClosedCycleSpan[]): unknown[] {
-  const first = spans[0]?.start ?? 0;
-  const last = spans.at(-1)?.end ?? 0;
-  const wholeMonths = listPartitionKeys({ first, last }).slice(0, -1);
+  const first = spans[0]?.start;
+  const last = spans.at(-1)?.end;
+  if (first === undefined || last === undefined) return [];
   return [
-    facts.cycleSettings,
-    facts.ovulationTest,
-    facts.nightExclusion,
-    ...wholeMonths.map((month) => facts.night?.[month]),
-    ...listFacts(facts, 'night', { first: last - 30, last }),
-    spans.map(({ start, end }) => `${start}-${end}`).join(),
+    facts.flow?.[getPartitionKey(toIsoDate(first))],
+    ...listUsableNights(facts, { first, last }),
+    ...listFacts(facts, 'ovulationTest', { first, last }),
+    spans.map(({ start, end }) => `${start}/${end}`).join(),
   ];
 }
 
 /** Learns from the last 12 counted cycles before `day`, so its cost does not grow with history. */
 export function learnPersonalModel(facts: FactTable, day: Day): PersonalModel {
   const spans = listRecentCycles(facts, day, LEARNED_CYCLE_COUNT);
-  const entry = getCacheEntry(...listCacheKeys(facts, spans));
-  entry.model ??= spans.reduce((model, span) => learnCycle(facts, model, span), TYPICAL_MODEL);
-  return entry.model;
+  const initialCycleLength = getExpectedCycleLength(facts, spans[0] ?? { start: day });
+  return getCachedModel([...listCacheKeys(facts, spans), initialCycleLength], () =>
+    spans.reduce(
+      (model, span) => learnCycle(facts, model, span),
+      createInitialModel(initialCycleLength),
+    ),
+  );
 }

@@ -1,9 +1,9 @@
 import { sumValues } from './distribution';
-import type { NightReading } from './evidence';
+import type { NightReading } from './night-reading';
 import { getResidual, type Hypothesis, type NightModel } from './night-filter';
 import { getNightNoise, getNightWeight, getSquaredDistance } from './noise';
 import { getRiseShape, RISE_SPREAD, TYPICAL_RISE } from './rise';
-import { mapSignals, type SignalIndex, type Vector } from './vector';
+import { createVector, SIGNAL_INDICES, type SignalIndex, type Vector } from './vector';
 
 /** The variance of her rise from cycle to cycle, as a share of its variance between women. */
 const CYCLE_VARIANCE_SHARE = 0.5;
@@ -11,18 +11,24 @@ const CYCLE_VARIANCE_SHARE = 0.5;
 /** A slope and its error need at least this many nights. */
 const MIN_NIGHT_COUNT = 6;
 
+/** Under this sum of squares, the nights all lie on one side of the rise. */
+const MIN_SHAPE_SQUARES = 0.5;
+
 interface Estimate {
   mean: number;
   variance: number;
 }
 
 /** Her own mid-luteal change of each signal. */
-export type RiseEstimate = readonly [Estimate, Estimate, Estimate, Estimate];
+export interface RiseEstimate {
+  mean: Vector;
+  variance: Vector;
+}
 
-export const RISE_PRIOR: RiseEstimate = mapSignals((signal) => ({
-  mean: TYPICAL_RISE[signal],
-  variance: RISE_SPREAD[signal] ** 2,
-}));
+export const RISE_PRIOR: RiseEstimate = {
+  mean: TYPICAL_RISE,
+  variance: createVector((signal) => RISE_SPREAD[signal] ** 2),
+};
 
 interface WeightedNight {
   signals: Vector;
@@ -48,7 +54,7 @@ function fitRise(allNights: WeightedNight[], signal: SignalIndex): Estimate | nu
     valueSquares += weight * (signals[signal] - meanValue) ** 2;
     products += weight * (shape[signal] - meanShape) * (signals[signal] - meanValue);
   }
-  if (shapeSquares < 0.5) return null;
+  if (shapeSquares < MIN_SHAPE_SQUARES) return null;
   const slope = products / shapeSquares;
   const residualVariance = (valueSquares - slope * products) / (nights.length - 2);
   return { mean: slope, variance: residualVariance / shapeSquares };
@@ -74,15 +80,17 @@ export function updateRiseEstimate(estimate: RiseEstimate, cycle: ClosedCycleFit
     };
   });
 
-  return mapSignals((signal) => {
-    const prior = estimate[signal];
+  const estimates = SIGNAL_INDICES.map((signal): Estimate => {
+    const mean = estimate.mean[signal];
+    const variance = estimate.variance[signal];
     const fit = fitRise(nights, signal);
-    if (!fit) return prior;
-    const fitVariance = fit.variance + CYCLE_VARIANCE_SHARE * RISE_SPREAD[signal] ** 2;
-    const gain = (cycle.riseProbability * prior.variance) / (prior.variance + fitVariance);
-    return {
-      mean: prior.mean + gain * (fit.mean - prior.mean),
-      variance: (1 - gain) * prior.variance,
-    };
+    if (!fit) return { mean, variance };
+    const fitVariance = fit.variance + CYCLE_VARIANCE_SHARE * RISE_PRIOR.variance[signal];
+    const gain = (cycle.riseProbability * variance) / (variance + fitVariance);
+    return { mean: mean + gain * (fit.mean - mean), variance: (1 - gain) * variance };
   });
+  return {
+    mean: createVector((signal) => estimates[signal]?.mean ?? 0),
+    variance: createVector((signal) => estimates[signal]?.variance ?? 0),
+  };
 }

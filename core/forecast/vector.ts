@@ -9,10 +9,12 @@ export const SIGNAL_INDICES: readonly SignalIndex[] = [0, 1, 2, 3];
 
 export const ZERO_VECTOR: Vector = [0, 0, 0, 0];
 
-export function mapSignals<Value>(
-  getValue: (index: SignalIndex) => Value,
-): readonly [Value, Value, Value, Value] {
+export function createVector(getValue: (signal: SignalIndex) => number): Vector {
   return [getValue(0), getValue(1), getValue(2), getValue(3)];
+}
+
+export function createMatrix(getRow: (signal: SignalIndex) => Vector): Matrix {
+  return [getRow(0), getRow(1), getRow(2), getRow(3)];
 }
 
 // The next three run in the innermost loop. They are unrolled because Hermes has no JIT.
@@ -42,5 +44,5 @@ export function multiplyByVector(matrix: Matrix, vector: Vector): Vector {
 
 /** Returns `matrix + scale × vector × vectorᵀ`. */
 export function addOuterProduct(matrix: Matrix, vector: Vector, scale: number): Matrix {
-  return mapSignals((row) => addScaledVector(matrix[row], vector, scale * vector[row]));
+  return createMatrix((row) => addScaledVector(matrix[row], vector, scale * vector[row]));
 }

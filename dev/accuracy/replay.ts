@@ -5,6 +5,7 @@ import { EMPTY_FACT_TABLE, putFacts, type FactTable } from '../../core/facts/fac
 import { createSettingEdit } from '../../core/facts/settings';
 import { deriveCycle } from '../../core/fertility/derive-cycle';
 import { getNightId } from '../../core/nights/night-record';
+import { PREGNANCY_LENGTH_DAYS } from '../../core/pregnancy/pregnancy-progress';
 import { deriveDailyStatus, type DailyStatus } from '../../core/status/daily-status';
 import { listDays, toDay, toIsoDate, type Day, type IsoDate } from '../../core/time/day';
 import type { History } from './history';
@@ -30,7 +31,7 @@ function listSettingEdits({
 }
 
 function listPregnancyEdits(lastPeriodDate: IsoDate, endedAt: IsoDate | null): DatedEdit[] {
-  const dueDate = toIsoDate(toDay(lastPeriodDate) + 280);
+  const dueDate = toIsoDate(toDay(lastPeriodDate) + PREGNANCY_LENGTH_DAYS);
   const value = { lastPeriodDate, dueDate, endedAt: null, outcome: null };
   const start = { kind: 'pregnancy', id: lastPeriodDate, value } as const;
   const edits: DatedEdit[] = [{ date: lastPeriodDate, edit: start }];

@@ -1,0 +1,54 @@
+import { roundDecimal } from '../../core/nights/thresholds';
+import { compareMethods, CYCLES_PER_WOMAN } from './compare';
+import { FIGURE_NAMES, getMeanFigure } from './figures';
+import { GROUPS } from './groups';
+import { METHODS, type Method } from './methods';
+
+const WOMEN_PER_GROUP = 30;
+
+/** The run fails if Morrow has this many more wrong days a cycle than the calendar in any group. */
+const MAX_EXTRA_WRONG_DAYS = 0.3;
+
+function createRow(getValue: (method: Method) => number | null) {
+  return Object.fromEntries(
+    METHODS.flatMap((method) => {
+      const value = getValue(method);
+      return value === null ? [] : [[method, roundDecimal(value, 3)]];
+    }),
+  );
+}
+
+const results = GROUPS.map((group) => ({ group, figures: compareMethods(group, WOMEN_PER_GROUP) }));
+
+console.log(
+  `Each group has ${WOMEN_PER_GROUP} simulated women with ${CYCLES_PER_WOMAN} cycles each.`,
+);
+console.log('This compares methods. It is no evidence of clinical accuracy.');
+
+for (const name of ['wrongDays', 'sensitivity'] as const) {
+  console.log(`\n${name} by group`);
+  const rows = results.map(({ group, figures }) => [
+    group.name,
+    createRow((method) => getMeanFigure(figures[method], name)),
+  ]);
+  console.table(Object.fromEntries(rows));
+}
+
+console.log('\nAll groups');
+const listAllCycles = (method: Method) => results.flatMap(({ figures }) => figures[method]);
+const overallRows = FIGURE_NAMES.map((name) => [
+  name,
+  createRow((method) => getMeanFigure(listAllCycles(method), name)),
+]);
+console.table(Object.fromEntries(overallRows));
+
+for (const { group, figures } of results) {
+  const getWrongDays = (method: Method) => getMeanFigure(figures[method], 'wrongDays') ?? 0;
+  const extraWrongDays = getWrongDays('Morrow') - getWrongDays('Calendar');
+  if (extraWrongDays > MAX_EXTRA_WRONG_DAYS) {
+    console.error(
+      `${group.name}: wrongDays exceeds the calendar's by ${extraWrongDays.toFixed(2)}; the limit is ${MAX_EXTRA_WRONG_DAYS}`,
+    );
+    process.exitCode = 1;
+  }
+}
