@@ -62,7 +62,7 @@ export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outl
   return {
     ...known,
     ...status,
-    window: getWindowRange(cycle, progress),
+    window: getWindowRange(cycle, progress, status),
     ovulation: {
       ...createPrediction(ovulationDay, getOvulationRange(forecast)),
       probabilities: forecast.ovulation.slice(1),

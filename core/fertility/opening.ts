@@ -7,7 +7,7 @@ import type { Morning } from './morning';
 import type { FertilityReason } from './outlook';
 import { getPeakRange } from './peak';
 
-const FIRST_SIGNAL_CYCLE_DAY = 6;
+export const FIRST_SIGNAL_CYCLE_DAY = 6;
 
 // Each is a probability that today is fertile. A missed fertile day costs her more than an extra
 // one, so the window opens under one half.
