@@ -50,7 +50,8 @@ export async function sendApiRequest<Body>(
         ...(body && { 'content-type': 'application/json' }),
       },
       body: body && JSON.stringify(body),
-      signal: controller.signal,
+      // React Native and @types/node declare AbortSignal differently.
+      signal: controller.signal as RequestInit['signal'],
     });
     const text = await response.text();
     const responseBody: unknown = text === '' ? undefined : JSON.parse(text);

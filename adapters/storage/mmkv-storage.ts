@@ -2,7 +2,7 @@ import { Buffer } from 'buffer';
 import type { Configuration, MMKV } from 'react-native-mmkv';
 import type { StorageProvider } from '../../app/ports/storage';
 
-export type MmkvInstance = Pick<MMKV, 'clearAll' | 'getAllKeys' | 'getString' | 'remove' | 'set'>;
+type MmkvInstance = Pick<MMKV, 'clearAll' | 'getAllKeys' | 'getString' | 'remove' | 'set'>;
 
 interface MmkvDependencies {
   createMMKV(configuration: Configuration): MmkvInstance;

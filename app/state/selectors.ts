@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getFactKey } from '../../core/facts/fact';
 import { getProfile } from '../../core/facts/settings';
 import type { RootState } from './root-reducer';
 
-export type Phase =
-  'starting' | 'storage_error' | 'signed_out' | 'restoring' | 'onboarding' | 'ready';
+type Phase = 'starting' | 'storage_error' | 'signed_out' | 'restoring' | 'onboarding' | 'ready';
 
 export function selectPhase({ facts, session, sync }: RootState): Phase {
   if (session.status === 'not_started') return 'starting';
@@ -32,10 +32,19 @@ export const selectHasNotificationPermission = (state: RootState) =>
 export const selectIsOnline = (state: RootState) => state.connectivity.isOnline;
 export const selectIsSyncing = (state: RootState) => state.sync.isSyncing;
 export const selectSyncFailure = (state: RootState) => state.sync.failure;
-export const selectRejectedFacts = (state: RootState) => state.sync.rejectedFacts;
 export const selectHasCorruptionNotice = (state: RootState) =>
   state.sync.metadata.hasCorruptionNotice;
+
+const selectUnsentFacts = (state: RootState) => state.sync.unsentFacts;
+
+/** Omits a rejected fact that she has since changed or deleted. */
+export const selectRejectedFacts = createSelector(
+  [(state: RootState) => state.sync.rejectedFacts, selectUnsentFacts],
+  (rejectedFacts, unsentFacts) =>
+    rejectedFacts.filter(({ fact }) => unsentFacts[getFactKey(fact)] === fact),
+);
+
 export const selectUnsentCount = createSelector(
-  [(state: RootState) => state.sync.unsentFacts],
+  [selectUnsentFacts],
   (unsentFacts) => Object.keys(unsentFacts).length,
 );

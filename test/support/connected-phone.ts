@@ -9,7 +9,7 @@ import { createSettingEdit } from '../../core/facts/settings';
 import { interceptCalls } from '../../dev/stand-ins/local-backend/intercept-calls';
 import { createTestPhone } from './test-phone';
 
-export const PROFILE_EDIT = createSettingEdit('profile', { dateOfBirth: '1992-03-14' });
+const PROFILE_EDIT = createSettingEdit('profile', { dateOfBirth: '1992-03-14' });
 export const HOUR_MS = 3_600_000;
 
 const runningPhones = [];

@@ -113,6 +113,12 @@ describe('a fact that the server rejects', () => {
     expect(phone.select(selectUnsentCount)).toBe(1);
   });
 
+  test('is no longer reported once she deletes it', () => {
+    phone.setOnline(false);
+    phone.save({ kind: 'flow', id: DATE, value: null });
+    expect(phone.select(selectRejectedFacts)).toEqual([]);
+  });
+
   test('is retried by the next sync', async () => {
     phone.network.intercept = (call) => call();
     await phone.sync();

@@ -3,7 +3,7 @@ const FIRST_RETRY_DELAY_MS = 2000;
 /** Also the interval after a success, at which rejected facts are retried. */
 const MAX_DELAY_MS = 3_600_000;
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Syncs now and resets the backoff. */
   syncImmediately(): void;
   /** Syncs now unless a retry is already scheduled. */

@@ -1,6 +1,6 @@
 import type { StorageProvider } from '../../../app/ports/storage';
 
-export interface JsonTable<Row> {
+interface JsonTable<Row> {
   get(key: string): Row | undefined;
   set(key: string, row: Row): void;
   remove(key: string): void;
