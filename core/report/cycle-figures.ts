@@ -42,10 +42,11 @@ function getWindowFigure(cycle: CycleSummary): Figure {
     getCycleDay(cycle, window.first),
     getCycleDay(cycle, window.last),
   );
+  const dates = cycle.isWindowOpen ? 'Still open' : formatDayRange(window);
   return {
     label,
-    value: `Day ${range}`,
-    caption: cycle.isWindowOpen ? 'Still open' : formatDayRange(window),
+    value: formatCount(window.last - window.first + 1, 'day'),
+    caption: `Day ${range} · ${dates}`,
   };
 }
 

@@ -15,12 +15,13 @@ const BEAD_CENTER_Y = 25;
 const BEAD_WIDTH_RATIO = 0.7;
 
 /** Each kind has its own height, so that colour is not needed to tell them apart. */
-export const BEAD_STYLES: Record<BeadKind, { color: ColorName; height: number }> = {
-  period: { color: 'period', height: 16 },
-  fertile: { color: 'fertile', height: 14 },
-  peak: { color: 'accent', height: 21 },
-  other: { color: 'border', height: 7 },
-};
+export const BEAD_STYLES: Record<BeadKind, { color: ColorName; height: number; opacity?: number }> =
+  {
+    period: { color: 'period', height: 16 },
+    fertile: { color: 'fertile', height: 14 },
+    peak: { color: 'accent', height: 21 },
+    other: { color: 'outline', height: 7, opacity: 0.5 },
+  };
 
 interface CycleBarProps {
   cycle: CycleSummary;
@@ -47,7 +48,7 @@ export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
           {beads.map((kind, index) => {
-            const { color, height } = BEAD_STYLES[kind];
+            const { color, height, opacity } = BEAD_STYLES[kind];
             return (
               <Rect
                 key={index}
@@ -57,6 +58,7 @@ export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
                 height={height}
                 rx={Math.min(beadWidth, height) / 2}
                 fill={colors[color]}
+                fillOpacity={opacity}
               />
             );
           })}

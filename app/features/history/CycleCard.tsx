@@ -71,21 +71,21 @@ export function CycleCard({
         )}
         <CycleBar cycle={cycle} scaleDayCount={scaleDayCount} />
       </Stack>
-      <Row gap="xs" align="flex-start" wrap>
-        <Detail label="Period" value={formatPeriodLength(cycle)} width="25%" />
+      <Row gap="none" align="flex-start" wrap>
+        <Detail label="Period" value={formatPeriodLength(cycle)} width="25.5%" />
         {window && (
           <Detail
             label="Fertile window"
             value={cycle.isWindowOpen ? `Since ${formatDay(window.first)}` : formatDayRange(window)}
-            width="40%"
+            width="42%"
           />
         )}
         {ovulation && (
           <Detail
             label="Ovulation"
-            value={`About ${formatDay(ovulation.day)}`}
+            value={formatDay(ovulation.day)}
             warning={ovulation.isConfirmed ? undefined : formatConfirmation(ovulation)}
-            width="31%"
+            width="32%"
           />
         )}
       </Row>

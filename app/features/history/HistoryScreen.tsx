@@ -21,7 +21,7 @@ export function HistoryScreen({ route }: { route: { name: 'History' | 'CycleHist
         <EmptyState
           icon={Rows3}
           title="No finished cycles yet"
-          body="A cycle appears here once the next period begins. If you know the dates of earlier periods, you can add them now."
+          body="A cycle appears here once the next period begins. You can also add periods from before you joined."
           action={{ label: 'Add a past period', onPress: () => navigation.navigate('LogPeriod') }}
         />
       ) : (

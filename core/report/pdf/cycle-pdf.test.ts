@@ -31,18 +31,24 @@ function listOverflowingWords({ pages }) {
     .filter(({ right, y }) => right > PAGE.width - PAGE.margin + 1 || y > PAGE.height);
 }
 
-test.each([
-  'Length 28 days',
-  'Period 5 days',
-  'Fertile window Day 9–15',
-  'Ovulation estimate Day 14 14 Mar · Confirmed',
-  'Luteal phase 14 days',
-  'Skin temperature (°C) Baseline 35.10 °C',
-  'Bleeding or spotting outside period days: 1 day, most recently 20 Mar 2026.',
-  'are not counted.',
-])('the first page says "%s"', async (expected) => {
-  const { pages } = await exportPdf([...CYCLE_EDITS, buildFlowEdit('2026-03-20', 'spotting')]);
-  expect(pages[0].text).toContain(expected);
+describe('the first page', () => {
+  let pdf;
+  beforeAll(async () => {
+    pdf = await exportPdf([...CYCLE_EDITS, buildFlowEdit('2026-03-20', 'spotting')]);
+  });
+
+  test.each([
+    'Length 28 days',
+    'Period 5 days',
+    'Fertile window 7 days Day 9–15',
+    'Ovulation estimate Day 14 14 Mar · Confirmed',
+    'Luteal phase 14 days',
+    'Skin temperature (°C) Baseline 35.10 °C',
+    'Bleeding or spotting outside period days: 1 day, most recently 20 Mar 2026.',
+    'are not counted.',
+  ])('says "%s"', (expected) => {
+    expect(pdf.pages[0].text).toContain(expected);
+  });
 });
 
 test('every page has the medical note', async () => {

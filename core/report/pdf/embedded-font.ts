@@ -3,8 +3,8 @@ import { weakMapMemoize } from 'reselect';
 
 export const MISSING_GLYPH_MARK = '\uFFFD';
 
-/** pdf-lib ignores kerning, and a ligature would make the text harder to search. */
-const FEATURES = { kern: false, liga: false, lnum: true };
+/** Glyph positioning is slow and pdf-lib discards it. A ligature would hinder text search. */
+const FEATURES = { kern: false, mark: false, mkmk: false, liga: false, lnum: true };
 
 /** Soft hyphens, joiners, direction marks and variation selectors have no shape of their own. */
 const INVISIBLE_CHARACTERS =

@@ -15,15 +15,22 @@ async function exportPdf(edits, options) {
   return readPdf(await createSummaryPdf(context, listCycleSelections(context.facts).at(-1)));
 }
 
-test.each([
-  'Cycle length 28 days 27–30 in 3 cycles',
-  'Cycle variation 3 days',
-  'Luteal phase 14 days',
-  'Cycles confirmed 3 of 3',
-  '29 Jan 2026 30 days 5 days 14 days 30 Day 16, confirmed',
-  '2 earlier cycles',
-])('the first page says "%s"', async (expected) => {
-  expect((await exportPdf(CYCLE_EDITS)).pages[0].text).toContain(expected);
+describe('the first page', () => {
+  let pdf;
+  beforeAll(async () => {
+    pdf = await exportPdf(CYCLE_EDITS);
+  });
+
+  test.each([
+    'Cycle length 28 days 27–30 in 3 cycles',
+    'Cycle variation 3 days',
+    'Luteal phase 14 days',
+    'Cycles confirmed 3 of 3',
+    '29 Jan 2026 30 days 5 days 14 days 30 Day 16, confirmed',
+    '2 earlier cycles',
+  ])('says "%s"', (expected) => {
+    expect(pdf.pages[0].text).toContain(expected);
+  });
 });
 
 test('12 cycles, their overlay and every note fit on the first page', async () => {
