@@ -4,15 +4,14 @@ import type { SessionResponse } from '../../core/api/auth';
 import type { Context } from '../context';
 import { runInTransaction } from '../database/pool';
 import { ApiError } from '../http/api-error';
-import { enforceRateLimit } from '../http/rate-limits';
 import {
-  ALREADY_REGISTERED_MAIL,
+  createAlreadyRegisteredMail,
+  createNotRegisteredMail,
   createPasswordResetMail,
   createVerificationMail,
-  NOT_REGISTERED_MAIL,
 } from '../mail/messages';
 import { computeKeyedHash } from './keys';
-import { issueCode, redeemCode } from './mailed-codes';
+import { mailCode, redeemCode } from './mailed-codes';
 import {
   assertUncommonPassword,
   hashPassword,
@@ -30,11 +29,9 @@ interface Credentials {
 
 export async function requestSignUp(context: Context, { email, password }: Credentials) {
   assertUncommonPassword(password, 'password');
-  await enforceRateLimit(context.rateLimiters.mailByEmail, computeKeyedHash(context.keys, email));
-  const code = await issueCode(context, { email, purpose: 'verify_email' });
   const accountId = await findAccountId(context, email);
-  const mail = accountId ? ALREADY_REGISTERED_MAIL : createVerificationMail(code);
-  await context.mailer.sendMail(email, mail);
+  const composeMail = accountId ? createAlreadyRegisteredMail : createVerificationMail;
+  await mailCode(context, { email, purpose: 'verify_email' }, composeMail);
 }
 
 export async function verifyEmail(
@@ -66,11 +63,9 @@ export async function signIn(context: Context, { email, password }: Credentials)
 }
 
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
-  await enforceRateLimit(context.rateLimiters.mailByEmail, computeKeyedHash(context.keys, email));
-  const code = await issueCode(context, { email, purpose: 'reset_password' });
   const accountId = await findAccountId(context, email);
-  const mail = accountId ? createPasswordResetMail(code) : NOT_REGISTERED_MAIL;
-  await context.mailer.sendMail(email, mail);
+  const composeMail = accountId ? createPasswordResetMail : createNotRegisteredMail;
+  await mailCode(context, { email, purpose: 'reset_password' }, composeMail);
 }
 
 export async function resetPassword(

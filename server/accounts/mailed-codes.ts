@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../core/api/limits';
 import type { Context } from '../context';
+import { enforceRateLimit } from '../http/rate-limits';
+import type { Mail } from '../mail/mailer';
 import { computeKeyedHash } from './keys';
 
 const MAX_ATTEMPTS = 5;
@@ -14,16 +16,29 @@ function hashCode({ keys }: Context, { email, purpose }: CodeScope, code: string
   return computeKeyedHash(keys, `${purpose} ${email} ${code}`);
 }
 
-/** Returns a new code, which replaces any earlier one for the address. */
-export async function issueCode(context: Context, scope: CodeScope): Promise<string> {
+/** Mails a new code, which replaces any earlier one for the address. */
+export async function mailCode(
+  context: Context,
+  scope: CodeScope,
+  composeMail: (code: string) => Mail,
+): Promise<void> {
+  const { mailByEmail } = context.rateLimiters;
+  const emailHash = computeKeyedHash(context.keys, scope.email);
+  await enforceRateLimit(mailByEmail, emailHash);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  try {
+    await context.mailer.sendMail(scope.email, composeMail(code));
+  } catch (error) {
+    // Retries during an SMTP outage must not use up the day's limit. No code is stored to guess.
+    await mailByEmail.reward(emailHash);
+    throw error;
+  }
   const expiresAt = new Date(context.clock.now() + CODE_LIFETIME_MINUTES * 60_000);
   await context.pool.query(
     `INSERT INTO mailed_codes (email_hash, code_hash, expires_at) VALUES ($1, $2, $3)
      ON CONFLICT (email_hash) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
-    [computeKeyedHash(context.keys, scope.email), hashCode(context, scope, code), expiresAt],
+    [emailHash, hashCode(context, scope, code), expiresAt],
   );
-  return code;
 }
 
 /** Resolves to whether the code was right. A right code uses up all remaining attempts. */

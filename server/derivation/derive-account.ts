@@ -31,28 +31,7 @@ interface Account {
 /** Replaces the account's cycles, period confirmation and reminders with core's results. */
 export async function deriveAccount(context: Context, accountId: string): Promise<void> {
   const account = await findAccount(context, accountId);
-  if (account) await deriveAndStore(context, account);
-}
-
-export async function deriveAccountIfStale(context: Context, accountId: string): Promise<void> {
-  const account = await findAccount(context, accountId);
-  if (account && account.derivedVersion !== account.lastVersion) {
-    await deriveAndStore(context, account);
-  }
-}
-
-async function findAccount({ pool }: Context, accountId: string): Promise<Account | undefined> {
-  const { rows } = await pool.query<Account>({
-    name: 'select-account-versions',
-    text: `SELECT id, last_version AS "lastVersion", derived_version AS "derivedVersion",
-             facts_changed_at AS "factsChangedAt"
-           FROM accounts WHERE id = $1`,
-    values: [accountId],
-  });
-  return rows[0];
-}
-
-async function deriveAndStore(context: Context, account: Account): Promise<void> {
+  if (!account) return;
   const { keptCycleStarts, cycles, confirmation, reminders, nextMidnight } = await deriveResults(
     context,
     account,
@@ -69,6 +48,17 @@ async function deriveAndStore(context: Context, account: Account): Promise<void>
     await storeConfirmation(client, account.id, confirmation);
     await scheduleReminders(client, account, reminders);
   });
+}
+
+async function findAccount({ pool }: Context, accountId: string): Promise<Account | undefined> {
+  const { rows } = await pool.query<Account>({
+    name: 'select-account-versions',
+    text: `SELECT id, last_version AS "lastVersion", derived_version AS "derivedVersion",
+             facts_changed_at AS "factsChangedAt"
+           FROM accounts WHERE id = $1`,
+    values: [accountId],
+  });
+  return rows[0];
 }
 
 /** Derives only the cycles that can have changed, so that the cost does not grow with history. */

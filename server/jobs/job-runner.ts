@@ -44,7 +44,7 @@ export async function startJobRunner(context: Context, group: TaskGroup): Promis
 export async function runDueJobs(context: Context): Promise<void> {
   // A derivation can schedule a reminder that is already due, so this repeats until nothing is.
   while ((await enqueueDueJobs(context)) > 0 || (await hasUnfinishedJobs(context))) {
-    await sleep(DRAIN_POLL_INTERVAL_MS);
+    while (await hasUnfinishedJobs(context)) await sleep(DRAIN_POLL_INTERVAL_MS);
   }
 }
 

@@ -25,12 +25,16 @@ export function createPasswordResetMail(code: string): Mail {
   ]);
 }
 
-export const ALREADY_REGISTERED_MAIL = composeMail('About your Morrow sign-up', [
-  'Someone asked to create a Morrow account with this address, which already has one.',
-  "If that was you, sign in instead. If you've forgotten your password, you can reset it from the sign-in screen.",
-]);
+export function createAlreadyRegisteredMail(): Mail {
+  return composeMail('About your Morrow sign-up', [
+    'Someone asked to create a Morrow account with this address, which already has one.',
+    "If that was you, sign in instead. If you've forgotten your password, you can reset it from the sign-in screen.",
+  ]);
+}
 
-export const NOT_REGISTERED_MAIL = composeMail('Reset your Morrow password', [
-  'Someone asked to reset a Morrow password for this address, but it has no account.',
-  'If that was you, try another address that you use, or create an account in the app.',
-]);
+export function createNotRegisteredMail(): Mail {
+  return composeMail('Reset your Morrow password', [
+    'Someone asked to reset a Morrow password for this address, but it has no account.',
+    'If that was you, try another address that you use, or create an account in the app.',
+  ]);
+}

@@ -1,6 +1,6 @@
 import type { PushRegistration } from '../../core/api/push';
 import type { Context } from '../context';
-import { deriveAccountIfStale } from '../derivation/derive-account';
+import { deriveAccount } from '../derivation/derive-account';
 import type { PushMessage, PushResult } from '../push/push-sender';
 import { MAX_REMINDER_DELAY_MS } from './schedule-reminders';
 
@@ -16,15 +16,14 @@ interface ClaimedReminder {
 
 /** Makes one attempt to send a reminder to each installation that has not received it. */
 export async function sendReminder(context: Context, reminderId: string, attemptCount: number) {
-  const { rows } = await context.pool.query<{ account_id: string }>({
-    name: 'select-reminder-account',
-    text: 'SELECT account_id FROM reminders WHERE id = $1',
+  const { rows: staleAccounts } = await context.pool.query<{ id: string }>({
+    name: 'select-stale-account',
+    text: `SELECT accounts.id FROM reminders JOIN accounts ON accounts.id = account_id
+           WHERE reminders.id = $1 AND derived_version <> last_version`,
     values: [reminderId],
   });
-  const accountId = rows[0]?.account_id;
-  if (!accountId) return;
   // A period or a pregnancy that was logged seconds ago must cancel the reminder.
-  await deriveAccountIfStale(context, accountId);
+  if (staleAccounts[0]) await deriveAccount(context, staleAccounts[0].id);
 
   const reminder = await claimAttempt(context, reminderId, attemptCount);
   if (!reminder) return;

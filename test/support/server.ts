@@ -29,8 +29,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
     createTestDatabase(),
     startSmtpInbox((mail) => mails.push(mail)),
   ]);
+  const databaseUrl = new URL(database.url);
+  // No test crashes PostgreSQL itself, so commits need not wait for the disk.
+  databaseUrl.searchParams.set('options', '--synchronous_commit=off');
   const environment = {
-    DATABASE_URL: database.url,
+    DATABASE_URL: databaseUrl.href,
     DELETION_LEDGER_URL: ledgerDatabase.url,
     TOKEN_SECRET: randomUUID(),
     SMTP_URL: `smtp://127.0.0.1:${inbox.port}`,
