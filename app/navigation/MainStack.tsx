@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { LogPeriodScreen } from '../features/calendar/LogPeriodScreen';
+import { ExportScreen } from '../features/data-transfer/ExportScreen';
+import { ImportScreen } from '../features/data-transfer/ImportScreen';
 import { DayDetailScreen } from '../features/day-detail/DayDetailScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { LogScreen } from '../features/log/LogScreen';
@@ -64,6 +66,8 @@ export function MainStack() {
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
 
       <Stack.Screen name="Help" component={HelpScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -12,6 +12,7 @@ const kindSchemas = Object.entries(FACT_KINDS).map(([kind, { id, value }]) =>
     value: value.nullable(),
     stamp: instantSchema,
     importId: FACT_KINDS.importBatch.id.optional(),
+    replacedValue: value.optional(),
   }),
 );
 

@@ -17,6 +17,8 @@ export type Fact<Kind extends FactKind = FactKind> = FactEdit<Kind> & {
   stamp: number;
   /** The import that wrote this version, so that the import can be undone. */
   importId?: string;
+  /** The value that the import replaced, which its undo puts back. */
+  replacedValue?: unknown;
 };
 
 export function getFactKey({ kind, id }: { kind: string; id: string }): string {

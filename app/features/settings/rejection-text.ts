@@ -1,22 +1,7 @@
-import { getFactDay, type Fact, type FactKind } from '../../../core/facts/fact';
+import { getFactDay, type Fact } from '../../../core/facts/fact';
 import { formatDay } from '../../../core/format/dates';
+import { DATED_KIND_LABELS } from '../../../core/format/fact-labels';
 import type { RejectedFact } from '../../state/sync/sync-slice';
-
-const DATED_KIND_LABELS: Partial<Record<FactKind, string>> = {
-  night: 'Night',
-  nightExclusion: 'Night left out',
-  flow: 'Flow',
-  periodOverride: 'Period correction',
-  periodRejection: 'Period answer',
-  cycleExclusion: 'Cycle left out',
-  note: 'Note',
-  ovulationTest: 'Ovulation test',
-  pregnancyTest: 'Pregnancy test',
-  sex: 'Sex',
-  cervicalFluid: 'Cervical fluid',
-  symptoms: 'Symptoms',
-  pregnancy: 'Pregnancy',
-};
 
 export const REJECTION_REASONS: Record<RejectedFact['code'], string> = {
   invalid_record: 'The server couldn’t read it. Check for an update to Morrow.',

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { BACKUP_FORMAT, BACKUP_VERSION } from '../../backup/backup-file';
+import { factSchema } from '../../facts/fact-schema';
+import type { Collector } from '../collector';
+import { ImportError } from '../import-error';
+import { formatNames } from '../text';
+import type { JsonReader } from './reader';
+
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const bodySchema = z.object({ facts: z.array(z.unknown()) });
+const recordSchema = z.object({ kind: z.string(), id: z.string(), value: z.unknown() });
+
+function readRecord(json: unknown, collector: Collector): void {
+  const record = recordSchema.safeParse(json).data;
+  const fact = record && factSchema.safeParse({ ...record, stamp: 0 }).data;
+  // An export never holds a deletion or an import, and restoring one would change her entries.
+  if (!fact || fact.value === null || fact.kind === 'importBatch') {
+    collector.skipItem('unreadable_value', record ? formatNames(record.kind, record.id) : 'Entry');
+    return;
+  }
+  const { stamp, ...edit } = fact;
+  collector.addEdit(edit);
+}
+
+export const backupReader: JsonReader = {
+  source: 'backup',
+  canRead: (json) => headerSchema.safeParse(json).success,
+  read(json, collector) {
+    if (headerSchema.parse(json).version > BACKUP_VERSION) throw new ImportError('newer_backup');
+    const body = bodySchema.safeParse(json).data;
+    if (!body) throw new ImportError('invalid_json');
+    for (const record of body.facts) readRecord(record, collector);
+  },
+};

@@ -1,0 +1,87 @@
+import type { Flow } from '../../cycles/bleeds';
+import { CERVICAL_FLUIDS, FLOWS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../facts/fact-kinds';
+import { CERVICAL_FLUID_LABELS, SEX_LABELS, SYMPTOM_LABELS } from '../../format/log-labels';
+import { ASSUMED_FLOW, createFlow, createSymptom, type Observation } from '../observations';
+import { normalizeName } from '../text';
+
+/** Normalised column names. Where a file has several of one list, the earliest in the list applies. */
+export const COLUMN_NAMES = {
+  date: 'date dates datetime date/time entrydate logdate perioddate datum fecha data timestamp day tag'.split(
+    ' ',
+  ),
+  start:
+    'periodstart periodstartdate periodstarted firstdayofperiod cyclestart startdate start started firstday from'.split(
+      ' ',
+    ),
+  end: 'periodend periodenddate periodended enddate end ended lastday to'.split(' '),
+  flow: 'flow periodflow menstrualflow flowlevel flowintensity flowtype bleeding bleed intensity period menstruation menses blutung periode flux règles flujo sangrado'.split(
+    ' ',
+  ),
+  note: 'notes note comments comment remarks memo notiz notizen bemerkung notas'.split(' '),
+};
+
+const FLOW_SYNONYMS: Record<Flow, string[]> = {
+  none: ['no flow', 'no bleeding', 'no period', 'nothing', 'keine'],
+  spotting: ['spot', 'spots', 's', 'light spotting', 'schmierblutung'],
+  light: ['l', 'low', 'very light', 'leicht', 'léger', 'ligero'],
+  medium: ['m', 'med', 'moderate', 'normal', 'regular', 'mittel', 'moyen', 'medio'],
+  heavy: ['h', 'high', 'strong', 'very heavy', 'stark', 'abondant', 'abundante'],
+};
+
+/** Maps each of `values` and its synonyms, normalised, to its observation. */
+function createVocabulary<Value extends string>(
+  values: readonly Value[],
+  listSynonyms: (value: Value) => string[],
+  createObservation: (value: Value) => Observation,
+): Map<string, Observation> {
+  return new Map(
+    values.flatMap((value) =>
+      [value, ...listSynonyms(value)].map(
+        (word) => [normalizeName(word), createObservation(value)] as const,
+      ),
+    ),
+  );
+}
+
+function createTestVocabulary(kind: 'ovulationTest' | 'pregnancyTest') {
+  const synonyms = { positive: ['pos', '+'], negative: ['neg'] };
+  return createVocabulary(
+    TEST_RESULTS,
+    (value) => synonyms[value],
+    (value) => ({ kind, value }),
+  );
+}
+
+export const FLOW_WORDS = createVocabulary(
+  FLOWS,
+  (flow) => [`${flow} flow`, ...FLOW_SYNONYMS[flow]],
+  createFlow,
+)
+  .set('period', ASSUMED_FLOW)
+  .set('bleeding', ASSUMED_FLOW);
+
+/** Optional columns. The first name of each is the heading in our own CSV report. */
+export const LOG_COLUMNS = [
+  { names: ['ovulationtest', 'opk', 'lhtest'], words: createTestVocabulary('ovulationTest') },
+  { names: ['pregnancytest'], words: createTestVocabulary('pregnancyTest') },
+  {
+    names: ['sex', 'intercourse'],
+    words: createVocabulary(
+      SEX_TYPES,
+      (value) => [SEX_LABELS[value]],
+      (value) => ({ kind: 'sex', value }),
+    ).set('yes', { kind: 'sex', value: 'unspecified' }),
+  },
+  {
+    names: ['cervicalfluid', 'cervicalmucus', 'mucus', 'discharge'],
+    words: createVocabulary(
+      CERVICAL_FLUIDS,
+      (value) => [CERVICAL_FLUID_LABELS[value]],
+      (value) => ({ kind: 'cervicalFluid', value }),
+    ),
+  },
+  {
+    names: ['symptoms', 'symptom'],
+    words: createVocabulary(SYMPTOMS, (value) => [SYMPTOM_LABELS[value]], createSymptom),
+  },
+];
