@@ -68,6 +68,11 @@ test('a confirmed window stays marked when the period is long overdue', () => {
   expect(listDates(edits, '2026-07-01', isActual('peak'))).toEqual(['03-12', '03-13']);
 });
 
+test('the window does not keep growing through months without the bracelet', () => {
+  const edits = [buildFlowEdit('2026-03-01'), ...buildNightEdits('2026-03-01', '2026-03-10')];
+  expect(listDates(edits, '2026-05-15', isActual('fertile')).length).toBeLessThanOrEqual(14);
+});
+
 describe('predictions', () => {
   test('cover three periods', () => {
     expect(
