@@ -14,6 +14,7 @@ export async function startHttpTestBackend() {
     server,
     auth: createHttpAuthProvider(httpOptions),
     syncClient: createHttpSyncClient(httpOptions),
+    clock: server.clock,
     findMailedCode: server.findMailedCode,
     advanceTime: (durationMs) => server.setTime(server.clock.now() + durationMs),
     close: server.close,

@@ -13,6 +13,7 @@ export function createLocalTestBackend() {
       isOnline: () => true,
       sendMail: (mail) => mails.push(mail),
     }),
+    clock,
     findMailedCode: (email) => mails.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0],
     advanceTime: (durationMs) => clock.update({ now: clock.now() + durationMs }),
     async close() {},
