@@ -1,5 +1,8 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the React Native preset does not transform.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['transform-inline-environment-variables', { include: ['MORROW_SERVER_URL'] }],
+  ],
 };

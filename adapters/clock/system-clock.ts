@@ -4,7 +4,7 @@ import { getLocalDay } from '../../core/time/zone';
 
 const MS_PER_MINUTE = 60_000;
 
-function getTimeZone(): string {
+export function getTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Day, DayRange } from '../../core/time/day';
 import type { TimeOfDay } from '../../core/time/zone';
@@ -22,6 +22,14 @@ interface PickerProps<Value> {
 
 export type DatePickerProps = PickerProps<Day> & { range: DayRange };
 export type TimePickerProps = PickerProps<TimeOfDay>;
+
+/** The app's frame for a system picker that has no dialog of its own. */
+export interface PickerSheetProps {
+  label: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children: ReactNode;
+}
 
 export interface NativeViews {
   Pager: ComponentType<PagerProps>;
