@@ -16,7 +16,7 @@ const SHORT_LABELS: Partial<Record<ParameterId, string>> = {
   bioImpedance: 'Impedance',
 };
 
-export interface ColumnHeading {
+interface ColumnHeading {
   label: string;
   unit: string;
 }

@@ -19,6 +19,8 @@ const SUBSTITUTES: Record<string, string> = {
   '←': '<-',
 };
 
+const MAX_CACHED_WORD_COUNT = 10_000;
+
 export interface EmbeddedFont {
   pdfFont: PDFFont;
   /** Keeps line breaks, and replaces each character that has no glyph with MISSING_GLYPH_MARK. */
@@ -39,10 +41,13 @@ export async function embedFont(document: PDFDocument, bytes: Uint8Array): Promi
     ...pdfFont.getCharacterSet().map((code) => String.fromCodePoint(code)),
   ]);
   // Shaping dominates the cost of a report. Shaping by word also gives each word its own script.
-  const shapeWord = weakMapMemoize((word: string) => ({
-    glyphs: pdfFont.encodeText(word),
-    width: pdfFont.widthOfTextAtSize(word, 1),
-  }));
+  const shapeWord = weakMapMemoize(
+    (word: string) => ({
+      glyphs: pdfFont.encodeText(word),
+      width: pdfFont.widthOfTextAtSize(word, 1),
+    }),
+    { maxSize: MAX_CACHED_WORD_COUNT },
+  );
   return {
     pdfFont,
     toPrintableText(text) {
