@@ -18,7 +18,7 @@ function stampMinimally(edit: FactEdit, stored: Fact | undefined): Fact {
 /** Returns the versions that carry out `plan`. They must be saved in one write. */
 export function createImportFacts(facts: FactTable, plan: ImportPlan, now: Instant): Fact[] {
   if (plan.edits.length === 0) return [];
-  const earlierImportCount = listAllFacts({ importBatch: facts.importBatch }).length;
+  const earlierImportCount = listAllFacts({ importBatch: facts.importBatch ?? {} }).length;
   const importId = `${now}-${earlierImportCount}`;
   const batch: FactEdit = {
     kind: 'importBatch',

@@ -21,6 +21,9 @@ export function isNewAccount(facts: FactTable): boolean {
 
 /** Whether `edit` is a setting, or refines the last period or pregnancy that onboarding recorded. */
 function isSetupAnswer(facts: FactTable, { kind, id, value }: FactEdit): boolean {
+  // A value from an earlier import is never replaced, so imports can be undone in any order.
+  const stored = getFact(facts, kind, id);
+  if (stored?.importId && stored.value !== null) return false;
   if (kind === 'flow') {
     return getValue(facts, kind, id)?.source === 'confirmation' && isPeriodFlow(value?.flow);
   }

@@ -2,9 +2,12 @@ import { capitalizeText } from '../format/text';
 
 const MAX_LABEL_LENGTH = 80;
 
-/** Makes "Egg white", "egg_white" and "EggWhite" equal. */
+/** Makes "Egg white.", "egg_white" and "EggWhite" equal. */
 export function normalizeName(text: string): string {
-  return text.toLowerCase().replace(/[\s_:?-]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_:?!-]|\.$/g, '');
 }
 
 /** Turns another app's identifiers into words: ("sex_life", "HighDrive") is "Sex life: high drive". */

@@ -36,8 +36,8 @@ export const ACCOUNT_FAQ: FaqTopic = {
     {
       question: 'Can I bring my history from another app, or take mine away?',
       answer:
-        'Both are in Settings. Import reads a file from Clue, Flo, drip or a spreadsheet, shows you a preview and never overwrites what you have entered. Export saves all your data in one file, which Import can restore.',
-      keywords: 'csv json download',
+        'Both are in Settings. Import reads a file from Clue, Flo, drip or a spreadsheet saved as CSV. It shows you a preview, never overwrites what you have logged and can be undone. Export saves all your data in one file, which Import can restore, even in a new account.',
+      keywords: 'csv json download excel',
     },
     {
       question: 'I have forgotten my password. What now?',

@@ -6,7 +6,10 @@ import { ImportError } from '../import-error';
 import { formatNames } from '../text';
 import type { JsonReader } from './reader';
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const headerSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().min(1).nullable().catch(null),
+});
 const bodySchema = z.object({ facts: z.array(z.unknown()) });
 const recordSchema = z.object({ kind: z.string(), id: z.string(), value: z.unknown() });
 
@@ -26,7 +29,9 @@ export const backupReader: JsonReader = {
   source: 'backup',
   canRead: (json) => headerSchema.safeParse(json).success,
   read(json, collector) {
-    if (headerSchema.parse(json).version > BACKUP_VERSION) throw new ImportError('newer_backup');
+    const { version } = headerSchema.parse(json);
+    if (version === null) throw new ImportError('invalid_json');
+    if (version > BACKUP_VERSION) throw new ImportError('newer_backup');
     const body = bodySchema.safeParse(json).data;
     if (!body) throw new ImportError('invalid_json');
     for (const record of body.facts) readRecord(record, collector);

@@ -4,7 +4,7 @@ import type { Collector } from '../collector';
 import { createDateParser } from '../date-parser';
 import { ASSUMED_FLOW, createFlow, type Observation } from '../observations';
 import { expandPeriod } from '../period-range';
-import { collectDistinctCells } from '../table';
+import { collectDistinctCells, type Table } from '../table';
 import { formatNames, normalizeName } from '../text';
 import type { TableReader } from './reader';
 import { COLUMN_NAMES, FLOW_WORDS, LOG_COLUMNS } from './spreadsheet-vocabulary';
@@ -54,6 +54,12 @@ function createFlowParser(cells: Set<string>): (text: string) => Observation | u
   };
 }
 
+function isYesNoColumn(table: Table, column: string): boolean {
+  if (!table.columns.includes(column)) return false;
+  const cells = [...collectDistinctCells(table, [column])];
+  return cells.every((cell) => isBlankCell(cell) || parseBoolean(cell) !== null);
+}
+
 function readLogCells(row: Row, date: IsoDate, collector: Collector): void {
   for (const column of COLUMN_NAMES.note) collector.addNote(date, row.takeText(column));
   for (const { names, words } of LOG_COLUMNS) {
@@ -81,6 +87,7 @@ export const spreadsheetReader: TableReader = {
       dateOrder,
     );
     const parseFlow = createFlowParser(collectDistinctCells(table, [layout.flow]));
+    const hasPeriodMarks = isYesNoColumn(table, 'period');
 
     readDatedRows({ table, dateColumn: layout.date, parseDate, collector }, (row, date) => {
       const flowText = row.takeCell(layout.flow);
@@ -96,8 +103,9 @@ export const spreadsheetReader: TableReader = {
           collector,
         );
         for (const periodDate of dates) collector.addObservation(periodDate, flow ?? ASSUMED_FLOW);
-      } else if (flow) {
-        collector.addObservation(date, flow);
+      } else {
+        const isMarkedAsPeriod = hasPeriodMarks && parseBoolean(row.takeCell('period'));
+        if (flow || isMarkedAsPeriod) collector.addObservation(date, flow ?? ASSUMED_FLOW);
       }
       readLogCells(row, date, collector);
     });
