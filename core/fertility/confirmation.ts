@@ -8,8 +8,8 @@ export const WARM_NIGHT_COUNT = 3;
 /** The warm nights are consecutive among usable nights and lie within this many dates. */
 export const WARM_NIGHT_SPAN_DAYS = 5;
 
-/** Confirming before ovulation is the costly error, so the forecast must be nearly certain. */
-const CONFIRMING_PROBABILITY = 0.85;
+/** Confirming before ovulation is the costly error, so the forecast must be this sure of a rise. */
+export const CONFIRMING_PROBABILITY = 0.84;
 
 export type WarmNights = [first: Day, second: Day, third: Day];
 

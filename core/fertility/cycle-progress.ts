@@ -1,6 +1,7 @@
 import { getOvulationDay } from '../forecast/forecast';
 import type { Day } from '../time/day';
 import type { Morning } from './morning';
+import { getPeakRange } from './peak';
 import { getPeriodDueDay } from './period-due';
 import { advanceWindow, INITIAL_WINDOW_STATE, type WindowState } from './window-state';
 
@@ -13,9 +14,13 @@ export interface CycleProgress {
 }
 
 /** On steady nights a confirmed ovulation is the day before the first warm night. */
-export function estimateOvulationDay(morning: Morning, window: WindowState): Day {
+export function estimateOvulationDay(morning: Morning, window: WindowState, shownDay?: Day): Day {
   if (window.phase === 'confirmed' && morning.isSteady) return window.warmNights[0] - 1;
-  return getOvulationDay(morning.forecast);
+  const medianDay = getOvulationDay(morning.forecast);
+  // From Peak on, each day matters more than a stable date.
+  return window.phase === 'open' && morning.day >= getPeakRange(medianDay).first
+    ? medianDay
+    : getOvulationDay(morning.forecast, shownDay);
 }
 
 export function advanceProgress(
@@ -29,7 +34,7 @@ export function advanceProgress(
   return {
     morning,
     window,
-    ovulationDay: estimateOvulationDay(morning, window),
+    ovulationDay: estimateOvulationDay(morning, window, previous?.ovulationDay),
     periodDueDay: getPeriodDueDay(morning, window, previous?.periodDueDay),
   };
 }

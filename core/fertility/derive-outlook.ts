@@ -7,6 +7,7 @@ import {
   getOvulationRange,
   getPeriodDay,
   getPeriodRange,
+  getRiseProbability,
 } from '../forecast/forecast';
 import { LONG_OVERDUE_DAYS } from '../forecast/forecaster';
 import type { Day, DayRange } from '../time/day';
@@ -67,6 +68,7 @@ export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outl
       ...createPrediction(ovulationDay, getOvulationRange(forecast)),
       probabilities: forecast.ovulation.slice(1),
       fertileProbability: getFertileProbability(forecast),
+      riseProbability: getRiseProbability(forecast, today),
     },
     nextPeriod: createPrediction(
       periodDueDay >= today ? periodDueDay : getPeriodDay(forecast),

@@ -39,6 +39,8 @@ export interface OvulationForecast extends Prediction {
   probabilities: number[];
   /** The probability that today is one of the six days that end on ovulation. */
   fertileProbability: number;
+  /** The probability that she has ovulated by today and that her nights show the rise. */
+  riseProbability: number;
 }
 
 /** What is known on one morning about the open cycle. */

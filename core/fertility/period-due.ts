@@ -1,11 +1,19 @@
-import { FERTILE_DAYS_BEFORE_OVULATION, getPeriodDay } from '../forecast/forecast';
+import {
+  FERTILE_DAYS_BEFORE_OVULATION,
+  getPeriodDay,
+  getRiseProbability,
+} from '../forecast/forecast';
 import type { Day } from '../time/day';
 import { getFallbackDay } from './fallback';
 import type { Morning } from './morning';
 import type { WindowState } from './window-state';
 
-/** A period that has come due stays due, unless the forecast puts it further ahead than this. */
+/** A period that has come due stays due, unless a rise this likely puts it this far ahead. */
+const LATE_RISE_PROBABILITY = 0.5;
 const MAX_IGNORED_DAYS_AHEAD = 4;
+
+/** Within this many days of the period, the newest estimate matters more than a stable date. */
+const FINAL_DAYS = 7;
 
 function isOvulationSeenOrOverdue(morning: Morning, window: WindowState): boolean {
   const isSeen =
@@ -19,11 +27,16 @@ function getCalendarDueDay({ cycleStart, expectedCycleLength }: Morning): Day {
 
 /**
  * Each day without a period moves the forecast later, so a wide one might never come due. Past her
- * usual length, a due day that is only one day away is therefore kept too.
+ * usual length, a due day that is only one day away therefore counts as reached.
  */
-function isDueDayKept(morning: Morning, dueDay: Day, forecastDay: Day): boolean {
-  const lastKeptDay = morning.day > getCalendarDueDay(morning) ? morning.day + 1 : morning.day;
-  return dueDay <= lastKeptDay && forecastDay - morning.day <= MAX_IGNORED_DAYS_AHEAD;
+function isDueDayReached(morning: Morning, dueDay: Day): boolean {
+  return dueDay <= (morning.day > getCalendarDueDay(morning) ? morning.day + 1 : morning.day);
+}
+
+function hasLateRise({ day, forecast }: Morning, window: WindowState): boolean {
+  const hasRise =
+    window.phase === 'confirmed' || getRiseProbability(forecast, day) >= LATE_RISE_PROBABILITY;
+  return hasRise && getPeriodDay(forecast) - day > MAX_IGNORED_DAYS_AHEAD;
 }
 
 /** The cycle's start plus its expected length, until a night or a test moves it. */
@@ -33,6 +46,8 @@ export function getPeriodDueDay(
   previousDueDay = getCalendarDueDay(morning),
 ): Day {
   if (!morning.hasNewEvidence || !isOvulationSeenOrOverdue(morning, window)) return previousDueDay;
-  const forecastDay = getPeriodDay(morning.forecast);
-  return isDueDayKept(morning, previousDueDay, forecastDay) ? previousDueDay : forecastDay;
+  if (isDueDayReached(morning, previousDueDay) && !hasLateRise(morning, window))
+    return previousDueDay;
+  const isFarOff = previousDueDay - morning.day > FINAL_DAYS;
+  return getPeriodDay(morning.forecast, isFarOff ? previousDueDay : undefined);
 }

@@ -91,7 +91,11 @@ function getOpenStatus(progress: CycleProgress, opening: Opening): Status {
   if (warmNights.length > 0 && (morning.isSteady || ovulationDay <= morning.day)) {
     return { fertility: 'fertile', reason: { code: 'rise_started', warmNights } };
   }
-  if (isInRange(morning.day, getPeakRange(ovulationDay))) return getPeakStatus(progress);
+  // A withdrawal reverses what she was told, so its explanation comes before Peak.
+  const isJustWithdrawn =
+    opening.day === morning.day && opening.reason.code === 'confirmation_withdrawn';
+  const isPeak = isInRange(morning.day, getPeakRange(ovulationDay));
+  if (isPeak && !isJustWithdrawn) return getPeakStatus(progress);
   return { fertility: 'fertile', reason: opening.reason };
 }
 

@@ -2,28 +2,31 @@ import type { CycleSpan } from '../cycles/cycle';
 import { getExpectedCycleLength } from '../cycles/cycle-length';
 import { findCycleSpan } from '../cycles/cycle-spans';
 import { getFactDay } from '../facts/fact';
-import { listFacts, type FactTable } from '../facts/fact-table';
+import { getPartitionKey, listFacts, type FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { createCache } from '../forecast/cache';
 import {
+  addDatedOvulation,
   advanceForecaster,
   createForecaster,
   getMaxTrackedCycleDay,
   type DayEvidence,
   type Forecaster,
 } from '../forecast/forecaster';
-import { learnPersonalModel } from '../forecast/personal-model';
+import { learnPersonalModel, type PersonalModel } from '../forecast/personal-model';
 import { getMorningForecast } from '../forecast/posterior';
 import { getBaselineRange, getCycleBaseline } from '../nights/baseline';
 import { listUsableNights, type Night } from '../nights/nights';
-import type { Day, DayRange } from '../time/day';
+import { listDays, toIsoDate, type Day, type DayRange } from '../time/day';
 import { advanceProgress, type CycleProgress } from './cycle-progress';
 import { createMorning } from './morning';
 
 interface CycleContext {
   facts: FactTable;
   span: CycleSpan;
+  model: PersonalModel;
   expectedCycleLength: number;
+  isIrregular: boolean;
   previousBaselineNights: Night[];
 }
 
@@ -45,33 +48,39 @@ function createContext(facts: FactTable, span: CycleSpan): CycleContext {
   return {
     facts,
     span,
+    model: learnPersonalModel(facts, span.start),
     expectedCycleLength: getExpectedCycleLength(facts, span),
+    isIrregular: getSetting(facts, 'cycleSettings').isIrregular,
     previousBaselineNights: previousSpan
       ? listUsableNights(facts, getBaselineRange(previousSpan))
       : [],
   };
 }
 
-function getCycleEve({
-  facts,
-  span,
-  expectedCycleLength,
-  previousBaselineNights,
-}: CycleContext): CycleEve {
-  const model = learnPersonalModel(facts, span.start);
-  const { isIrregular } = getSetting(facts, 'cycleSettings');
-  const createEve = () => ({
+/** Everything that a cycle's mornings depend on, apart from their own evidence. */
+function listCacheKeys(context: CycleContext): unknown[] {
+  const { facts, span } = context;
+  return [
+    facts.flow?.[getPartitionKey(toIsoDate(span.start))],
+    facts.pregnancy,
+    span.start,
+    context.model,
+    context.expectedCycleLength,
+    context.isIrregular,
+    ...context.previousBaselineNights,
+  ];
+}
+
+function createEve(context: CycleContext): CycleEve {
+  const { span, model, expectedCycleLength, isIrregular } = context;
+  return {
     forecaster: createForecaster(model, {
       cycleStart: span.start,
       expectedCycleLength,
       isIrregular,
     }),
-    deviceId: previousBaselineNights.at(-1)?.deviceId,
-  });
-  // A cached eve keeps every morning after it in memory, which only the open cycle repays.
-  if (span.end !== null) return createEve();
-  const keys = [facts.flow, facts.pregnancy, model, span.start, expectedCycleLength, isIrregular];
-  return getCachedEve([...keys, ...previousBaselineNights], createEve);
+    deviceId: context.previousBaselineNights.at(-1)?.deviceId,
+  };
 }
 
 function trackMorning(
@@ -90,32 +99,41 @@ function trackMorning(
     baseline: deviceId ? getCycleBaseline(facts, span, { day: forecast.day, deviceId }) : null,
     earlierNights: previousBaselineNights.filter((night) => night.deviceId === deviceId),
   });
-  return { forecaster, deviceId, progress: advanceProgress(previous.progress, morning) };
+  let progress = advanceProgress(previous.progress, morning);
+  if (morning.isSteady && progress.window.phase === 'confirmed') {
+    const datedForecast = getMorningForecast(addDatedOvulation(forecaster, progress.ovulationDay));
+    progress = advanceProgress(previous.progress, { ...morning, forecast: datedForecast });
+  }
+  return { forecaster, deviceId, progress };
 }
 
-function indexEvidence(facts: FactTable, range: DayRange): (day: Day) => DayEvidence {
+/** One entry for each day of `range`, which holds at least its first day. */
+function listEvidence(facts: FactTable, range: DayRange): [DayEvidence, ...DayEvidence[]] {
   const nights = new Map(listUsableNights(facts, range).map((night) => [night.day, night]));
   const tests = new Map(
     listFacts(facts, 'ovulationTest', range).map((fact) => [getFactDay(fact), fact.value]),
   );
-  return (day) => ({ night: nights.get(day), testResult: tests.get(day) });
+  const getEvidence = (day: Day) => ({ night: nights.get(day), testResult: tests.get(day) });
+  return [getEvidence(range.first), ...listDays(range).slice(1).map(getEvidence)];
 }
 
-/**
- * Replays a cycle morning by morning up to `day`, so that the window keeps the dates that she saw.
- * Each morning is cached on the one before and its own evidence, so a new night costs one step.
- */
+/** Replays a cycle morning by morning up to `day`, so the window keeps the dates that she saw. */
 export function trackCycle(facts: FactTable, span: CycleSpan, day: Day): TrackedCycle {
   const context = createContext(facts, span);
   const last = Math.min(day, span.start + getMaxTrackedCycleDay(context.expectedCycleLength) - 1);
-  const getEvidence = indexEvidence(facts, { first: span.start, last });
-  const advanceCycle = (previous: CycleEve | TrackedCycle, evidence: DayEvidence) =>
-    getCachedMorning([previous, evidence.night, evidence.testResult], () =>
-      trackMorning(context, previous, evidence),
+  const evidence = listEvidence(facts, { first: span.start, last });
+  const advanceCycle = (previous: CycleEve | TrackedCycle, next: DayEvidence) =>
+    getCachedMorning([previous, next.night, next.testResult], () =>
+      trackMorning(context, previous, next),
     );
+  const replayFrom = (eve: CycleEve) =>
+    evidence.slice(1).reduce(advanceCycle, advanceCycle(eve, evidence[0]));
 
-  let tracked = advanceCycle(getCycleEve(context), getEvidence(span.start));
-  for (let next = span.start + 1; next <= last; next++)
-    tracked = advanceCycle(tracked, getEvidence(next));
-  return tracked;
+  // A cached eve keeps every morning after it in memory, so that a new night costs one step.
+  const keys = listCacheKeys(context);
+  if (span.end === null) return replayFrom(getCachedEve(keys, () => createEve(context)));
+
+  // A closed cycle gains no nights, so only its last morning is kept.
+  const evidenceKeys = evidence.flatMap(({ night, testResult }) => [night, testResult]);
+  return getCachedMorning([...keys, last, ...evidenceKeys], () => replayFrom(createEve(context)));
 }

@@ -1,6 +1,6 @@
 import { getRiseProbability } from '../forecast/forecast';
 import { isAtLeast } from '../nights/thresholds';
-import type { WarmNights } from './confirmation';
+import { CONFIRMING_PROBABILITY, type WarmNights } from './confirmation';
 import type { Morning } from './morning';
 
 /** A night has fallen back when it is under half of the rise that confirms. */
@@ -12,8 +12,8 @@ const COOL_NIGHT_COUNT = 2;
 /** A fall later than this after the third warm night is the approach of her period. */
 const MAX_DAYS_TO_FALL = 5;
 
-/** On noisy nights the confirmation is withdrawn once the rise is less likely than this. */
-const WITHDRAWING_PROBABILITY = 0.4;
+/** On noisy nights, a rise less likely than this is withdrawn even without two cool nights. */
+const WITHDRAWING_PROBABILITY = 0.5;
 
 export function isTemperatureAtBaseline({ temperatures }: Morning): boolean {
   return temperatures
@@ -26,7 +26,9 @@ export function isConfirmationWithdrawn(
   morning: Morning,
   [, , thirdWarmNight]: WarmNights,
 ): boolean {
-  return morning.isSteady
-    ? morning.day - thirdWarmNight <= MAX_DAYS_TO_FALL && isTemperatureAtBaseline(morning)
-    : getRiseProbability(morning.forecast, morning.day) < WITHDRAWING_PROBABILITY;
+  const hasFallenBack =
+    morning.day - thirdWarmNight <= MAX_DAYS_TO_FALL && isTemperatureAtBaseline(morning);
+  if (morning.isSteady) return hasFallenBack;
+  const requiredProbability = hasFallenBack ? CONFIRMING_PROBABILITY : WITHDRAWING_PROBABILITY;
+  return getRiseProbability(morning.forecast, morning.day) < requiredProbability;
 }

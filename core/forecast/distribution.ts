@@ -41,11 +41,12 @@ export function getProbabilityBetween(
   return sumValues(distribution.slice(Math.max(min, 0), Math.max(max + 1, 0)));
 }
 
-export function getMedianValue(distribution: Distribution): number {
+/** The smallest value at which the cumulative probability reaches `probability`. */
+export function getQuantile(distribution: Distribution, probability: number): number {
   let cumulative = 0;
   return distribution.findIndex((mass) => {
     cumulative += mass;
-    return cumulative >= 0.5;
+    return cumulative >= probability;
   });
 }
 

@@ -1,8 +1,8 @@
-import type { Day, DayRange } from '../time/day';
+import { isInRange, type Day, type DayRange } from '../time/day';
 import {
   getCentralInterval,
-  getMedianValue,
   getProbabilityBetween,
+  getQuantile,
   type Distribution,
 } from './distribution';
 
@@ -14,6 +14,9 @@ const RANGE_PROBABILITY = 0.8;
 
 /** An ovulation range longer than this, as in long or irregular cycles, cannot place a window. */
 const WIDE_RANGE_DAYS = 14;
+
+/** A shown day stays within this probability of the median, so that it does not flicker. */
+const MEDIAN_TOLERANCE = 0.04;
 
 /** The posterior on one morning. The arrays are indexed by cycle day. */
 export interface Forecast {
@@ -30,8 +33,15 @@ function toCycleDay({ cycleStart }: Forecast, day: Day): number {
   return day - cycleStart + 1;
 }
 
-function getMedianDay({ cycleStart }: Forecast, distribution: Distribution): Day {
-  return cycleStart + getMedianValue(distribution) - 1;
+/** The median, or `shownDay` while that is nearly as good. */
+function getCentralDay(forecast: Forecast, distribution: Distribution, shownDay?: Day): Day {
+  const getQuantileDay = (probability: number) =>
+    forecast.cycleStart + getQuantile(distribution, probability) - 1;
+  const nearMedian = {
+    first: getQuantileDay(0.5 - MEDIAN_TOLERANCE),
+    last: getQuantileDay(0.5 + MEDIAN_TOLERANCE),
+  };
+  return shownDay !== undefined && isInRange(shownDay, nearMedian) ? shownDay : getQuantileDay(0.5);
 }
 
 function getRange({ cycleStart }: Forecast, distribution: Distribution): DayRange {
@@ -59,8 +69,8 @@ export function getRiseProbability(forecast: Forecast, lastDay: Day): number {
   return getProbabilityBetween(forecast.ovulationWithRise, 0, toCycleDay(forecast, lastDay));
 }
 
-export function getOvulationDay(forecast: Forecast): Day {
-  return getMedianDay(forecast, forecast.ovulation);
+export function getOvulationDay(forecast: Forecast, shownDay?: Day): Day {
+  return getCentralDay(forecast, forecast.ovulation, shownDay);
 }
 
 export function getOvulationRange(forecast: Forecast): DayRange {
@@ -72,8 +82,8 @@ export function isForecastWide(forecast: Forecast): boolean {
   return last - first >= WIDE_RANGE_DAYS;
 }
 
-export function getPeriodDay(forecast: Forecast): Day {
-  return getMedianDay(forecast, forecast.period);
+export function getPeriodDay(forecast: Forecast, shownDay?: Day): Day {
+  return getCentralDay(forecast, forecast.period, shownDay);
 }
 
 export function getPeriodRange(forecast: Forecast): DayRange {

@@ -12,13 +12,14 @@ import { createTimingPrior, MIN_OVULATION_CYCLE_DAY, type TimingPrior } from './
 /** There is no forecast once the period is this many days past her expected cycle length. */
 export const LONG_OVERDUE_DAYS = 60;
 
-/** Ovulation days are considered this far past the last tracked day, so the tail is not cut off. */
-const LOOKAHEAD_DAYS = 10;
+/** Ovulation is considered up to this share of her cycle length past today and past her due day. */
+const LOOKAHEAD_SHARE = 0.6;
 
 /** The prior of one cycle and the evidence gathered since it began. */
 export interface Forecaster {
   cycleStart: Day;
   cycleDay: number;
+  expectedCycleLength: number;
   prior: TimingPrior;
   filter: NightFilter;
   tests: OvulationTest[];
@@ -42,13 +43,25 @@ export function getMaxTrackedCycleDay(expectedCycleLength: number): number {
   return Math.max(expectedCycleLength + LONG_OVERDUE_DAYS, MAX_COUNTED_CYCLE_LENGTH);
 }
 
+export function getLastOvulationCycleDay({
+  cycleDay,
+  expectedCycleLength,
+}: Pick<Forecaster, 'cycleDay' | 'expectedCycleLength'>): number {
+  return (
+    Math.max(cycleDay, expectedCycleLength) + Math.round(LOOKAHEAD_SHARE * expectedCycleLength)
+  );
+}
+
 /** The forecaster on the eve of cycle day 1. */
 export function createForecaster(model: PersonalModel, expectation: CycleExpectation): Forecaster {
   const lutealLength = predictLutealLength(model.usualLutealLength);
-  const maxCycleDay = getMaxTrackedCycleDay(expectation.expectedCycleLength) + LOOKAHEAD_DAYS;
+  const { expectedCycleLength } = expectation;
+  const cycleDay = getMaxTrackedCycleDay(expectedCycleLength);
+  const maxCycleDay = getLastOvulationCycleDay({ cycleDay, expectedCycleLength });
   return {
     cycleStart: expectation.cycleStart,
     cycleDay: 0,
+    expectedCycleLength,
     prior: createTimingPrior({ ...model, ...expectation }, lutealLength, maxCycleDay),
     filter: createNightFilter(model.nights, model.level, MIN_OVULATION_CYCLE_DAY),
     tests: [],
@@ -68,4 +81,10 @@ export function advanceForecaster(
     filter: hasReading ? addNight(filter, createNightReading(night, cycleStart)) : filter,
     tests: testResult ? [...tests, { cycleDay, isPositive: testResult === 'positive' }] : tests,
   };
+}
+
+/** An ovulation dated by the thresholds weighs as much as a positive test on the day before it. */
+export function addDatedOvulation(forecaster: Forecaster, ovulationDay: Day): Forecaster {
+  const test = { cycleDay: ovulationDay - forecaster.cycleStart, isPositive: true };
+  return { ...forecaster, tests: [...forecaster.tests, test] };
 }

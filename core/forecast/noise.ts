@@ -12,6 +12,9 @@ import {
 /** Nights follow a Student-t distribution, so one fever or late drink cannot decide a cycle. */
 const DEGREES_OF_FREEDOM = 4;
 
+/** A night this far from every hypothesis, as in a fever, favours none of them. */
+const OUTLIER_SQUARED_DISTANCE = 20;
+
 /** The night-to-night standard deviation of each signal that is independent of the others. */
 const TYPICAL_INDEPENDENT_NOISE: Vector = [0.25, 2, 0.1, 0.45];
 
@@ -73,9 +76,8 @@ export function getSquaredDistance({ precision }: NightNoise, residual: Vector):
 }
 
 export function getLogLikelihood({ signalCount }: NightNoise, squaredDistance: number): number {
-  return (
-    (-(DEGREES_OF_FREEDOM + signalCount) / 2) * Math.log1p(squaredDistance / DEGREES_OF_FREEDOM)
-  );
+  const distance = Math.min(squaredDistance, OUTLIER_SQUARED_DISTANCE);
+  return (-(DEGREES_OF_FREEDOM + signalCount) / 2) * Math.log1p(distance / DEGREES_OF_FREEDOM);
 }
 
 /** About 1 for an ordinary night and near 0 for an outlier. */

@@ -10,7 +10,7 @@ import { getPartitionKey, listFacts, type FactTable } from '../facts/fact-table'
 import { listUsableNights } from '../nights/nights';
 import { toIsoDate, type Day } from '../time/day';
 import { createCache } from './cache';
-import { getMedianValue, normalizeWeights, sumValues, type Distribution } from './distribution';
+import { getQuantile, normalizeWeights, sumValues, type Distribution } from './distribution';
 import { createDayLikelihood } from './likelihood';
 import {
   MAX_LUTEAL_LENGTH,
@@ -84,7 +84,7 @@ function learnCycle(facts: FactTable, model: PersonalModel, span: ClosedCycleSpa
   const riseProbability = sumValues(
     posterior.map((mass, length) => mass * getLikelihood(cycleLength - length).riseShare),
   );
-  const hypothesis = getHypothesis(filter, cycleLength - getMedianValue(posterior));
+  const hypothesis = getHypothesis(filter, cycleLength - getQuantile(posterior, 0.5));
 
   const riseEstimate = updateRiseEstimate(model.riseEstimate, {
     readings,

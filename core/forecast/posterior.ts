@@ -1,6 +1,6 @@
 import { normalizeWeights, sumValues } from './distribution';
 import type { Forecast } from './forecast';
-import type { Forecaster } from './forecaster';
+import { getLastOvulationCycleDay, type Forecaster } from './forecaster';
 import { createDayLikelihood } from './likelihood';
 import { MAX_LUTEAL_LENGTH, MIN_LUTEAL_LENGTH } from './luteal-length';
 
@@ -16,7 +16,8 @@ function computePosterior(
   minCycleLength: number,
   maxCycleLength: number,
 ): Forecast {
-  const { cycleStart, prior } = forecaster;
+  const { cycleStart } = forecaster;
+  const prior = forecaster.prior.slice(0, getLastOvulationCycleDay(forecaster) + 1);
   const getLikelihood = createDayLikelihood(forecaster.filter, forecaster.tests);
   const noPeriodProbability = maxCycleLength === Infinity ? NO_PERIOD_PROBABILITY : 0;
   const ovulation: number[] = [];

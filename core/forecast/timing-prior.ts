@@ -40,7 +40,7 @@ const FIT_ITERATION_COUNT = 4;
 const FOLLICULAR_VARIANCE_SHARE = 0.7;
 
 /** Within one woman, a day more of luteal phase goes with this much less of follicular phase. */
-const PHASE_COMPENSATION = 0.55;
+const PHASE_COMPENSATION = 0.6;
 
 export interface CycleLengthHistory {
   /** The length that was expected of the first of `cycleLengths`, such as the one she typed. */

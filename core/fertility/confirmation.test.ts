@@ -1,0 +1,147 @@
+import fc from 'fast-check';
+import {
+  buildCycle,
+  buildNights,
+  buildNoisyNights,
+  FEVER_NIGHT,
+  getClosedCycle,
+  getDay,
+  getOutlook,
+  listCycleDays,
+  listFertileCycleDays,
+  LUTEAL_NIGHT,
+  SIGNAL_NIGHT,
+  WARM_NIGHT,
+} from '../../test/support/cycle-builder';
+
+describe('confirmation on steady nights', () => {
+  const isConfirmedBy = (...nights) =>
+    getOutlook(buildCycle([buildNights(1, 14), ...nights]), 20).cycle.fertileConfirmed;
+  const buildWarmNights = (...cycleDays) =>
+    cycleDays.flatMap((cycleDay) => buildNights(cycleDay, cycleDay, WARM_NIGHT));
+
+  test('three nights at +0.25 °C date ovulation and end the window', () => {
+    expect(
+      getOutlook(buildCycle([buildNights(1, 14), buildWarmNights(15, 16, 17)]), 17),
+    ).toMatchObject({
+      fertility: 'not_fertile',
+      reason: { code: 'confirmed', warmNights: [15, 16, 17].map(getDay) },
+      cycle: { fertileConfirmed: true, ovulationEstimate: getDay(14), fertileEnd: getDay(15) },
+    });
+  });
+
+  test('the status is Fertile until the third warm night', () => {
+    expect(getOutlook(buildCycle([buildNights(1, 14), buildWarmNights(15, 16)]), 16)).toMatchObject(
+      {
+        fertility: 'fertile',
+        reason: { code: 'rise_started', warmNights: [15, 16].map(getDay) },
+      },
+    );
+  });
+
+  test.each([
+    [35.3, true],
+    [35.29, false],
+  ])('%f °C against 35.1 confirms: %s', (skinTempC, expected) => {
+    expect(isConfirmedBy(buildNights(15, 17, { skinTempC }))).toBe(expected);
+  });
+
+  test('a cool night breaks the run', () => {
+    expect(isConfirmedBy(buildWarmNights(15, 16, 18), buildNights(17, 17))).toBe(false);
+  });
+
+  test('an insufficient night does not break the run', () => {
+    expect(
+      isConfirmedBy(buildWarmNights(15, 16, 18), buildNights(17, 17, { validHours: 3.2 })),
+    ).toBe(true);
+  });
+
+  test.each([
+    [19, true],
+    [20, false],
+  ])('warm nights on days 15, 17 and %i confirm: %s', (thirdDay, expected) => {
+    expect(isConfirmedBy(buildWarmNights(15, 17, thirdDay))).toBe(expected);
+  });
+
+  test('warm nights before the window confirm nothing', () => {
+    const facts = buildCycle([buildNights(1, 11), buildWarmNights(12, 13, 14)], {
+      typicalCycleLength: 35,
+    });
+    expect(getOutlook(facts, 14).cycle.fertileConfirmed).toBe(false);
+  });
+
+  describe('for any steady cycle', () => {
+    const steadyCycle = fc
+      .record({
+        typicalCycleLength: fc.integer({ min: 21, max: 45 }),
+        signalDay: fc.option(fc.integer({ min: 7, max: 26 }), { nil: Infinity }),
+        daysToRise: fc.integer({ min: 0, max: 20 }),
+        riseC: fc.integer({ min: 30, max: 90 }).map((hundredths) => hundredths / 100),
+        lutealLength: fc.integer({ min: 8, max: 17 }),
+        jitter: fc.array(fc.integer({ min: -4, max: 4 }), { minLength: 70, maxLength: 70 }),
+      })
+      .map(({ typicalCycleLength, signalDay, daysToRise, riseC, lutealLength, jitter }) => {
+        const openingDay = Math.min(signalDay, typicalCycleLength - 19);
+        const firstWarmDay = Math.max(openingDay + daysToRise, 11);
+        const cycleLength = firstWarmDay + lutealLength - 1;
+        const nights = listCycleDays(1, cycleLength).map((day) =>
+          buildNights(day, day, {
+            skinTempC: 35.1 + jitter[day] / 100 + (day >= firstWarmDay ? riseC : 0),
+            pulseBpm: 58 + jitter[day + 1] / 10,
+            ...(day >= signalDay ? SIGNAL_NIGHT : {}),
+          }),
+        );
+        return {
+          facts: buildCycle(nights, { typicalCycleLength, cycleLength }),
+          openingDay,
+          firstWarmDay,
+        };
+      });
+    const checkProperty = (check) =>
+      fc.assert(fc.property(steadyCycle, check), { seed: 1, numRuns: 100 });
+
+    test('the thresholds alone decide the dates, before and after it closes', () => {
+      checkProperty(({ facts, openingDay, firstWarmDay }) => {
+        const expected = {
+          fertileStart: getDay(openingDay),
+          ovulationEstimate: getDay(firstWarmDay - 1),
+          fertileEnd: getDay(firstWarmDay),
+          fertileConfirmed: true,
+        };
+        expect(getOutlook(facts, firstWarmDay + 1).cycle.fertileConfirmed).toBe(false);
+        expect(getOutlook(facts, firstWarmDay + 2).cycle).toMatchObject(expected);
+        expect(getClosedCycle(facts)).toMatchObject(expected);
+      });
+    });
+
+    test('the window stays open until the third warm night, for up to 14 days', () => {
+      checkProperty(({ facts, openingDay, firstWarmDay }) => {
+        const lastDay = Math.min(firstWarmDay + 1, openingDay + 13);
+        expect(listFertileCycleDays(facts, lastDay)).toEqual(
+          listCycleDays(Math.max(openingDay, 7), lastDay),
+        );
+      });
+    });
+  });
+});
+
+describe('confirmation on noisy nights', () => {
+  test('a rise that the forecast agrees with confirms', () => {
+    const facts = buildCycle([buildNoisyNights(1, 15), buildNoisyNights(16, 20, LUTEAL_NIGHT)]);
+    expect(getOutlook(facts, 20).cycle.fertileConfirmed).toBe(true);
+  });
+
+  test('three warm nights long before her usual ovulation do not', () => {
+    const nights = [buildNoisyNights(1, 10), buildNights(11, 13, WARM_NIGHT)];
+    expect(
+      getOutlook(buildCycle(nights, { typicalCycleLength: 30 }), 13).cycle.fertileConfirmed,
+    ).toBe(false);
+  });
+
+  test('an early fever does not', () => {
+    const nights = [buildNoisyNights(1, 10), buildNights(11, 13, FEVER_NIGHT)];
+    expect(
+      getOutlook(buildCycle(nights, { typicalCycleLength: 30 }), 13).cycle.fertileConfirmed,
+    ).toBe(false);
+  });
+});

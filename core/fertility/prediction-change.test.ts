@@ -1,0 +1,54 @@
+import {
+  buildCycle,
+  buildNights,
+  FEVER_NIGHT,
+  getDate,
+  getDay,
+  listCycleDays,
+  LUTEAL_NIGHT,
+} from '../../test/support/cycle-builder';
+import { findPredictionChange } from './prediction-change';
+
+describe('findPredictionChange', () => {
+  const listChanges = (facts, firstDay, lastDay) =>
+    listCycleDays(firstDay, lastDay).flatMap(
+      (day) => findPredictionChange(facts, getDay(day)) ?? [],
+    );
+
+  test('finds none while nothing is recorded', () => {
+    expect(listChanges(buildCycle([], { previousLengths: [30] }), 1, 29)).toEqual([]);
+  });
+
+  test('ovulation moves later while no rise comes', () => {
+    const [change] = listChanges(buildCycle([buildNights(1, 16)]), 11, 16);
+    expect(change).toMatchObject({
+      subject: 'ovulation',
+      cause: 'no_rise_yet',
+      to: change.from + 1,
+    });
+  });
+
+  test('an early rise is named as the cause', () => {
+    const facts = buildCycle([buildNights(1, 10), buildNights(11, 13, LUTEAL_NIGHT)]);
+    expect(findPredictionChange(facts, getDay(13)).cause).toBe('rise_seen');
+  });
+
+  test('an ovulation test is named as the cause', () => {
+    const facts = buildCycle([{ kind: 'ovulationTest', id: getDate(11), value: 'positive' }]);
+    expect(findPredictionChange(facts, getDay(11))).toMatchObject({
+      subject: 'ovulation',
+      cause: 'ovulation_test',
+    });
+  });
+
+  test('a withdrawn confirmation is named as the cause', () => {
+    const facts = buildCycle([buildNights(1, 15), buildNights(11, 13, FEVER_NIGHT)]);
+    expect(findPredictionChange(facts, getDay(15)).cause).toBe('confirmation_withdrawn');
+  });
+
+  test('a late period is reported once', () => {
+    expect(listChanges(buildCycle([]), 29, 36)).toMatchObject([
+      { subject: 'period', from: getDay(29), cause: 'period_late' },
+    ]);
+  });
+});
