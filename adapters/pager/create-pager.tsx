@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState, type ComponentType } from 'react';
+import { useEffect, useRef, type ComponentType } from 'react';
 import type { PagerViewProps, PagerViewRef } from 'react-native-pager-view';
 import type { PagerProps } from '../../app/ports/native-views';
 
 /** Makes react-native-pager-view, which keeps its own index, a controlled component. */
 export function createPager(PagerView: ComponentType<PagerViewProps>): ComponentType<PagerProps> {
   return function Pager({ pageIndex, onPageChange, isScrollEnabled, style, children }) {
-    const [initialIndex] = useState(pageIndex);
     const pagerView = useRef<PagerViewRef>(null);
     const targetIndex = useRef(pageIndex);
     const isAnimating = useRef(false);
@@ -33,7 +32,8 @@ export function createPager(PagerView: ComponentType<PagerViewProps>): Component
     return (
       <PagerView
         ref={pagerView}
-        initialPage={initialIndex}
+        // Read again whenever the native view is recreated, as it is after being hidden.
+        initialPage={pageIndex}
         scrollEnabled={isScrollEnabled}
         onPageSelected={({ nativeEvent }) => handlePageSelected(nativeEvent.position)}
         onPageScrollStateChanged={({ nativeEvent }) => {

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Announcement } from './Announcement';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -48,6 +49,7 @@ export function Banner({
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[look.fill] }]}
     >
+      {tone === 'error' && <Announcement message={title} isAlert />}
       <Row gap="md" align="flex-start">
         <View style={styles.icon}>
           <Icon icon={icon ?? look.icon} color={look.color} />

@@ -30,8 +30,8 @@ export function PagerHeader({
 }: PagerHeaderProps) {
   return (
     <Row gap="none" style={styles.row}>
-      <Stack gap="none" aria-live="polite" fill>
-        <Text role="heading" variant="heading">
+      <Stack gap="none" fill>
+        <Text role="heading" aria-live="polite" variant="heading">
           {title}
         </Text>
         {subtitle !== undefined && (

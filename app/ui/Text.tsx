@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Announcement } from './Announcement';
 import { TYPE, type ColorName } from './theme';
 import { useColors } from './use-colors';
 
@@ -13,11 +15,17 @@ const MAX_SCALED_FONT_SIZE = 48;
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const colors = useColors();
+  const isAlert = props.role === 'alert';
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / TYPE[variant].fontSize}
-      {...props}
-      style={[TYPE[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
-    />
+    <>
+      <NativeText
+        maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / TYPE[variant].fontSize}
+        {...props}
+        style={[TYPE[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      />
+      {(isAlert || props['aria-live']) && (
+        <Announcement message={Children.toArray(props.children).join('')} isAlert={isAlert} />
+      )}
+    </>
   );
 }

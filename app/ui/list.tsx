@@ -97,7 +97,8 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={content.label}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: colors.border, true: colors.fertile }}

@@ -1,5 +1,5 @@
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, Keyboard, StyleSheet, View } from 'react-native';
+import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { CoveredContext } from '../../ui/covered-context';
 import { Text } from '../../ui/Text';
@@ -55,6 +55,7 @@ export function AppLock({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // A cover alone would leave the controls beneath reachable from a hardware keyboard.
-  hidden: { display: 'none' },
+  // A cover alone would leave the controls beneath reachable from a hardware keyboard. On iOS
+  // aria-hidden prevents that, and display: 'none' would destroy the native navigation stack.
+  hidden: { display: Platform.OS === 'ios' ? 'flex' : 'none' },
 });
