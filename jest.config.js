@@ -18,6 +18,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // A global lookup is slow inside Jest's sandbox, and the forecast calls Math in tight loops.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: createTransformIgnorePatterns(ESM_PACKAGES),

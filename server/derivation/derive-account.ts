@@ -1,11 +1,15 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Cycle } from '../../core/cycles/cycle';
 import { listCycleSpans } from '../../core/cycles/cycle-spans';
+import type { FactTable } from '../../core/facts/fact-table';
 import { getSetting } from '../../core/facts/settings';
 import { deriveCycle } from '../../core/fertility/derive-cycle';
-import { derivePeriodConfirmation } from '../../core/periods/period-confirmation';
+import {
+  derivePeriodConfirmation,
+  derivePeriodPrompt,
+} from '../../core/periods/period-confirmation';
 import { listReminders } from '../../core/reminders/list-reminders';
-import { MS_PER_DAY } from '../../core/time/day';
+import type { Day } from '../../core/time/day';
 import { getInstantAt, getLocalDay } from '../../core/time/zone';
 import type { Context } from '../context';
 import { runInTransaction } from '../database/pool';
@@ -18,9 +22,6 @@ import {
 } from './load-facts';
 import { storeConfirmation, storeCycles } from './store-results';
 
-/** After this long without an upload, passing days no longer change any result. */
-const DORMANCY_MS = 200 * MS_PER_DAY;
-
 interface Account {
   id: string;
   lastVersion: string;
@@ -32,15 +33,14 @@ interface Account {
 export async function deriveAccount(context: Context, accountId: string): Promise<void> {
   const account = await findAccount(context, accountId);
   if (!account) return;
-  const { keptCycleStarts, cycles, confirmation, reminders, nextMidnight } = await deriveResults(
+  const { keptCycleStarts, cycles, confirmation, reminders, deriveAt } = await deriveResults(
     context,
     account,
   );
-  const isDormant = nextMidnight - account.factsChangedAt.getTime() > DORMANCY_MS;
   await runInTransaction(context.pool, async (client) => {
     const { rowCount } = await client.query(
       'UPDATE accounts SET derived_version = $2, derive_at = $3 WHERE id = $1 AND last_version = $2',
-      [account.id, account.lastVersion, isDormant ? null : new Date(nextMidnight)],
+      [account.id, account.lastVersion, deriveAt],
     );
     // An upload since findAccount has made the results stale, and has scheduled another derivation.
     if (rowCount === 0) return;
@@ -79,11 +79,19 @@ async function deriveResults({ pool, clock }: Context, account: Account) {
     // Ten years of cycles take about a second, which must not block requests.
     await yieldToEventLoop();
   }
+  const nextDay = findNextDerivationDay(facts, today);
   return {
     cycles,
     keptCycleStarts: keptSpans.map((span) => span.start),
     confirmation: derivePeriodConfirmation(facts, today),
     reminders: listReminders(facts, now - MAX_REMINDER_DELAY_MS),
-    nextMidnight: getInstantAt(today + 1, '00:00', timeZone),
+    deriveAt: nextDay === null ? null : new Date(getInstantAt(nextDay, '00:00', timeZone)),
   };
+}
+
+/** The next day on which the confirmation can change state with no upload, or null if none can. */
+function findNextDerivationDay(facts: FactTable, today: Day): Day | null {
+  const prompt = derivePeriodPrompt(facts, today);
+  if (!prompt || derivePeriodConfirmation(facts, today)?.state === 'expired') return null;
+  return Math.max(prompt.askOn, today + 1);
 }

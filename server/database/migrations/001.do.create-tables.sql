@@ -10,7 +10,7 @@ CREATE TABLE accounts (
   facts_changed_at timestamptz NOT NULL DEFAULT 'epoch',
   -- The last_version that cycles, period_confirmations and reminders were derived from.
   derived_version bigint NOT NULL DEFAULT 0,
-  -- When they are next derived: '-infinity' after a write, null for a dormant account.
+  -- When they are next derived: '-infinity' after a write, null if only a write can change them.
   derive_at timestamptz
 ) WITH (fillfactor = 70);
 CREATE INDEX accounts_derive_at ON accounts (derive_at);
