@@ -13,7 +13,7 @@ export const SKIP_REASONS = {
   duplicate: 'Already in Morrow',
   deleted_at_source: 'You deleted this in the other app',
   thermometer: 'A thermometer can’t be compared with your bracelet',
-  unsupported: 'Morrow has no matching entry',
+  unsupported: 'Morrow doesn’t import this',
   phone_setup: 'This is set up on your phone, not from a file',
 };
 
