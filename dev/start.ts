@@ -1,6 +1,5 @@
 // `npm run dev`: the app in a browser, with the real server when DATABASE_URL is set.
 import closeWithGrace from 'close-with-grace';
-import { createServer } from 'vite';
 import { startBackend } from './backend/start-backend';
 import { createViteConfig } from './vite-config';
 
@@ -16,8 +15,11 @@ function exitWithDatabaseError(error: NodeJS.ErrnoException): never {
 async function main(): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL;
   const backend = databaseUrl ? await startBackend(databaseUrl).catch(exitWithDatabaseError) : null;
+  const { createServer } = await import('vite');
+  const { default: react } = await import('@vitejs/plugin-react');
   const vite = await createServer({
     ...createViteConfig({ mode: 'development', hasServer: backend !== null }),
+    plugins: [react()],
     server: { host: '127.0.0.1', port: Number(process.env.PORT ?? 5173), proxy: backend?.proxy },
   });
   await vite.listen();

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -22,7 +21,6 @@ export function createViteConfig({ mode, hasServer }: ViteConfigOptions): Inline
     logLevel: 'warn',
     root: path.join(PROJECT_DIRECTORY, 'dev/browser'),
     cacheDir: path.join(PROJECT_DIRECTORY, 'node_modules/.vite'),
-    plugins: [react()],
     define: { ...define, 'import.meta.env.HAS_SERVER': JSON.stringify(hasServer) },
     // This alias selects the renderer. Every stand-in is an argument from main.tsx.
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },

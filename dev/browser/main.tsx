@@ -1,5 +1,6 @@
 // The browser entry: the app with a stand-in for everything that only a phone has.
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { PALETTES, type ColorName } from '../../app/ui/theme';
 import { onDeviceAccountService } from '../simulation/account-service';
 import { createSimulation } from '../simulation/simulation';
@@ -37,6 +38,8 @@ const simulation = createSimulation({
 });
 window.simulator = createScriptApi(simulation);
 
+// As on a phone, inactive tabs are detached and cannot take the focus.
+enableScreens();
 registerFonts();
 defineColorVariables();
 

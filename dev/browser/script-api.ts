@@ -9,6 +9,7 @@ import { SCENARIOS, type Scenario, type ScenarioName } from '../scenarios/scenar
 import type { Simulation } from '../simulation/simulation';
 import type { SleepKind } from '../simulation/sleep';
 import { moveToInstant, moveToTime, sleepNights } from '../simulation/time-controls';
+import { setTextScale } from './text-scale';
 
 /** The panel's actions with any arguments, for the console, tests and benchmarks. */
 export function createScriptApi(simulation: Simulation) {
@@ -19,6 +20,7 @@ export function createScriptApi(simulation: Simulation) {
     sleepNights: (nightCount: number, kind?: SleepKind) =>
       sleepNights(simulation, nightCount, kind),
     waitForServer: () => moveToInstant(simulation, simulation.ports.clock.now()),
+    setTextScale,
     hasBraceletSynced: () => selectBraceletSync(simulation.store.getState()).status === 'succeeded',
     listFacts: (kind: FactKind) => listFacts(selectFacts(simulation.store.getState()), kind),
   };

@@ -1,8 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build, preview, type ProxyOptions } from 'vite';
+import type { ProxyOptions } from 'vite';
 import { createViteConfig } from '../vite-config';
+
+// A static import would have tsx transpile Vite to CommonJS, which breaks the helper functions that
+// Vite copies into the bundle.
+const importVite = () => import('vite');
 
 interface Site {
   url: string;
@@ -17,6 +21,7 @@ interface BrowserBuild {
 /** Writes a production build of the browser entry to a temporary directory. */
 export async function buildBrowserApp(options: { hasServer: boolean }): Promise<BrowserBuild> {
   const directory = await mkdtemp(path.join(tmpdir(), 'morrow-build-'));
+  const { build } = await importVite();
   await build({
     ...createViteConfig({ mode: 'production', ...options }),
     logLevel: 'error',
@@ -30,6 +35,7 @@ export async function serveBrowserApp(
   buildDirectory: string,
   proxy?: Record<string, ProxyOptions>,
 ): Promise<Site> {
+  const { preview } = await importVite();
   const server = await preview({
     configFile: false,
     logLevel: 'silent',

@@ -9,6 +9,8 @@ import type { SleepKind } from '../simulation/sleep';
 /** A Tuesday. Simulated noise depends on the date, so a fixed one makes every run the same. */
 export const START_DATE = '2026-05-12';
 
+const SETTLED_FRAME_COUNT = 3;
+
 /** Drives the browser entry for tests, screenshots and benchmarks. A string matches exactly. */
 export class Phone {
   readonly page: Page;
@@ -65,6 +67,31 @@ export class Phone {
     await this.tapButton(new RegExp(`^${label}:`));
     await this.page.locator('input[type="date"]').fill(date);
     await this.tapDialogButton('Done');
+  }
+
+  /** Waits until fonts have loaded, finite animations have ended and the DOM has stopped changing. */
+  async waitUntilSettled(): Promise<void> {
+    await this.page.evaluate(async (settledFrameCount) => {
+      let unchangedFrameCount = 0;
+      const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+      observer.observe(document, { attributes: true, childList: true, subtree: true });
+      while (unchangedFrameCount++ < settledFrameCount) {
+        const animations = document
+          .getAnimations()
+          .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+        await Promise.allSettled([
+          document.fonts.ready,
+          ...animations.map(({ finished }) => finished),
+        ]);
+        await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+      }
+      observer.disconnect();
+    }, SETTLED_FRAME_COUNT);
+  }
+
+  async setColorScheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await this.page.emulateMedia({ colorScheme });
+    await this.waitUntilSettled();
   }
 
   /** Waits for the sync that the app starts by itself when it opens. */

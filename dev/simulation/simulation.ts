@@ -12,6 +12,7 @@ import type { AccountConnection, AccountService } from './account-service';
 import { createObservable, type Observable } from './observable';
 import { openSimulationState, type SimulationState } from './simulation-state';
 
+const CLOCK_TICK_INTERVAL_MS = 30_000;
 const BRACELET_FRAME_DELAY_MS = 15;
 
 /** The app's store and ports, with the handles that control its surroundings. It uses no DOM. */
@@ -24,6 +25,7 @@ export interface Simulation {
   accounts: AccountConnection;
   /** While true, the entry must unmount the app, so that it then opens as on a launch. */
   isLoadingScenario: Observable<boolean>;
+  stopClockTicks(): void;
 }
 
 interface SimulationOptions {
@@ -51,11 +53,14 @@ export function createSimulation(options: SimulationOptions): Simulation {
   });
   bracelet.subscribe(() => state.bracelet.set(bracelet.getState()));
 
+  const tickClock = () => state.clock.set(state.clock.get());
+  const tickTimer = setInterval(tickClock, CLOCK_TICK_INTERVAL_MS);
+
   function grantPermissions(): void {
     bracelet.setState({ isPermissionGranted: true });
     state.notifier.set({ ...state.notifier.get(), permission: 'granted' });
     // A phone's clock notifies on a return to the foreground, when the app rereads permissions.
-    state.clock.set(state.clock.get());
+    tickClock();
   }
 
   const ports: Ports = {
@@ -70,7 +75,14 @@ export function createSimulation(options: SimulationOptions): Simulation {
     systemSettings: createSimulatedSystemSettings(showDialog, grantPermissions),
     ...platformPorts,
   };
-  const store = createAppStore(ports);
-  const isLoadingScenario = createObservable(false);
-  return { ports, store, state, bracelet, notifier, accounts, isLoadingScenario };
+  return {
+    ports,
+    store: createAppStore(ports),
+    state,
+    bracelet,
+    notifier,
+    accounts,
+    isLoadingScenario: createObservable(false),
+    stopClockTicks: () => clearInterval(tickTimer),
+  };
 }

@@ -1,10 +1,11 @@
-export async function openImport(phone) {
+import type { Phone } from './phone';
+
+export async function openImport(phone: Phone): Promise<void> {
   await phone.openTab('Settings');
   await phone.tapButton('Import your history');
 }
 
-/** `content` is a string or a Buffer. */
-export async function chooseFile(phone, content) {
+export async function chooseFile(phone: Phone, content: string | Buffer): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton('Choose a file');
   const file = {
@@ -16,7 +17,7 @@ export async function chooseFile(phone, content) {
 }
 
 /** Starts on any tab and ends on Today. */
-export async function importFile(phone, content) {
+export async function importFile(phone: Phone, content: string | Buffer): Promise<void> {
   await openImport(phone);
   await chooseFile(phone, content);
   await phone.tapButton('Import');

@@ -1,9 +1,12 @@
+import type { Locator } from '@playwright/test';
+
 const STEP_COUNT = 10;
 
 /** Sends real touch events. Each path is [from, to], as fractions of the width of `locator`. */
-async function dragFingers(locator, paths) {
+async function dragFingers(locator: Locator, paths: [number, number][]): Promise<void> {
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
+  if (!box) throw new Error('locator must be visible');
   const session = await locator.page().context().newCDPSession(locator.page());
   for (let step = 0; step <= STEP_COUNT; step++) {
     await session.send('Input.dispatchTouchEvent', {
@@ -19,16 +22,16 @@ async function dragFingers(locator, paths) {
   await session.detach();
 }
 
-export function swipeRight(locator) {
+export function swipeRight(locator: Locator): Promise<void> {
   return dragFingers(locator, [[0.25, 0.85]]);
 }
 
-export function swipeLeft(locator) {
+export function swipeLeft(locator: Locator): Promise<void> {
   return dragFingers(locator, [[0.85, 0.25]]);
 }
 
 /** Multiplies the distance between two fingers by `scale`. */
-export function pinchByScale(locator, scale) {
+export function pinchByScale(locator: Locator, scale: number): Promise<void> {
   const offset = 0.15;
   return dragFingers(locator, [
     [0.5 - offset, 0.5 - offset * scale],

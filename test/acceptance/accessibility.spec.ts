@@ -1,0 +1,24 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { TOURS } from '../../dev/driver/tours/tours';
+import { test } from './fixtures';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+async function listViolations(page) {
+  // Legacy mode analyses in the page itself, which is enough without frames and much quicker.
+  const axe = new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).exclude('aside');
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+for (const [tourName, runTour] of Object.entries(TOURS)) {
+  test(`the ${tourName} screens pass axe in both themes`, async ({ phone, page }) => {
+    await runTour(phone, async (screenName) => {
+      for (const colorScheme of ['light', 'dark']) {
+        await phone.setColorScheme(colorScheme);
+        expect.soft(await listViolations(page), `${screenName}, ${colorScheme}`).toEqual([]);
+      }
+    });
+  });
+}
