@@ -58,9 +58,11 @@ test('an upload fails when only one of its two requests succeeds', async () => {
   });
 });
 
-test('a pull skips a fact of an unknown kind', async () => {
-  const facts = [{ kind: 'mood', id: '2026-05-01', value: 'calm', stamp: 1 }, FLOW];
-  const page = { facts, cursor: 'a.2', hasMore: false, isReset: false, serverTime: 0 };
+test.each([
+  ['kind', { ...FLOW, kind: 'mood' }],
+  ['field', { ...FLOW, value: { ...FLOW.value, volumeMl: 20 } }],
+])('a pull returns a fact with an unknown %s unchanged', async (_, fact) => {
+  const page = { facts: [fact], cursor: 'a.2', hasMore: false, isReset: false, serverTime: 0 };
   api.use(http.get(`${BASE_URL}/sync`, () => HttpResponse.json(page)));
-  expect((await client.pullFacts('token', null)).facts).toEqual([FLOW]);
+  expect((await client.pullFacts('token', null)).facts).toEqual([fact]);
 });

@@ -1,9 +1,15 @@
 import { z } from 'zod';
 import type { SyncClient } from '../../app/ports/sync-client';
-import { pullResponseSchema, uploadResponseSchema, type Rejection } from '../../core/api/sync';
+import {
+  pulledFactSchema,
+  pullResponseSchema,
+  uploadResponseSchema,
+  type Rejection,
+} from '../../core/api/sync';
 import type { Fact } from '../../core/facts/fact';
-import { factSchema } from '../../core/facts/fact-schema';
 import { sendApiRequest, type HttpOptions } from './api-client';
+
+const factPageSchema = pullResponseSchema.extend({ facts: z.array(pulledFactSchema) });
 
 /** A record for the wire, with the index of its fact in the caller's batch. */
 interface IndexedRecord {
@@ -49,18 +55,9 @@ export function createHttpSyncClient(options: HttpOptions): SyncClient {
       ];
     },
 
-    async pullFacts(accessToken, cursor) {
+    pullFacts(accessToken, cursor) {
       const path = cursor === null ? '/sync' : `/sync?since=${encodeURIComponent(cursor)}`;
-      const page = await sendApiRequest(
-        options,
-        { method: 'GET', path, accessToken },
-        pullResponseSchema,
-      );
-      // A newer release on another phone may have written facts that this one cannot read.
-      return {
-        ...page,
-        facts: page.facts.flatMap((fact) => factSchema.safeParse(fact).data ?? []),
-      };
+      return sendApiRequest(options, { method: 'GET', path, accessToken }, factPageSchema);
     },
 
     registerPushToken: (accessToken, body) =>

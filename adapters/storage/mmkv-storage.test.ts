@@ -16,7 +16,7 @@ test('a store opens with AES-256 and recovery', () => {
   storage.openStore('account', 'key');
   expect(library.configurations).toEqual([
     {
-      id: 'account',
+      id: expect.stringMatching(/^account-[\da-f]{16}$/),
       encryptionKey: 'key',
       encryptionType: 'AES-256',
       recoveryStrategy: 'recover-on-error',

@@ -5,7 +5,7 @@ export interface KeyValueStore {
   set(key: string, value: string): void;
   remove(key: string): void;
   listKeys(): string[];
-  /** Erases the store, including content that its encryption key cannot read. */
+  /** Erases the store, including corrupt content that `listKeys` omits. */
   clear(): void;
 }
 

@@ -3,8 +3,11 @@ import type { Rejection } from '../../core/api/sync';
 import type { Fact } from '../../core/facts/fact';
 import type { Instant } from '../../core/time/zone';
 
+/** Not yet validated. A newer release may have written a kind, value or field unknown to this one. */
+export type PulledFact = { kind: string; id: string };
+
 export interface FactPage {
-  facts: Fact[];
+  facts: PulledFact[];
   /** Opaque. Passing it to `pullFacts` returns the changes after this page. */
   cursor: string;
   hasMore: boolean;

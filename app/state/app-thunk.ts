@@ -1,4 +1,5 @@
 import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Mutex } from 'async-mutex';
 import type { Ports } from '../ports/ports';
 import type { KeyValueStore } from '../ports/storage';
 import type { SessionStore } from './persistence/session-store';
@@ -13,8 +14,7 @@ export interface OpenAccount {
   readonly store: KeyValueStore;
   /** A promise, so that concurrent requests share one refresh. */
   accessToken: Promise<string> | null;
-  /** The latest sync, which the next one waits for. */
-  lastSync: Promise<unknown>;
+  readonly syncMutex: Mutex;
 }
 
 export interface ThunkContext {

@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { RADIUS, SPACE } from './theme';
 import { useColors } from './use-colors';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   /** Without an icon, a spinner is shown. */
   icon?: LucideIcon;
   title: string;

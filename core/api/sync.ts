@@ -33,8 +33,10 @@ export type UploadResponse = z.infer<typeof uploadResponseSchema>;
 /** GET /sync. Without `since`, the first page is returned. */
 export const pullQuerySchema = z.object({ since: z.string().max(100).optional() });
 
+/** A Fact, possibly of a kind that an older app does not know. Its other fields pass through. */
+export const pulledFactSchema = z.looseObject({ kind: z.string(), id: z.string() });
+
 export const pullResponseSchema = z.object({
-  /** Each item is a Fact, possibly of a kind that an older app does not know. */
   facts: z.array(z.unknown()),
   /** Opaque and URL-safe. The next request's `since`. */
   cursor: z.string(),

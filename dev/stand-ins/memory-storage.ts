@@ -1,6 +1,6 @@
 import type { StorageProvider } from '../../app/ports/storage';
 
-/** Like MMKV, a store opened with another key than the one it was written with reads as empty. */
+/** A store opened with another key than the one it was written with reads as empty. */
 export function createMemoryStorage(): StorageProvider {
   const stores = new Map<string, { encryptionKey?: string; values: Map<string, string> }>();
   return {

@@ -1,7 +1,9 @@
 import { getEncryptionKeyName } from '../../app/state/persistence/store-registry';
+import { savePreferences } from '../../app/state/preferences/save-preferences';
 import {
   selectHasCorruptionNotice,
   selectPhase,
+  selectPreferences,
   selectSaveFailure,
   selectSyncFailure,
 } from '../../app/state/selectors';
@@ -44,22 +46,40 @@ async function expectNothingLost() {
   expect(await readServerFacts(backend, account)).toEqual(expectedFacts);
 }
 
+const PREFERENCE_FAULTS = [
+  ['unreadable preferences', () => store.set('preferences', '')],
+  ['missing preferences', () => store.remove('preferences')],
+  ['a discarded file', () => store.clear()],
+  ['a wrong key', () => phone.ports.secrets.set(getKeyName(), 'another key')],
+  ['a missing key', () => phone.ports.secrets.remove(getKeyName())],
+];
+
 describe('a corrupt store', () => {
   test.each([
     ['a truncated fact', () => store.set(FLOW_ENTRY_KEY, store.get(FLOW_ENTRY_KEY).slice(0, 30))],
     ['a fact of the wrong shape', () => store.set(FLOW_ENTRY_KEY, '{}')],
     ['a missing fact', () => store.remove(FLOW_ENTRY_KEY)],
     ['unreadable metadata', () => store.set('metadata', '{"cursor":')],
-    ['unreadable preferences', () => store.set('preferences', '')],
     ['an unreadable journal', () => store.set('journal', '[{')],
-    ['a discarded file', () => store.clear()],
-    ['a wrong key', () => phone.ports.secrets.set(getKeyName(), 'another key')],
-    ['a missing key', () => phone.ports.secrets.remove(getKeyName())],
+    ...PREFERENCE_FAULTS,
   ])('with %s is reported and refilled, and uploads no deletion', async (_, corruptStore) => {
     await corruptStore();
     await launchAndSync();
     expect(phone.select(selectHasCorruptionNotice)).toBe(true);
     await expectNothingLost();
+  });
+
+  test.each(PREFERENCE_FAULTS)('with %s keeps the app lock on', async (_, corruptStore) => {
+    phone.dispatch(savePreferences({ isAppLockOn: true }));
+    await corruptStore();
+    await launchAndSync();
+    expect(phone.select(selectPreferences).isAppLockOn).toBe(true);
+  });
+
+  test('with readable preferences leaves the app lock off', async () => {
+    store.set(FLOW_ENTRY_KEY, '');
+    await launchAndSync();
+    expect(phone.select(selectPreferences).isAppLockOn).toBe(false);
   });
 
   test('still uploads its readable unsent facts', async () => {

@@ -76,6 +76,7 @@ export function createTestPhone(overrides) {
 
   const phone = {
     ports,
+    getStore: () => store,
     dispatch: (action) => store.dispatch(action),
     select: (selector) => selector(store.getState()),
     getValue: (kind, id = 'current') => getValue(store.getState().facts, kind, id),
@@ -90,6 +91,12 @@ export function createTestPhone(overrides) {
       store = createAppStore(ports);
       stopApp = startApp(store, ports);
       await phone.waitUntil((state) => selectPhase(state) !== 'starting');
+    },
+
+    /** Android can recreate the activity, and so remount the app, in a running process. */
+    remount() {
+      phone.stop();
+      stopApp = startApp(store, ports);
     },
 
     waitUntil(predicate) {

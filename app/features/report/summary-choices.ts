@@ -22,7 +22,7 @@ import type { CreateReportBytes } from './use-report-export';
 
 const DEFAULT_CYCLE_COUNT = 6;
 
-export interface SummaryChoice extends Option<string> {
+interface SummaryChoice extends Option<string> {
   start: Day;
   isDefault: boolean;
   listFigures(): Figure[];

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, MIN_PASSWORD_LENGTH } from '../../../core/api/limits';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MIN_PASSWORD_LENGTH } from '../../../core/api/limits';
 import type { TextFieldProps } from '../../ui/TextField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -28,7 +28,7 @@ export const CODE_FIELD = {
   label: 'Code',
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
-  hint: `It has ${CODE_LENGTH} digits and works for 10 minutes.`,
+  hint: `It has ${CODE_LENGTH} digits and works for ${CODE_LIFETIME_MINUTES} minutes.`,
 } satisfies TextFieldProps;
 
 /** For a field whose return key moves to the next field. */

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import type { AppThunk } from '../app-thunk';
 import { saveEdits } from '../facts/save-edits';
 import { selectFacts, selectSubject } from '../selectors';
+import { estimateServerTime } from '../time/server-time';
 import { toBraceletFailure } from './bracelet-failure';
 import { braceletActions } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
@@ -32,10 +33,10 @@ function bindBracelet(target: BraceletTarget): AppThunk<Promise<BraceletInfo>> {
 }
 
 function savePairedDevice({ serial, firmware, batteryPct }: BraceletInfo): AppThunk<boolean> {
-  return (dispatch, getState, { ports }) => {
+  return (dispatch, getState) => {
     const facts = selectFacts(getState());
     const lastSyncAt = getValue(facts, 'device', serial)?.lastSyncAt ?? null;
-    const value = { firmware, batteryPct, pairedAt: ports.clock.now(), lastSyncAt };
+    const value = { firmware, batteryPct, pairedAt: dispatch(estimateServerTime()), lastSyncAt };
     const otherDeviceEdits = createUnpairEdits(facts).filter(({ id }) => id !== serial);
     return dispatch(saveEdits([{ kind: 'device', id: serial, value }, ...otherDeviceEdits]));
   };

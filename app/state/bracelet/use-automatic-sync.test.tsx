@@ -18,9 +18,8 @@ beforeEach(async () => {
   phone = await createBraceletPhone(simulator);
   await phone.pair();
 
-  const store = { dispatch: phone.dispatch, getState: () => null, subscribe: () => () => {} };
   renderHook(useAutomaticSync, {
-    wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+    wrapper: ({ children }) => <Provider store={phone.getStore()}>{children}</Provider>,
   });
   await phone.waitUntil((state) => selectBraceletSync(state).status !== 'running');
 });

@@ -32,6 +32,12 @@ test.each([
   expect(phone.getValue('flow', '2026-05-10')).toBeNull();
 });
 
+test('a successful retry clears the failure', () => {
+  phone.save(buildFlowEdit('2026-05-11'));
+  phone.save(buildFlowEdit('2026-05-10'));
+  expect(phone.select(selectSaveFailure)).toBeNull();
+});
+
 test('the last of several edits to one key applies', () => {
   phone.save(buildFlowEdit('2026-05-10', 'medium'), buildFlowEdit('2026-05-10', 'heavy'));
   expect(phone.getValue('flow', '2026-05-10').flow).toBe('heavy');

@@ -4,6 +4,7 @@ import { factSchema, isFutureObservation } from '../../../core/facts/fact-schema
 import { getFact, type FactTable } from '../../../core/facts/fact-table';
 import { isNewerVersion, stampEdit } from '../../../core/facts/merge';
 import type { AppThunk } from '../app-thunk';
+import { estimateServerTime } from '../time/server-time';
 import { saveFailed, type SaveFailure } from './save-failure-slice';
 import { storeFacts } from './store-facts';
 
@@ -14,9 +15,9 @@ const factListSchema = factSchema.array();
  * returns false. Of several edits to one key, the last applies.
  */
 export function saveEdits(edits: readonly FactEdit[]): AppThunk<boolean> {
-  return (dispatch, getState, { ports }) => {
-    const { facts, sync } = getState();
-    const serverNow = Math.round(ports.clock.now() + sync.metadata.clockOffsetMs);
+  return (dispatch, getState) => {
+    const { facts } = getState();
+    const serverNow = dispatch(estimateServerTime());
     const editsByKey = new Map(edits.map((edit) => [getFactKey(edit), edit]));
     const versions = [...editsByKey.values()].flatMap((edit) => {
       const stored = getFact(facts, edit.kind, edit.id);

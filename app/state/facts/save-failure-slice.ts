@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { factsStored } from './facts-reducer';
 
 export type SaveFailure = 'future_date' | 'invalid_value' | 'write_failed';
 
@@ -8,6 +9,11 @@ export const saveFailureSlice = createSlice({
   reducers: {
     saveFailed: (_, { payload }: PayloadAction<SaveFailure>) => payload,
     saveFailureDismissed: () => null,
+  },
+  extraReducers(builder) {
+    builder.addCase(factsStored, (state, { payload }) =>
+      payload.source === 'local' ? null : state,
+    );
   },
 });
 

@@ -57,6 +57,13 @@ describe('with reminders on', () => {
     expect(listUploadedTokens()).toEqual(['first']);
   });
 
+  test('a push token issued after a remount is uploaded', async () => {
+    phone.remount();
+    notifier.issueToken('first');
+    await phone.waitUntilIdle();
+    expect(listUploadedTokens()).toEqual(['first']);
+  });
+
   test('the local schedule follows the reminder time', () => {
     saveReminderSettings({ reminderTime: '18:00' });
     expect(notifier.scheduledReminders).toMatchObject([

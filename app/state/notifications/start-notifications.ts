@@ -46,6 +46,8 @@ export function startNotifications(store: AppStore, { clock, notifier }: Ports):
     notifier.unregister().catch(ignoreFailure);
   }
 
+  // They are already active when Android recreates the activity in a running process.
+  if (selectAreRemindersActive(store.getState())) activateReminders();
   return combineSubscriptions([
     () => stopRegistration?.(),
     observeStore(store, selectSubject, checkPermission),

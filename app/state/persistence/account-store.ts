@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pulledFactSchema } from '../../../core/api/sync';
 import type { KeyValueStore } from '../../ports/storage';
 import { readFactEntries, type FactEntry } from './fact-entries';
 import { readJson, writeJson } from './json-values';
@@ -18,6 +19,8 @@ const metadataSchema = versionSchema.extend({
   /** The entry count when `cursor` was saved. Entries are never removed, so fewer means loss. */
   entryCount: z.int(),
   hasCorruptionNotice: z.boolean(),
+  /** Pulled facts that fail this release's schema. Every pull validates them again. */
+  unsupportedFacts: z.array(pulledFactSchema),
 });
 
 const preferencesSchema = z.object({
@@ -44,6 +47,7 @@ export const INITIAL_METADATA: SyncMetadata = {
   clockOffsetMs: 0,
   entryCount: 0,
   hasCorruptionNotice: false,
+  unsupportedFacts: [],
 };
 
 export const DEFAULT_PREFERENCES: Preferences = { isAppLockOn: false, reportedTimeZone: null };
@@ -64,25 +68,25 @@ export function writePreferences(store: KeyValueStore, preferences: Preferences)
 export function loadAccountStore(store: KeyValueStore, isNew: boolean): AccountSnapshot {
   const metadata = readMetadata(store);
   const { entries, corruptKeys } = readFactEntries(store);
-  const storedPreferences = preferencesSchema
-    .optional()
-    .safeParse(readJson(store, PREFERENCES_KEY));
-  if (!storedPreferences.success) corruptKeys.push(PREFERENCES_KEY);
-  const preferences = storedPreferences.data ?? DEFAULT_PREFERENCES;
-  if (metadata && corruptKeys.length === 0 && entries.length >= metadata.entryCount) {
-    return { entries, metadata, preferences };
+  const storedPreferences = preferencesSchema.safeParse(readJson(store, PREFERENCES_KEY)).data;
+  const hasAllEntries = corruptKeys.length === 0 && entries.length >= (metadata?.entryCount ?? 0);
+  if (metadata && storedPreferences && hasAllEntries) {
+    return { entries, metadata, preferences: storedPreferences };
   }
 
-  const isUnreadable = !metadata && !storedPreferences.data && entries.length === 0;
+  const isUnreadable = !metadata && !storedPreferences && entries.length === 0;
   if (isUnreadable) store.clear();
+  // The lock fails closed: lost preferences may have had it on.
+  const preferences = storedPreferences ?? { ...DEFAULT_PREFERENCES, isAppLockOn: !isNew };
   const resetMetadata = {
     ...INITIAL_METADATA,
     isRestored: entries.some(({ fact }) => fact.kind === 'profile'),
     clockOffsetMs: metadata?.clockOffsetMs ?? 0,
     hasCorruptionNotice: !isNew,
   };
-  // Written first: once the corrupt keys are removed, nothing else records the loss.
+  // Written first: once the other keys are repaired, nothing else records the loss.
   writeMetadata(store, resetMetadata);
+  writePreferences(store, preferences);
   corruptKeys.forEach((key) => store.remove(key));
   return { entries, metadata: resetMetadata, preferences };
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { SecretStore } from '../../ports/secret-store';
 
 export interface StoredSession {
@@ -35,13 +36,7 @@ function getEntryName(revision: number): string {
 }
 
 export function createSessionStore(secrets: SecretStore): SessionStore {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const mutex = new Mutex();
 
   async function readEntry(entryName: string): Promise<Revision> {
     const json = await secrets.get(entryName);
@@ -54,9 +49,9 @@ export function createSessionStore(secrets: SecretStore): SessionStore {
   }
 
   return {
-    read: () => runExclusively(readLatest),
+    read: () => mutex.runExclusive(readLatest),
     update: (getChanges) =>
-      runExclusively(async () => {
+      mutex.runExclusive(async () => {
         const latest = await readLatest();
         const next = { ...latest, ...getChanges(latest), revision: latest.revision + 1 };
         await secrets.set(getEntryName(next.revision), JSON.stringify(next));

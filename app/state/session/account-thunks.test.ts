@@ -10,6 +10,7 @@ import {
 } from '../../../test/support/connected-phone';
 import { buildFlowEdit } from '../../../test/support/fact-builders';
 import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+import { ServiceError } from '../../ports/service-error';
 import { savePreferences } from '../preferences/save-preferences';
 import {
   selectEmail,
@@ -132,6 +133,13 @@ describe('signing out', () => {
     await phone.sync();
     await phone.sync();
     expect(phone.network.methodNames).toEqual(['signOut']);
+  });
+
+  test('a sign-out that the server cannot accept does not block the next sign-in', async () => {
+    phone.network.intercept = (call, methodName) =>
+      methodName === 'signOut' ? Promise.reject(new ServiceError('invalid_request')) : call();
+    await phone.dispatch(signOut());
+    expect(await phone.dispatch(signIn(account.credentials))).toBeNull();
   });
 
   test('a revoked session returns to Welcome with the reason', async () => {

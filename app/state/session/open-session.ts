@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { Session } from '../../ports/auth-provider';
 import type { AppThunk } from '../app-thunk';
 import type { StoredSession } from '../persistence/session-store';
@@ -50,7 +51,7 @@ function openAccount(
       subject,
       store,
       accessToken: accessToken ? Promise.resolve(accessToken) : null,
-      lastSync: Promise.resolve(),
+      syncMutex: new Mutex(),
     };
     dispatch(accountOpened({ subject, email, ...snapshot }));
   };

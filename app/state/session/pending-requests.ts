@@ -29,6 +29,8 @@ async function sendRequest(ports: Ports, request: PendingRequest): Promise<'done
   } catch (error) {
     if (hasErrorCode(error, 'account_deleted')) return 'done';
     if (hasErrorCode(error, 'session_revoked')) return 'refused';
+    // No retry can succeed, and a request that stays pending blocks every sign-in.
+    if (hasErrorCode(error, 'invalid_request')) return 'refused';
     throw error;
   }
 }

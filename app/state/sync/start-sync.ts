@@ -10,6 +10,8 @@ import { createSyncScheduler } from './sync-scheduler';
 /** Syncs at launch, sign-in, sign-out, reconnection and foreground, and after each save. */
 export function startSync(store: AppStore, { clock, connectivity }: Ports): Unsubscribe {
   const scheduler = createSyncScheduler(() => store.dispatch(syncWithServer()));
+  // The account is already open when Android recreates the activity in a running process.
+  scheduler.syncImmediately();
   return combineSubscriptions([
     scheduler.stop,
     observeStore(

@@ -48,6 +48,16 @@ test('reconnection uploads without waiting for the backoff', async () => {
   expect(phone.select(selectUnsentCount)).toBe(0);
 });
 
+test('a remount in the same process uploads the queue', async () => {
+  phone.network.isOnline = false;
+  phone.save(buildFlowEdit(DATE));
+  await phone.waitUntilIdle();
+  phone.network.isOnline = true;
+  phone.remount();
+  await phone.waitUntilIdle();
+  expect(phone.select(selectUnsentCount)).toBe(0);
+});
+
 test('coming to the foreground pulls a deletion from another phone', async () => {
   phone.save(buildFlowEdit(DATE));
   await phone.waitUntilIdle();

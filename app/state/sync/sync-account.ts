@@ -18,11 +18,7 @@ export function syncWithServer(): AppThunk<Promise<boolean>> {
         () => false,
       ),
     ];
-    if (account) {
-      const sync = account.lastSync.then(() => dispatch(syncAccount(account)));
-      account.lastSync = sync;
-      tasks.push(sync);
-    }
+    if (account) tasks.push(account.syncMutex.runExclusive(() => dispatch(syncAccount(account))));
     return (await Promise.all(tasks)).every(Boolean);
   };
 }

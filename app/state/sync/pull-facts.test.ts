@@ -1,0 +1,73 @@
+import { factSchema } from '../../../core/facts/fact-schema';
+import { createAccount, createReadyPhone, HOUR_MS } from '../../../test/support/connected-phone';
+import { buildFlowEdit } from '../../../test/support/fact-builders';
+import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+import { TEST_NOW } from '../../../test/support/test-phone';
+
+const FLOW = { ...buildFlowEdit('2026-05-01'), stamp: 5 };
+const FLOW_KEY = 'flow/2026-05-01';
+
+let backend, account, phone;
+
+beforeEach(async () => {
+  backend = createLocalTestBackend();
+  account = await createAccount(backend);
+  phone = await createReadyPhone(backend, account);
+});
+
+/** Syncs once, with `fact` added to the pulled page. */
+async function pullFact(fact) {
+  phone.network.intercept = async (call, methodName) =>
+    methodName === 'pullFacts' ? { ...(await call()), facts: [fact] } : call();
+  await phone.sync();
+  phone.network.intercept = (call) => call();
+}
+
+/** As `pullFact`, in a release whose schema refuses `fact`. */
+async function pullFactBeforeUpdate(fact) {
+  const safeParse = jest.spyOn(factSchema, 'safeParse').mockReturnValue({ success: false });
+  await pullFact(fact);
+  safeParse.mockRestore();
+}
+
+describe('a fact from a newer release', () => {
+  test.each([
+    ['kind', { ...FLOW, kind: 'mood' }],
+    ['value', { ...FLOW, value: { ...FLOW.value, flow: 'very_heavy' } }],
+  ])('with an unknown %s does not reach the screens', async (_, fact) => {
+    const expectedFacts = phone.readFacts();
+    await pullFact(fact);
+    expect(phone.readFacts()).toEqual(expectedFacts);
+  });
+
+  test('keeps a field that this release does not know', async () => {
+    const fact = { ...FLOW, value: { ...FLOW.value, volumeMl: 20 } };
+    await pullFact(fact);
+    expect(phone.readFacts()[FLOW_KEY]).toEqual(fact);
+  });
+
+  test('appears after the app is updated', async () => {
+    await pullFactBeforeUpdate(FLOW);
+    await phone.launch();
+    await phone.waitUntilIdle();
+    expect(phone.readFacts()[FLOW_KEY]).toEqual(FLOW);
+  });
+
+  test('stays deleted when its tombstone is pulled after the update', async () => {
+    await pullFactBeforeUpdate(FLOW);
+    await pullFact({ ...FLOW, value: null, stamp: FLOW.stamp + 1 });
+    expect(phone.readFacts()[FLOW_KEY].value).toBeNull();
+  });
+});
+
+test('a suspension of the app during a pull does not shift later stamps', async () => {
+  phone.network.intercept = async (call) => {
+    const response = await call();
+    phone.setOnline(false);
+    phone.ports.clock.update({ now: TEST_NOW + HOUR_MS });
+    return response;
+  };
+  await phone.sync();
+  phone.save(buildFlowEdit('2026-05-01'));
+  expect(phone.readFacts()[FLOW_KEY].stamp).toBe(TEST_NOW + HOUR_MS);
+});
