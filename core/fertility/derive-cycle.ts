@@ -8,7 +8,8 @@ import { getClosedCycleForecast } from '../forecast/posterior';
 import type { Day, DayRange } from '../time/day';
 import { estimateOvulationDay, type CycleProgress } from './cycle-progress';
 import { MAX_OPEN_DAYS } from './ending';
-import { trackCycle, type TrackedCycle } from './track-cycle';
+import { trackCycle } from './track-cycle';
+import type { CycleState } from './track-morning';
 
 /** Even on steady nights, a window that ended and reopened is never drawn longer than this. */
 const MAX_STEADY_WINDOW_DAYS = 28;
@@ -58,7 +59,7 @@ function getOpenCycleWindow(progress: CycleProgress): WindowDates {
 }
 
 function getClosedCycleWindow(
-  { forecaster, progress }: TrackedCycle,
+  { forecaster, progress }: CycleState,
   span: CycleSpan,
   end: Day,
 ): WindowDates {

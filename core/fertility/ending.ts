@@ -15,7 +15,7 @@ export const MAX_OPEN_DAYS = 14;
 /** On noisy nights the window ends once ovulation is this likely to be behind her. */
 const ENDING_PROBABILITY = 0.6;
 
-/** On steady nights the warm nights get their five dates first, and the rise must be this likely. */
+/** On steady nights the warm nights get their five dates first, and a rise must be this sure. */
 const STEADY_ENDING_PROBABILITY = 0.9;
 
 /** On noisy nights an opening was mistaken once today is less likely than this to be fertile. */

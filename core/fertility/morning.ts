@@ -1,12 +1,10 @@
 import type { Forecast } from '../forecast/forecast';
 import type { DayEvidence } from '../forecast/forecaster';
-import type { Baseline } from '../nights/baseline';
 import type { Measurements } from '../nights/night-record';
 import type { Night } from '../nights/nights';
 import type { Day } from '../time/day';
 import type { SignalChange } from './outlook';
 import { listOpeningSignals } from './signals';
-import { areNightsSteady } from './steadiness';
 
 export interface TemperatureNight {
   day: Day;
@@ -35,34 +33,29 @@ export interface Morning {
   temperatures: TemperatureNight[];
 }
 
-interface MorningInputs extends DayEvidence {
-  forecast: Forecast;
-  expectedCycleLength: number;
-  baseline: Baseline | null;
-  /** The previous cycle's baseline nights from the same bracelet. */
-  earlierNights: Night[];
-}
+type MorningInputs = DayEvidence &
+  Pick<Morning, 'forecast' | 'expectedCycleLength' | 'baseline' | 'isSteady'>;
 
-function listTemperature(night: Night | undefined, means: Measurements = {}): TemperatureNight[] {
+function listTemperature(night: Night | undefined, means: Measurements): TemperatureNight[] {
   if (night?.skinTempC === undefined || means.skinTempC === undefined) return [];
   return [{ day: night.day, skinTempC: night.skinTempC, baselineC: means.skinTempC }];
 }
 
 export function createMorning(previous: Morning | undefined, inputs: MorningInputs): Morning {
-  const { forecast, expectedCycleLength, night, testResult, baseline, earlierNights } = inputs;
-  const signals = night && baseline ? listOpeningSignals(night, baseline.means) : [];
+  const { forecast, expectedCycleLength, night, testResult, baseline, isSteady } = inputs;
+  const signals = night && baseline ? listOpeningSignals(night, baseline) : [];
   return {
     day: forecast.day,
     cycleStart: forecast.cycleStart,
     expectedCycleLength,
     forecast,
-    baseline: baseline?.means ?? null,
-    isSteady: baseline !== null && [baseline.nights, earlierNights].every(areNightsSteady),
+    baseline,
+    isSteady,
     signals,
     firstSignalDay:
       night && signals.length === 0 ? null : (previous?.firstSignalDay ?? night?.day ?? null),
     positiveTestDay: testResult === 'positive' ? forecast.day : (previous?.positiveTestDay ?? null),
     hasNewEvidence: night !== undefined || testResult !== undefined,
-    temperatures: [...(previous?.temperatures ?? []), ...listTemperature(night, baseline?.means)],
+    temperatures: [...(previous?.temperatures ?? []), ...listTemperature(night, baseline ?? {})],
   };
 }

@@ -45,7 +45,8 @@ export function getPeriodDueDay(
   window: WindowState,
   previousDueDay = getCalendarDueDay(morning),
 ): Day {
-  if (!morning.hasNewEvidence || !isOvulationSeenOrOverdue(morning, window)) return previousDueDay;
+  if (!isOvulationSeenOrOverdue(morning, window)) return getCalendarDueDay(morning);
+  if (!morning.hasNewEvidence) return previousDueDay;
   if (isDueDayReached(morning, previousDueDay) && !hasLateRise(morning, window))
     return previousDueDay;
   const isFarOff = previousDueDay - morning.day > FINAL_DAYS;

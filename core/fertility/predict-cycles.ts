@@ -9,7 +9,7 @@ import { getWindowAround } from './derive-cycle';
 import { deriveOutlook } from './derive-outlook';
 import { getPeakRange } from './peak';
 
-export interface PredictedCycle {
+interface PredictedCycle {
   period: DayRange;
   window: DayRange;
   peak: DayRange;

@@ -30,6 +30,11 @@ describe('withdrawal of a confirmation', () => {
     expect(getOutlook(facts, 15).reason).toEqual({ code: 'before_window', expectedOn: getDay(18) });
   });
 
+  test('the next period returns to start + cycle length', () => {
+    const facts = buildCycle(feverNights, { typicalCycleLength: 37 });
+    expect(getOutlook(facts, 15).nextPeriod.day).toBe(getDay(38));
+  });
+
   test('the real rise then dates ovulation', () => {
     const facts = buildCycle([...feverNights, buildNights(19, 21, WARM_NIGHT)]);
     expect(getOutlook(facts, 21).cycle).toMatchObject({

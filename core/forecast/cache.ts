@@ -1,10 +1,32 @@
-import { weakMapMemoize } from 'reselect';
+import { getPartitionKey, type FactTable } from '../facts/fact-table';
+import { toIsoDate, type Day } from '../time/day';
+
+/** Her first 13 cycles all learn from the same first cycle, so they share one owner. */
+const MAX_ENTRIES_PER_OWNER = 16;
+
+type Cache<Value> = (owner: object, inputs: unknown[], computeValue: () => Value) => Value;
+
+function areInputsEqual(left: unknown[], right: unknown[]): boolean {
+  return left.length === right.length && left.every((input, index) => input === right[index]);
+}
 
 /**
- * Returns a function that computes a value once for each list of keys. Keys are compared by
- * identity and held weakly, so with a fact as the first key the value is released with the facts.
+ * Returns a function that reuses a value while its `inputs` keep their identity. Values are held
+ * weakly by their `owner`, so no health data outlives the facts that it came from.
  */
-export function createCache<Value>(): (keys: unknown[], computeValue: () => Value) => Value {
-  const getEntry = weakMapMemoize<(...keys: unknown[]) => { value?: Value }>(() => ({}));
-  return (keys, computeValue) => (getEntry(...keys).value ??= computeValue());
+export function createCache<Value>(): Cache<Value> {
+  const entriesByOwner = new WeakMap<object, { inputs: unknown[]; value: Value }[]>();
+  return (owner, inputs, computeValue) => {
+    const entries = entriesByOwner.get(owner) ?? [];
+    const entry = entries.find((candidate) => areInputsEqual(candidate.inputs, inputs));
+    if (entry) return entry.value;
+    const value = computeValue();
+    entriesByOwner.set(owner, [{ inputs, value }, ...entries].slice(0, MAX_ENTRIES_PER_OWNER));
+    return value;
+  };
+}
+
+/** The flow entries of the month in which a cycle began. Unlike `facts`, a new night keeps them. */
+export function getCacheOwner(facts: FactTable, cycleStart: Day): object {
+  return facts.flow?.[getPartitionKey(toIsoDate(cycleStart))] ?? facts;
 }

@@ -39,7 +39,7 @@ export interface DayEvidence {
 }
 
 /** Bounds the cost of a cycle that stays open for months. */
-export function getMaxTrackedCycleDay(expectedCycleLength: number): number {
+export function getMaxCycleStateDay(expectedCycleLength: number): number {
   return Math.max(expectedCycleLength + LONG_OVERDUE_DAYS, MAX_COUNTED_CYCLE_LENGTH);
 }
 
@@ -52,11 +52,11 @@ export function getLastOvulationCycleDay({
   );
 }
 
-/** The forecaster on the eve of cycle day 1. */
+/** The forecaster before cycle day 1. */
 export function createForecaster(model: PersonalModel, expectation: CycleExpectation): Forecaster {
   const lutealLength = predictLutealLength(model.usualLutealLength);
   const { expectedCycleLength } = expectation;
-  const cycleDay = getMaxTrackedCycleDay(expectedCycleLength);
+  const cycleDay = getMaxCycleStateDay(expectedCycleLength);
   const maxCycleDay = getLastOvulationCycleDay({ cycleDay, expectedCycleLength });
   return {
     cycleStart: expectation.cycleStart,

@@ -12,7 +12,7 @@ export const MAX_LUTEAL_LENGTH = 22;
 /** The published 14.1 days from the LH peak, less the day from that peak to ovulation. */
 export const TYPICAL_LUTEAL_LENGTH = 13.1;
 
-/** Together these give about the published spread: 95% of luteal phases within 10 days. */
+/** Student-t scales, in days. Together they give about the published 95% range of 7 to 17. */
 const BETWEEN_WOMEN_SCALE = 1.2;
 const WITHIN_WOMAN_SCALE = 1.4;
 

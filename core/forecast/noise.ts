@@ -30,7 +30,7 @@ export interface NoiseModel {
   nightCount: number;
 }
 
-/** The precision after `weight × vector × vectorᵀ` is added to the covariance (Sherman–Morrison). */
+/** Adds `weight × vector × vectorᵀ` to the covariance, by the Sherman–Morrison formula. */
 function addCovariance(precision: Matrix, vector: Vector, weight: number): Matrix {
   const projected = multiplyByVector(precision, vector);
   return addOuterProduct(
@@ -52,7 +52,7 @@ export const TYPICAL_NOISE: NoiseModel = {
 };
 
 /** The noise of the signals that one night measured. */
-export interface NightNoise {
+interface NightNoise {
   precision: Matrix;
   signalCount: number;
 }

@@ -6,10 +6,10 @@ import {
 } from '../cycles/cycle-length';
 import { getCycleDay } from '../cycles/cycle-spans';
 import { getFactDay } from '../facts/fact';
-import { getPartitionKey, listFacts, type FactTable } from '../facts/fact-table';
+import { listFacts, listPartitionKeys, type FactTable } from '../facts/fact-table';
 import { listUsableNights } from '../nights/nights';
-import { toIsoDate, type Day } from '../time/day';
-import { createCache } from './cache';
+import type { Day } from '../time/day';
+import { createCache, getCacheOwner } from './cache';
 import { getQuantile, normalizeWeights, sumValues, type Distribution } from './distribution';
 import { createDayLikelihood } from './likelihood';
 import {
@@ -106,26 +106,27 @@ function learnCycle(facts: FactTable, model: PersonalModel, span: ClosedCycleSpa
   };
 }
 
-const getCachedModel = createCache<PersonalModel>();
+const MAX_MONTH_LENGTH = 31;
 
-/** Everything that learning reads. A night or a flow entry in a later month changes none of it. */
-function listCacheKeys(facts: FactTable, spans: ClosedCycleSpan[]): unknown[] {
-  const first = spans[0]?.start;
-  const last = spans.at(-1)?.end;
-  if (first === undefined || last === undefined) return [];
-  return [
-    facts.flow?.[getPartitionKey(toIsoDate(first))],
-    ...listUsableNights(facts, { first, last }),
-    ...listFacts(facts, 'ovulationTest', { first, last }),
-    spans.map(({ start, end }) => `${start}/${end}`).join(),
-  ];
-}
+const getCachedModel = createCache<PersonalModel>();
 
 /** Learns from the last 12 counted cycles before `day`, so its cost does not grow with history. */
 export function learnPersonalModel(facts: FactTable, day: Day): PersonalModel {
   const spans = listRecentCycles(facts, day, LEARNED_CYCLE_COUNT);
-  const initialCycleLength = getExpectedCycleLength(facts, spans[0] ?? { start: day });
-  return getCachedModel([...listCacheKeys(facts, spans), initialCycleLength], () =>
+  const range = { first: spans[0]?.start ?? day, last: spans.at(-1)?.end ?? day - 1 };
+  const initialCycleLength = getExpectedCycleLength(facts, { start: range.first });
+  const inputs = [
+    initialCycleLength,
+    ...spans.flatMap(({ start, end }) => [start, end]),
+    ...listPartitionKeys(range)
+      .slice(0, -1)
+      .map((month) => facts.night?.[month]),
+    // The last month also receives the open cycle's nights, so it is compared night by night.
+    ...listUsableNights(facts, { first: range.last - MAX_MONTH_LENGTH, last: range.last }),
+    facts.nightExclusion,
+    ...listFacts(facts, 'ovulationTest', range),
+  ];
+  return getCachedModel(getCacheOwner(facts, range.first), inputs, () =>
     spans.reduce(
       (model, span) => learnCycle(facts, model, span),
       createInitialModel(initialCycleLength),

@@ -42,7 +42,7 @@ const FOLLICULAR_VARIANCE_SHARE = 0.7;
 /** Within one woman, a day more of luteal phase goes with this much less of follicular phase. */
 const PHASE_COMPENSATION = 0.6;
 
-export interface CycleLengthHistory {
+interface CycleLengthHistory {
   /** The length that was expected of the first of `cycleLengths`, such as the one she typed. */
   initialCycleLength: number;
   /** Her recent cycles, oldest first. */

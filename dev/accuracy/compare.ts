@@ -5,7 +5,7 @@ import { simulateWoman } from './simulate-woman';
 
 export const CYCLES_PER_WOMAN = 8;
 
-/** Each method's figures for every cycle. Groups share their seeds, so they differ only as defined. */
+/** Each method's figures for every cycle. Groups share seeds, so they differ only as defined. */
 export function compareMethods(group: Group, womanCount: number): Record<Method, Figures[]> {
   const figures: Record<Method, Figures[]> = { Calendar: [], 'Thresholds alone': [], Morrow: [] };
   for (let seed = 1; seed <= womanCount; seed++) {

@@ -20,7 +20,7 @@ export interface TrueCycle {
   ovulationCycleDay: number | null;
 }
 
-export interface SimulatedWoman {
+interface SimulatedWoman {
   history: History;
   cycles: TrueCycle[];
 }
