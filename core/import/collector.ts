@@ -1,5 +1,4 @@
 import CRC32 from 'crc-32';
-import stringify from 'fast-json-stable-stringify';
 import { getFactKey, type FactEdit, type FactValue } from '../facts/fact';
 import {
   CERVICAL_FLUIDS,
@@ -59,7 +58,7 @@ export function createCollector(today: Day) {
       const symptoms = [earlier.value, later.value].flat();
       return { ...earlier, value: SYMPTOMS.filter((symptom) => symptoms.includes(symptom)) };
     }
-    if (stringify(earlier.value) === stringify(later.value)) return earlier;
+    if (JSON.stringify(earlier.value) === JSON.stringify(later.value)) return earlier;
     skipItem('conflicting_value', getEditLabel(later), getEditDate(later));
     return getPrecedence(later) > getPrecedence(earlier) ? later : earlier;
   }

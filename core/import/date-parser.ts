@@ -84,8 +84,8 @@ function resolveNumericDates(spellings: Map<string, string>, answer?: DateOrder)
  * 01/04. Throws `AmbiguousDatesError` when they leave the order open and `answer` does not give it.
  */
 export function createDateParser(texts: Iterable<string>, answer?: DateOrder): DateParser {
-  const spellings = new Map<string, string>();
-  for (const text of texts) spellings.set(normalizeDateText(text), text);
+  const dateTexts = new Map([...new Set(texts)].map((text) => [text, normalizeDateText(text)]));
+  const spellings = new Map([...dateTexts].map(([text, dateText]) => [dateText, text]));
   spellings.delete('');
 
   const dates = resolveNumericDates(spellings, answer);
@@ -97,5 +97,5 @@ export function createDateParser(texts: Iterable<string>, answer?: DateOrder): D
   if (firstSpelling !== undefined && [...dates.values()].every((date) => date === null)) {
     throw new ImportError('unreadable_dates', `“${abbreviateText(firstSpelling)}”`);
   }
-  return (text) => dates.get(normalizeDateText(text)) ?? null;
+  return (text) => dates.get(dateTexts.get(text) ?? '') ?? null;
 }

@@ -16,6 +16,7 @@ test.each([
   ['CRLF', CLEAN.replaceAll('\n', '\r\n')],
   ['mixed line endings', CLEAN.replace('\n', '\r\n')],
   ['spaces around cells', CLEAN.replaceAll(',', ' , ')],
+  ['spaces around quoted cells', CLEAN.replace(/[^,\n]+/g, ' "$&" ')],
   ['other letter case', CLEAN.replace('Date', 'DATE').replace('heavy', 'Heavy')],
   ['title rows', `[2025] My cycles, by date\n\n${CLEAN.replaceAll(',', ';')}`],
   ['empty rows', CLEAN.replaceAll('\n', '\n,,\n\n')],

@@ -12,7 +12,7 @@ import { floReader } from './readers/flo';
 import { spreadsheetReader } from './readers/spreadsheet';
 import { findTable } from './table';
 
-export interface ReadOptions {
+interface ReadOptions {
   today: Day;
   /** Applies only when the file's own dates leave the order open. */
   dateOrder?: DateOrder;

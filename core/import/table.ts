@@ -50,6 +50,13 @@ function createTable(
   return { titles, columns: header.map(toColumnName), delimiter, forEachRow };
 }
 
+/** Papa Parse treats a field as quoted only when the quote is its first character. */
+function trimQuotedFields(text: string, delimiter: string): string {
+  const boundary = `[${delimiter}\\n]`;
+  const quotedField = new RegExp(`(^|${boundary}) *((?:"[^"]*")+) *(?=${boundary}|$)`, 'g');
+  return text.replace(quotedField, '$1$2');
+}
+
 /**
  * Finds the delimiter and the row for which `isHeader` holds. Rows above it, such as a title or
  * Excel's "sep=" line, would mislead Papa Parse's own delimiter detection.
@@ -58,9 +65,18 @@ export function findTable(text: string, isHeader: (columns: string[]) => boolean
   const normalizedText = text.replace(/\r\n?/g, '\n');
   const prefix = normalizedText.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
-    const rows = Papa.parse<string[]>(prefix, { delimiter, newline: '\n' }).data;
+    const rows = Papa.parse<string[]>(trimQuotedFields(prefix, delimiter), {
+      delimiter,
+      newline: '\n',
+    }).data;
     const header = rows.find((cells) => isHeader(cells.map(toColumnName)));
-    if (header) return createTable(normalizedText, delimiter, header, rows.indexOf(header));
+    if (!header) continue;
+    return createTable(
+      trimQuotedFields(normalizedText, delimiter),
+      delimiter,
+      header,
+      rows.indexOf(header),
+    );
   }
   return null;
 }

@@ -43,7 +43,7 @@ type Section = z.infer<typeof sectionSchema>;
 
 function listSections(json: unknown): Section[] {
   const { data } = exportSchema.safeParse(json);
-  return [data?.operationalData, data?.pointEventsManualData].flatMap((section) => section ?? []);
+  return [data?.operationalData, data?.pointEventsManualData].map((section) => section ?? {});
 }
 
 /** `intensity` is JSON inside a string, from day offset to level. Returns null if it is invalid. */

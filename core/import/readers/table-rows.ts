@@ -66,7 +66,8 @@ export function readDatedRows(
       },
       takeText(column) {
         const lastIndex = table.columns.length - 1;
-        if (indexes.get(column) !== lastIndex) return row.takeCell(column);
+        if (indexes.get(column) !== lastIndex || cells.length <= lastIndex + 1)
+          return row.takeCell(column);
         const parts = unreadCells.splice(lastIndex).filter((cell) => cell.trim() !== '');
         return parts.join(table.delimiter).trim();
       },
