@@ -1,3 +1,4 @@
+import { watchDateAndZone } from '../../adapters/clock/watch-date';
 import type { Clock } from '../../app/ports/clock';
 import type { Observable } from '../simulation/observable';
 
@@ -9,9 +10,18 @@ export interface ClockSettings {
 
 /** A clock that runs at real speed from wherever `settings` puts it. */
 export function createSimulatedClock(settings: Observable<ClockSettings>): Clock {
-  return {
+  const clock: Clock = {
     now: () => Date.now() + settings.get().offsetMs,
     getTimeZone: () => settings.get().timeZone,
-    subscribe: (listener) => settings.subscribe(() => listener()),
+
+    subscribe(listener) {
+      const stopWatching = watchDateAndZone(clock, listener);
+      const unsubscribe = settings.subscribe(() => listener());
+      return () => {
+        stopWatching();
+        unsubscribe();
+      };
+    },
   };
+  return clock;
 }

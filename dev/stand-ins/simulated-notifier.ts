@@ -7,7 +7,7 @@ import type { ShowSystemDialog } from './system-dialog';
 
 export type Notification = Omit<Reminder, 'sendAt'>;
 
-export interface NotifierState {
+interface NotifierState {
   permission: 'undetermined' | 'granted' | 'denied';
   pushToken: string | null;
   scheduled: Reminder[];
