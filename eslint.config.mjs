@@ -40,6 +40,8 @@ export default defineConfig(
     rules: {
       // Health data must not reach the device log.
       'no-console': 'error',
+      // Some libraries' type declarations bring in Node's globals, so tsc accepts these.
+      'no-restricted-globals': ['error', 'Buffer', '__dirname', '__filename'],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes does not implement Array.prototype.toSorted.' },

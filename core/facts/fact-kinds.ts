@@ -16,7 +16,7 @@ export const CYCLE_LENGTH_LIMITS = { min: 21, max: 99 };
 export const PERIOD_LENGTH_LIMITS = { min: 2, max: 10 };
 
 /** "pregnant" is absent because it is derived from an active pregnancy. */
-export const TRACKING_GOALS = ['conceive', 'aware', 'paused'] as const;
+const TRACKING_GOALS = ['conceive', 'aware', 'paused'] as const;
 export const FLOWS = ['none', 'spotting', 'light', 'medium', 'heavy'] as const;
 export const TEST_RESULTS = ['negative', 'positive'] as const;
 export const SEX_TYPES = ['unprotected', 'protected', 'unspecified'] as const;

@@ -2,7 +2,7 @@ import type { FactEdit, FactValue } from './fact';
 import { SINGLETON_ID } from './fact-kinds';
 import { getValue, type FactTable } from './fact-table';
 
-export type SettingKind =
+type SettingKind =
   'goal' | 'cycleSettings' | 'temperatureUnit' | 'reminders' | 'timeZone' | 'sleepWindow';
 
 export const DEFAULT_SETTINGS: { [Kind in SettingKind]: FactValue<Kind> } = {

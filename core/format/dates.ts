@@ -17,7 +17,7 @@ const DAY_PATTERNS = {
   shortMonth: 'MMM',
 };
 
-export type DayStyle = keyof typeof DAY_PATTERNS;
+type DayStyle = keyof typeof DAY_PATTERNS;
 
 // With this locale luxon uses its own English names and avoids Intl, which is slow on Hermes.
 const LOCALE = 'en';

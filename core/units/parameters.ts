@@ -20,7 +20,7 @@ export const PARAMETER_IDS = [...MEASURED_PARAMETER_IDS, 'sleepQuality', 'stress
 export type ParameterId = (typeof PARAMETER_IDS)[number];
 
 /** Values are in the display unit, not rounded, and null where absent. */
-export interface Parameter {
+interface Parameter {
   label: string;
   decimals: number;
   /** Empty for a dimensionless index. */

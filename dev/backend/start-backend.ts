@@ -8,7 +8,7 @@ import { createObservable } from '../simulation/observable';
 import { API_PREFIX, CONTROL_PREFIX, type BackendState } from './backend-state';
 import { createControlApi } from './control-api';
 
-export interface Backend {
+interface Backend {
   /** The Vite proxy table that puts the API and the control API on the page's origin. */
   proxy: Record<string, ProxyOptions>;
   close(): Promise<void>;

@@ -1,6 +1,6 @@
 :root {
   color-scheme: light dark;
-  --page: light-dark(#e9e4db, #0b0b0a);
+  --page: light-dark(#e9e4db, #2b2926);
   --screen-width: 390px;
   --screen-height: min(844px, 100dvh - 56px);
   --screen-radius: 46px;

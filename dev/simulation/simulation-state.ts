@@ -6,7 +6,7 @@ import type { ClockSettings } from '../stand-ins/simulated-clock';
 import { INITIAL_NOTIFIER_STATE } from '../stand-ins/simulated-notifier';
 import { createPersistedObservable } from './observable';
 
-export interface Wearer {
+interface Wearer {
   noiseScale: number;
   /** The true length of her cycle, when it differs from the length that she typed. */
   cycleLength?: number;

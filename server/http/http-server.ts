@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings';
@@ -58,7 +59,7 @@ function closeConnectionsOnShutdown(app: FastifyInstance): void {
     done();
   });
   app.addHook('preClose', (done) => {
-    setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
+    void sleep(DRAIN_TIMEOUT_MS, null, { ref: false }).then(() => server.closeAllConnections());
     done();
   });
 }

@@ -12,18 +12,12 @@ import {
 const UNSHIPPED_SOURCE =
   /^(dev|test|server)\/|\.test\.tsx?$|node_modules\/(@notifee|msw|react-dom|react-native-web)\//;
 
-interface BundleOptions {
-  entryFile: string;
-  platform: PlatformName;
-  variant: 'debug' | 'release';
-}
-
-async function buildBundle({ entryFile, platform, variant }: BundleOptions) {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}-${variant}.bundle`);
+async function buildBundle(entryFile: string, platform: PlatformName, bundleName: string) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${bundleName}.bundle`);
   await runReactNative('bundle', {
     platform,
     'entry-file': entryFile,
-    dev: String(variant === 'debug'),
+    dev: 'false',
     // Gradle and Xcode do not minify for Hermes either.
     minify: 'false',
     'bundle-output': bundlePath,
@@ -36,11 +30,7 @@ async function buildBundle({ entryFile, platform, variant }: BundleOptions) {
 }
 
 export async function checkReleaseBundle(platform: PlatformName): Promise<string> {
-  const { bundlePath, sources } = await buildBundle({
-    entryFile: 'index.ts',
-    platform,
-    variant: 'release',
-  });
+  const { bundlePath, sources } = await buildBundle('index.ts', platform, platform);
   const unshipped = sources.filter((source) => UNSHIPPED_SOURCE.test(source));
   assert(unshipped.length === 0, `${bundlePath} contains ${unshipped.join(', ')}`);
   const code = await readFile(bundlePath, 'utf8');
@@ -53,10 +43,7 @@ export async function checkReleaseBundle(platform: PlatformName): Promise<string
 }
 
 export async function checkDevBundle(): Promise<string> {
-  const { sources } = await buildBundle({
-    entryFile: 'dev/phone/index.tsx',
-    platform: 'ios',
-    variant: 'debug',
-  });
+  // Built as a release, it reuses the transform cache of the bundle above.
+  const { sources } = await buildBundle('dev/phone/index.tsx', 'ios', 'dev-entry');
   return `The phone dev entry bundles, with ${sources.length} modules.`;
 }

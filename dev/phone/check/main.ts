@@ -9,8 +9,11 @@ async function main(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   console.log(await checkAutolinking());
   console.log(await checkCodegen());
-  for (const platform of PLATFORMS) console.log(await checkReleaseBundle(platform));
+  console.log((await Promise.all(PLATFORMS.map(checkReleaseBundle))).join('\n'));
   console.log(await checkDevBundle());
 }
 
-void main();
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

@@ -28,7 +28,9 @@ test('she tracks a 70-day cycle and then a 50-day cycle', async ({ phone }) => {
     await wearAndSync(phone, 33);
     await expect(fertileStatus).toBeVisible();
     await wearAndSync(phone, 17);
-    await phone.tapButton('Confirm');
+    await phone.tapButton('Log period');
+    await phone.tapButton(/^Monday 17 August/);
+    await phone.tapButton(/^Save/);
   });
 
   await phone.openTab('History');
