@@ -70,7 +70,12 @@ export function Screen({
           </Row>
         )}
         {isScrollable ? (
-          <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled">
+          // tabIndex lets a hardware keyboard scroll a screen that has no controls.
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={contentStyle}
+            keyboardShouldPersistTaps="handled"
+          >
             {header}
             {children}
           </ScrollView>
