@@ -3,6 +3,7 @@ import type { FactEdit, FactValue } from '../facts/fact';
 import { SYMPTOMS } from '../facts/fact-kinds';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { toIsoDate, type Day } from '../time/day';
+import { getLoggedChoices, type LoggedChoices } from './log-choices';
 
 type Symptom = FactValue<'symptoms'>[number];
 
@@ -13,12 +14,8 @@ export interface Note {
 }
 
 /** Everything that the user entered for one day. */
-export interface DayLog {
+export interface DayLog extends LoggedChoices {
   flow: Flow | null;
-  ovulationTest: FactValue<'ovulationTest'> | null;
-  pregnancyTest: FactValue<'pregnancyTest'> | null;
-  sex: FactValue<'sex'> | null;
-  cervicalFluid: FactValue<'cervicalFluid'> | null;
   symptoms: Symptom[];
   /** More than one when two phones wrote a note concurrently. */
   notes: Note[];
@@ -28,10 +25,7 @@ export function getDayLog(facts: FactTable, day: Day): DayLog {
   const id = toIsoDate(day);
   return {
     flow: getValue(facts, 'flow', id)?.flow ?? null,
-    ovulationTest: getValue(facts, 'ovulationTest', id),
-    pregnancyTest: getValue(facts, 'pregnancyTest', id),
-    sex: getValue(facts, 'sex', id),
-    cervicalFluid: getValue(facts, 'cervicalFluid', id),
+    ...getLoggedChoices(facts, id),
     symptoms: getValue(facts, 'symptoms', id) ?? [],
     notes: listFacts(facts, 'note', { first: day, last: day }).map((note) => ({
       id: note.id,

@@ -1,3 +1,4 @@
+import { CHOICE_TITLES } from '../calendar/log-choices';
 import type { FactKind } from '../facts/fact';
 
 /** The kinds whose id starts with a date that is meaningful to the user. */
@@ -6,10 +7,7 @@ export const DATED_KIND_LABELS: Partial<Record<FactKind, string>> = {
   night: 'Night',
   note: 'Note',
   symptoms: 'Symptoms',
-  cervicalFluid: 'Cervical fluid',
-  sex: 'Sex',
-  ovulationTest: 'Ovulation test',
-  pregnancyTest: 'Pregnancy test',
+  ...CHOICE_TITLES,
   pregnancy: 'Pregnancy',
   nightExclusion: 'Night left out',
   cycleExclusion: 'Cycle left out',

@@ -9,25 +9,6 @@ export const FLOW_LABELS: Record<Flow, string> = {
   heavy: 'Heavy',
 };
 
-export const TEST_RESULT_LABELS: Record<FactValue<'ovulationTest'>, string> = {
-  negative: 'Negative',
-  positive: 'Positive',
-};
-
-export const SEX_LABELS: Record<FactValue<'sex'>, string> = {
-  unprotected: 'Unprotected',
-  protected: 'Protected',
-  unspecified: 'Had sex',
-};
-
-export const CERVICAL_FLUID_LABELS: Record<FactValue<'cervicalFluid'>, string> = {
-  dry: 'Dry',
-  sticky: 'Sticky',
-  creamy: 'Creamy',
-  watery: 'Watery',
-  egg_white: 'Egg white',
-};
-
 export const SYMPTOM_LABELS: Record<FactValue<'symptoms'>[number], string> = {
   cramps: 'Cramps',
   headache: 'Headache',

@@ -1,12 +1,7 @@
 import { getDayLog } from '../calendar/day-log';
+import { CHOICE_KINDS, CHOICE_TITLES, getChoiceLabel } from '../calendar/log-choices';
 import type { FactTable } from '../facts/fact-table';
-import {
-  CERVICAL_FLUID_LABELS,
-  FLOW_LABELS,
-  SEX_LABELS,
-  SYMPTOM_LABELS,
-  TEST_RESULT_LABELS,
-} from '../format/log-labels';
+import { FLOW_LABELS, SYMPTOM_LABELS } from '../format/log-labels';
 import type { Day } from '../time/day';
 import { isFlowIntensityAssumed } from './cycle-summary';
 
@@ -19,11 +14,8 @@ export const DEFAULT_REPORT_OPTIONS: ReportOptions = { includesNotes: false, inc
 
 export const LOG_FIELD_LABELS = {
   flow: 'Flow',
-  ovulationTest: 'Ovulation test',
-  pregnancyTest: 'Pregnancy test',
-  cervicalFluid: 'Cervical fluid',
+  ...CHOICE_TITLES,
   symptoms: 'Symptoms',
-  sex: 'Sex',
   notes: 'Notes',
 };
 
@@ -36,13 +28,7 @@ export interface LogEntry {
 }
 
 export function listLogFields({ includesNotes, includesSex }: ReportOptions): LogField[] {
-  const fields: LogField[] = [
-    'flow',
-    'ovulationTest',
-    'pregnancyTest',
-    'cervicalFluid',
-    'symptoms',
-  ];
+  const fields: LogField[] = ['flow', ...CHOICE_KINDS.filter((kind) => kind !== 'sex'), 'symptoms'];
   if (includesSex) fields.push('sex');
   if (includesNotes) fields.push('notes');
   return fields;
@@ -51,16 +37,20 @@ export function listLogFields({ includesNotes, includesSex }: ReportOptions): Lo
 /** Every export reads her log through this function, so that none can ignore `options`. */
 export function listLogEntries(facts: FactTable, day: Day, options: ReportOptions): LogEntry[] {
   const log = getDayLog(facts, day);
-  const texts: Record<LogField, string | null> = {
-    flow: isFlowIntensityAssumed(facts, day)
-      ? 'Period, amount not logged'
-      : log.flow && FLOW_LABELS[log.flow],
-    ovulationTest: log.ovulationTest && TEST_RESULT_LABELS[log.ovulationTest],
-    pregnancyTest: log.pregnancyTest && TEST_RESULT_LABELS[log.pregnancyTest],
-    cervicalFluid: log.cervicalFluid && CERVICAL_FLUID_LABELS[log.cervicalFluid],
-    symptoms: log.symptoms.map((symptom) => SYMPTOM_LABELS[symptom]).join(', '),
-    sex: log.sex && SEX_LABELS[log.sex],
-    notes: log.notes.map(({ text }) => text).join('\n'),
-  };
-  return listLogFields(options).map((field) => ({ field, text: texts[field] || null }));
+
+  function getText(field: LogField): string | null {
+    switch (field) {
+      case 'flow':
+        if (isFlowIntensityAssumed(facts, day)) return 'Period, amount not logged';
+        return log.flow && FLOW_LABELS[log.flow];
+      case 'symptoms':
+        return log.symptoms.map((symptom) => SYMPTOM_LABELS[symptom]).join(', ');
+      case 'notes':
+        return log.notes.map(({ text }) => text).join('\n');
+      default:
+        return getChoiceLabel(log, field);
+    }
+  }
+
+  return listLogFields(options).map((field) => ({ field, text: getText(field) || null }));
 }

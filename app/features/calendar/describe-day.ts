@@ -1,14 +1,14 @@
 import type { CalendarDay } from '../../../core/calendar/calendar-days';
 import type { DayLog } from '../../../core/calendar/day-log';
+import {
+  CHOICE_KINDS,
+  CHOICE_TITLES,
+  getChoiceLabel,
+  type ChoiceKind,
+} from '../../../core/calendar/log-choices';
 import type { Phase } from '../../../core/calendar/timeline';
 import { formatDay } from '../../../core/format/dates';
-import {
-  CERVICAL_FLUID_LABELS,
-  FLOW_LABELS,
-  SEX_LABELS,
-  SYMPTOM_LABELS,
-  TEST_RESULT_LABELS,
-} from '../../../core/format/log-labels';
+import { FLOW_LABELS, SYMPTOM_LABELS } from '../../../core/format/log-labels';
 import type { Day } from '../../../core/time/day';
 import { getOvulationLabel } from '../../ui/chart/describe-chart';
 
@@ -37,20 +37,17 @@ export function listCycleLabels({
 }
 
 /** Names every entry except the flow and the notes. */
-export function listEntryLabels({
-  ovulationTest,
-  pregnancyTest,
-  sex,
-  cervicalFluid,
-  symptoms,
-}: DayLog): string[] {
+export function listEntryLabels(log: DayLog): string[] {
   return [
-    ovulationTest && `${TEST_RESULT_LABELS[ovulationTest]} ovulation test`,
-    pregnancyTest && `${TEST_RESULT_LABELS[pregnancyTest]} pregnancy test`,
-    sex && (sex === 'unspecified' ? 'Sex' : `${SEX_LABELS[sex]} sex`),
-    cervicalFluid && `${CERVICAL_FLUID_LABELS[cervicalFluid]} cervical fluid`,
-    ...symptoms.map((symptom) => SYMPTOM_LABELS[symptom]),
+    ...CHOICE_KINDS.map((kind) => describeChoice(log, kind)),
+    ...log.symptoms.map((symptom) => SYMPTOM_LABELS[symptom]),
   ].filter((label) => label !== null);
+}
+
+function describeChoice(log: DayLog, kind: ChoiceKind): string | null {
+  if (log[kind] === 'unspecified') return CHOICE_TITLES[kind];
+  const label = getChoiceLabel(log, kind);
+  return label && `${label} ${CHOICE_TITLES[kind].toLowerCase()}`;
 }
 
 /** What a screen reader says for a cell of the month grid. */

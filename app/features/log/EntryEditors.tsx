@@ -5,13 +5,9 @@ import Heart from 'lucide-react-native/icons/heart';
 import TestTube from 'lucide-react-native/icons/test-tube';
 import TestTubeDiagonal from 'lucide-react-native/icons/test-tube-diagonal';
 import { createSymptomToggleEdits, getDayLog } from '../../../core/calendar/day-log';
+import { CHOICE_LABELS, CHOICE_TITLES } from '../../../core/calendar/log-choices';
 import { CERVICAL_FLUIDS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../../core/facts/fact-kinds';
-import {
-  CERVICAL_FLUID_LABELS,
-  SEX_LABELS,
-  SYMPTOM_LABELS,
-  TEST_RESULT_LABELS,
-} from '../../../core/format/log-labels';
+import { SYMPTOM_LABELS } from '../../../core/format/log-labels';
 import { findPositiveTestNotice } from '../../../core/notices/conception-notices';
 import { findPregnancyOnDay } from '../../../core/pregnancy/pregnancy';
 import { toIsoDate, type Day } from '../../../core/time/day';
@@ -36,28 +32,28 @@ export function EntryEditors({ day }: { day: Day }) {
   return (
     <>
       <SingleChoiceChips
-        title="Sex"
+        title={CHOICE_TITLES.sex}
         icon={Heart}
         values={sexTypes}
-        labels={SEX_LABELS}
+        labels={CHOICE_LABELS.sex}
         value={log.sex}
         onChange={(value) => saveEdits([{ kind: 'sex', id, value }])}
       />
       {showsOvulationTest && (
         <SingleChoiceChips
-          title="Ovulation test"
+          title={CHOICE_TITLES.ovulationTest}
           icon={TestTubeDiagonal}
           values={TEST_RESULTS}
-          labels={TEST_RESULT_LABELS}
+          labels={CHOICE_LABELS.ovulationTest}
           value={log.ovulationTest}
           onChange={(value) => saveEdits([{ kind: 'ovulationTest', id, value }])}
         />
       )}
       <SingleChoiceChips
-        title="Pregnancy test"
+        title={CHOICE_TITLES.pregnancyTest}
         icon={TestTube}
         values={TEST_RESULTS}
-        labels={TEST_RESULT_LABELS}
+        labels={CHOICE_LABELS.pregnancyTest}
         value={log.pregnancyTest}
         onChange={(value) => saveEdits([{ kind: 'pregnancyTest', id, value }])}
       />
@@ -74,10 +70,10 @@ export function EntryEditors({ day }: { day: Day }) {
         />
       )}
       <SingleChoiceChips
-        title="Cervical fluid"
+        title={CHOICE_TITLES.cervicalFluid}
         icon={Droplets}
         values={CERVICAL_FLUIDS}
-        labels={CERVICAL_FLUID_LABELS}
+        labels={CHOICE_LABELS.cervicalFluid}
         value={log.cervicalFluid}
         onChange={(value) => saveEdits([{ kind: 'cervicalFluid', id, value }])}
       />

@@ -1,6 +1,7 @@
+import { CHOICE_LABELS } from '../../calendar/log-choices';
 import type { Flow } from '../../cycles/bleeds';
 import { CERVICAL_FLUIDS, FLOWS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../facts/fact-kinds';
-import { CERVICAL_FLUID_LABELS, SEX_LABELS, SYMPTOM_LABELS } from '../../format/log-labels';
+import { SYMPTOM_LABELS } from '../../format/log-labels';
 import { ASSUMED_FLOW, createFlow, createSymptom, type Observation } from '../observations';
 import { normalizeName } from '../text';
 
@@ -68,7 +69,7 @@ export const LOG_COLUMNS = [
     names: ['sex', 'intercourse'],
     words: createVocabulary(
       SEX_TYPES,
-      (value) => [SEX_LABELS[value]],
+      (value) => [CHOICE_LABELS.sex[value]],
       (value) => ({ kind: 'sex', value }),
     ).set('yes', { kind: 'sex', value: 'unspecified' }),
   },
@@ -76,7 +77,7 @@ export const LOG_COLUMNS = [
     names: ['cervicalfluid', 'cervicalmucus', 'mucus', 'discharge'],
     words: createVocabulary(
       CERVICAL_FLUIDS,
-      (value) => [CERVICAL_FLUID_LABELS[value]],
+      (value) => [CHOICE_LABELS.cervicalFluid[value]],
       (value) => ({ kind: 'cervicalFluid', value }),
     ),
   },
