@@ -37,6 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
         <ScrollView
           bounces={false}
+          onAccessibilityEscape={onClose}
           keyboardShouldPersistTaps="handled"
           style={[styles.sheet, { backgroundColor: colors.background }]}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}

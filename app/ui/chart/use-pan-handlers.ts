@@ -23,6 +23,8 @@ export function usePanHandlers(
     onMoveShouldSetResponderCapture: ({ nativeEvent }) =>
       nativeEvent.touches.length === 1 &&
       Math.abs(nativeEvent.pageX - start.current.pageX) > MIN_DRAG_DISTANCE,
+    // Returning true stops Android's ScrollView from taking over a drag that drifts vertically.
+    onResponderGrant: () => true,
     onResponderMove: ({ nativeEvent }) => {
       const { pageX, viewport } = start.current;
       const offset = ((pageX - nativeEvent.pageX) / plotWidth) * countPoints(viewport);
