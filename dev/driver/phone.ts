@@ -83,7 +83,9 @@ export class Phone {
           document.fonts.ready,
           ...animations.map(({ finished }) => finished),
         ]);
-        await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
+        await new Promise(requestAnimationFrame);
+        // Without a timeout, a page that paints nothing may get no idle period for minutes.
+        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
       }
       observer.disconnect();
     }, SETTLED_FRAME_COUNT);
