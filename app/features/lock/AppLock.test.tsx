@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, Text } from 'react-native';
+import { AppState, BackHandler, Platform, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createAccount, createReadyPhone } from '../../../test/support/connected-phone';
@@ -93,9 +93,33 @@ test('a phone whose passcode was removed is not locked out', async () => {
   expect(isContentShown()).toBe(true);
 });
 
-test('the app switcher shows no content, even with the lock off', async () => {
-  phone.dispatch(savePreferences({ isAppLockOn: false }));
-  await renderApp();
-  await setAppState('inactive');
-  expect(isContentShown()).toBe(false);
+describe("Android's back button", () => {
+  let backHandlers;
+
+  beforeEach(() => {
+    backHandlers = new Set();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'exitApp');
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+      backHandlers.add(handler);
+      return { remove: () => backHandlers.delete(handler) };
+    });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  /** Returns whether a handler kept the press from the navigator. */
+  const pressBack = () => [...backHandlers].some((handler) => handler());
+
+  test('exits a locked app', async () => {
+    await renderApp();
+    expect(pressBack()).toBe(true);
+    expect(BackHandler.exitApp).toHaveBeenCalled();
+  });
+
+  test('reaches the navigator after an unlock', async () => {
+    await renderApp();
+    await answerPrompt(true);
+    expect(pressBack()).toBe(false);
+  });
 });

@@ -1,51 +1,48 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { CoveredContext } from '../../ui/covered-context';
 import { Text } from '../../ui/Text';
 import { SplashScreen } from '../startup/SplashScreen';
 import { useAppLock } from './use-app-lock';
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
+/** Otherwise Android's back button would pop the screens beneath the lock. */
+function useExitOnBackPress(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
 }
 
-// At launch the state can still be "unknown", which must not cover the app.
-function isAppInForeground(): boolean {
-  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
-}
-
-/** Covers the app in the app switcher and while it is locked. Screens stay mounted beneath. */
+/** Covers the app while it is locked. Screens stay mounted beneath. */
 export function AppLock({ children }: { children: ReactNode }) {
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
-  const { isLocked, unlockApp } = useAppLock(isInForeground);
-  const isCovered = isLocked || !isInForeground;
+  const { isLocked, unlockApp } = useAppLock();
+  useExitOnBackPress(isLocked);
 
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
   }, [isLocked]);
 
   return (
-    <CoveredContext value={isCovered}>
+    <CoveredContext value={isLocked}>
       <View
-        aria-hidden={isCovered}
+        aria-hidden={isLocked}
         collapsable={false}
         style={[styles.fill, isLocked && styles.hidden]}
       >
         {children}
       </View>
-      {isCovered && (
+      {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           <SplashScreen>
-            {isLocked && (
-              <>
-                <Text role="heading" variant="figure" align="center">
-                  Morrow is locked
-                </Text>
-                <Button label="Unlock" onPress={unlockApp} />
-              </>
-            )}
+            <Text role="heading" variant="figure" align="center">
+              Morrow is locked
+            </Text>
+            <Button label="Unlock" onPress={unlockApp} />
           </SplashScreen>
         </View>
       )}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { usePorts } from '../../ports/ports-context';
 import { useAppSelector } from '../../state/hooks';
@@ -7,10 +7,21 @@ import { selectPhase, selectPreferences } from '../../state/selectors';
 /** `prompt_due` is locked too: the system prompt opens by itself once the app is in front. */
 type LockState = 'prompt_due' | 'locked' | 'unlocked';
 
-export function useAppLock(isInForeground: boolean): { isLocked: boolean; unlockApp: () => void } {
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+// At launch the state can still be "unknown", which must not delay the prompt.
+function isAppInForeground(): boolean {
+  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
+}
+
+export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   const { deviceAuthenticator } = usePorts();
   const { isAppLockOn } = useAppSelector(selectPreferences);
   const phase = useAppSelector(selectPhase);
+  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
   const [lockState, setLockState] = useState<LockState>('prompt_due');
   const isPromptOpen = useRef(false);
 
