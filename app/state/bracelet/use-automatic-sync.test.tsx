@@ -1,36 +1,71 @@
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { createBraceletSimulator } from '../../../dev/bracelet/bracelet-simulator';
 import { createBraceletPhone } from '../../../test/support/bracelet-phone';
 import { buildNight } from '../../../test/support/fact-builders';
+import { PortsContext } from '../../ports/ports-context';
 import { selectBraceletSync } from './selectors';
-import { useAutomaticSync } from './use-automatic-sync';
+import { syncBracelet } from './sync-bracelet';
+import { INTERRUPTION_COOLDOWN_MS, useAutomaticSync } from './use-automatic-sync';
 
 let simulator;
 let phone;
-let addEventListener;
+let notifyAppState;
+
+const waitForSync = () =>
+  phone.waitUntil((state) => selectBraceletSync(state).status !== 'running');
 
 beforeEach(async () => {
-  addEventListener = jest.spyOn(AppState, 'addEventListener');
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
   simulator = createBraceletSimulator();
   simulator.addNight(buildNight('2026-05-09'));
   phone = await createBraceletPhone(simulator);
   await phone.pair();
 
   renderHook(useAutomaticSync, {
-    wrapper: ({ children }) => <Provider store={phone.getStore()}>{children}</Provider>,
+    wrapper: ({ children }) => (
+      <PortsContext value={phone.ports}>
+        <Provider store={phone.getStore()}>{children}</Provider>
+      </PortsContext>
+    ),
   });
-  await phone.waitUntil((state) => selectBraceletSync(state).status !== 'running');
+  [, notifyAppState] = addEventListener.mock.lastCall;
+  await waitForSync();
 });
+
+async function returnWithNewNight() {
+  simulator.addNight(buildNight('2026-05-10'));
+  notifyAppState('active');
+  await waitForSync();
+}
 
 it('syncs at launch', () => {
   expect(phone.listNights()).toHaveLength(1);
 });
 
 it('syncs on a return to the foreground', async () => {
-  simulator.addNight(buildNight('2026-05-10'));
-  const [, notifyAppState] = addEventListener.mock.lastCall;
-  notifyAppState('active');
-  await waitFor(() => expect(phone.listNights()).toHaveLength(2));
+  notifyAppState('background');
+  await returnWithNewNight();
+  expect(phone.listNights()).toHaveLength(2);
+});
+
+describe.each(['inactive', 'background'])('after the %s state interrupts a sync', (status) => {
+  beforeEach(async () => {
+    const sync = phone.dispatch(syncBracelet());
+    notifyAppState(status);
+    await sync;
+  });
+
+  it('does not sync on an immediate return', async () => {
+    await returnWithNewNight();
+    expect(phone.listNights()).toHaveLength(1);
+  });
+
+  it('syncs on a return after the cooldown', async () => {
+    const { clock } = phone.ports;
+    clock.update({ now: clock.now() + INTERRUPTION_COOLDOWN_MS });
+    await returnWithNewNight();
+    expect(phone.listNights()).toHaveLength(2);
+  });
 });

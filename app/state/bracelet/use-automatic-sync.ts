@@ -1,17 +1,34 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useAppDispatch } from '../hooks';
+import { useStore } from 'react-redux';
+import { usePorts } from '../../ports/ports-context';
+import type { AppStore } from '../store';
+import { selectBraceletSync } from './selectors';
 import { syncBracelet } from './sync-bracelet';
+
+/**
+ * The system's bonding dialog takes the app out of the foreground during a sync. Without this
+ * cooldown, declining it would start another sync, which would open the dialog again.
+ */
+export const INTERRUPTION_COOLDOWN_MS = 60_000;
+
+const useAppStore = useStore.withTypes<AppStore>();
 
 /** Syncs on mount and whenever the app returns to the foreground. */
 export function useAutomaticSync(): void {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { clock } = usePorts();
   useEffect(() => {
-    const startSync = () => void dispatch(syncBracelet({ isAutomatic: true }));
+    let cooldownEnd = 0;
+    const startSync = () => void store.dispatch(syncBracelet({ isAutomatic: true }));
     startSync();
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') startSync();
+      if (status === 'active') {
+        if (clock.now() >= cooldownEnd) startSync();
+      } else if (selectBraceletSync(store.getState()).status === 'running') {
+        cooldownEnd = clock.now() + INTERRUPTION_COOLDOWN_MS;
+      }
     });
     return () => subscription.remove();
-  }, [dispatch]);
+  }, [store, clock]);
 }
