@@ -11,6 +11,7 @@ import type { Ports } from './ports/ports';
 import { PortsContext } from './ports/ports-context';
 import { startApp } from './state/start-app';
 import type { AppStore } from './state/store';
+import { DoubleTapGuard } from './ui/DoubleTapGuard';
 import { PALETTES } from './ui/theme';
 import { ColorsContext } from './ui/use-colors';
 
@@ -24,12 +25,14 @@ export function App({ ports, store }: { ports: Ports; store: AppStore }) {
         <ColorsContext value={isDark ? PALETTES.dark : PALETTES.light}>
           <SafeAreaProvider>
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <AppLock>
-              <ErrorBoundary FallbackComponent={CrashScreen}>
-                <RootNavigator />
-              </ErrorBoundary>
-              <SaveFailureBanner />
-            </AppLock>
+            <DoubleTapGuard>
+              <AppLock>
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                  <RootNavigator />
+                </ErrorBoundary>
+                <SaveFailureBanner />
+              </AppLock>
+            </DoubleTapGuard>
           </SafeAreaProvider>
         </ColorsContext>
       </Provider>

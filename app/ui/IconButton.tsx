@@ -12,14 +12,23 @@ interface IconButtonProps {
   onPress: () => void;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isFilled, isDisabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isFilled,
+  isDisabled,
+  isRepeatable,
+}: IconButtonProps) {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, isFilled && { backgroundColor: colors.surfaceMuted }]}
     >

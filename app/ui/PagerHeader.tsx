@@ -44,12 +44,14 @@ export function PagerHeader({
       <IconButton
         icon={ChevronLeft}
         label={`Previous ${pageNoun}`}
+        isRepeatable
         isDisabled={pageIndex === 0}
         onPress={() => onPageChange(pageIndex - 1)}
       />
       <IconButton
         icon={ChevronRight}
         label={`Next ${pageNoun}`}
+        isRepeatable
         isDisabled={pageIndex === pageCount - 1}
         onPress={() => onPageChange(pageIndex + 1)}
       />

@@ -3,6 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoveredContext } from './covered-context';
+import { TouchBlocker, useAcceptPress } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isCovered = useContext(CoveredContext);
+  const acceptPress = useAcceptPress();
   return (
     <Modal
       aria-label={title}
@@ -34,7 +36,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => acceptPress() && onClose()}
+          style={styles.fill}
+        />
         <ScrollView
           bounces={false}
           onAccessibilityEscape={onClose}
@@ -51,6 +58,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           {children}
         </ScrollView>
       </KeyboardAvoidingView>
+      <TouchBlocker />
     </Modal>
   );
 }

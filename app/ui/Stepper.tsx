@@ -25,6 +25,7 @@ export function Stepper({ value, min, max, unit, onChange, ...field }: StepperPr
         <IconButton
           icon={Minus}
           label={`Decrease ${name}`}
+          isRepeatable
           isDisabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
@@ -34,6 +35,7 @@ export function Stepper({ value, min, max, unit, onChange, ...field }: StepperPr
         <IconButton
           icon={Plus}
           label={`Increase ${name}`}
+          isRepeatable
           isDisabled={value >= max}
           onPress={() => onChange(value + 1)}
         />

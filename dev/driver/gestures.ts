@@ -4,7 +4,8 @@ const STEP_COUNT = 10;
 
 /** Sends real touch events. Each path is [from, to], as fractions of the width of `locator`. */
 async function dragFingers(locator: Locator, paths: [number, number][]): Promise<void> {
-  await locator.scrollIntoViewIfNeeded();
+  // Scrolls to `locator` and waits until nothing covers it.
+  await locator.hover({ trial: true });
   const box = await locator.boundingBox();
   if (!box) throw new Error('locator must be visible');
   const session = await locator.page().context().newCDPSession(locator.page());

@@ -49,6 +49,7 @@ export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetai
           <IconButton
             icon={ChevronLeft}
             label="Previous day"
+            isRepeatable
             isFilled
             isDisabled={hasUnsavedChanges}
             onPress={() => navigation.setParams({ day: day - 1 })}
@@ -56,6 +57,7 @@ export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetai
           <IconButton
             icon={ChevronRight}
             label="Next day"
+            isRepeatable
             isFilled
             isDisabled={hasUnsavedChanges}
             onPress={() => navigation.setParams({ day: day + 1 })}

@@ -31,6 +31,7 @@ export function ArticleScreen({ navigation, route }: MainScreenProps<'Article'>)
       <IconButton
         icon={ChevronLeft}
         label="Previous week"
+        isRepeatable
         isFilled
         isDisabled={week === 1}
         onPress={() => navigation.setParams({ week: week - 1 })}
@@ -44,6 +45,7 @@ export function ArticleScreen({ navigation, route }: MainScreenProps<'Article'>)
       <IconButton
         icon={ChevronRight}
         label="Next week"
+        isRepeatable
         isFilled
         isDisabled={week === MAX_PREGNANCY_WEEK}
         onPress={() => navigation.setParams({ week: week + 1 })}

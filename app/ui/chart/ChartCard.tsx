@@ -45,6 +45,7 @@ export function ChartCard({ view, controls, onOpenPoint, children }: ChartCardPr
           <IconButton
             icon={ZoomOut}
             label="Zoom out"
+            isRepeatable
             isFilled
             isDisabled={!controls.isZoomed}
             onPress={() => zoomChart(1 / ZOOM_STEP)}
@@ -52,6 +53,7 @@ export function ChartCard({ view, controls, onOpenPoint, children }: ChartCardPr
           <IconButton
             icon={ZoomIn}
             label="Zoom in"
+            isRepeatable
             isFilled
             isDisabled={countPoints(viewport) <= MIN_VISIBLE_POINTS}
             onPress={() => zoomChart(ZOOM_STEP)}
