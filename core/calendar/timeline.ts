@@ -118,10 +118,10 @@ export function getRangeTimeline(facts: FactTable, range: DayRange, today: Day):
   return mergeTimelines(spans.map((span) => getCycleTimeline(facts, span, today)));
 }
 
-/** The rest of the current period and the next three cycles. Empty during a pregnancy or a break. */
+/** The rest of the current period and the next three cycles. Empty when no period is predicted. */
 export function predictTimeline(facts: FactTable, today: Day): Timeline {
   const state = deriveTrackingState(facts, today);
-  if (state.mode !== 'cycle') return EMPTY_TIMELINE;
+  if (state.mode !== 'cycle' || !state.outlook.nextPeriod) return EMPTY_TIMELINE;
   const cycles = predictCycles(facts, today, PREDICTED_CYCLE_COUNT).flatMap(
     ({ period, window, ovulation }) => [
       createPeriodTimeline(period, { isPredicted: true }),

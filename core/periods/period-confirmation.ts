@@ -1,6 +1,7 @@
 import type { CycleSpan } from '../cycles/cycle';
 import { findCycleSpan, MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
 import { getValue, listFacts, type FactTable, type LiveFact } from '../facts/fact-table';
+import { hasPositivePregnancyTest } from '../pregnancy/positive-test';
 import { createOpaqueId } from '../reminders/opaque-id';
 import { deriveTrackingState } from '../status/daily-status';
 import { toDay, toIsoDate, type Day } from '../time/day';
@@ -38,11 +39,15 @@ function createConfirmationId(facts: FactTable, cycleStart: Day, rejectionCount:
   return createOpaqueId(facts, `period/${cycleStart}/${rejectionCount}`);
 }
 
-/** Null without an open cycle, in pregnancy and during a break. `askOn` may be in the future. */
+/**
+ * Null without an open cycle, after a positive pregnancy test, in pregnancy and during a break.
+ * `askOn` may be in the future.
+ */
 export function derivePeriodPrompt(facts: FactTable, today: Day): PeriodPrompt | null {
   const tracking = deriveTrackingState(facts, today);
   if (tracking.mode !== 'cycle') return null;
   const { cycle, periodDueDay } = tracking.outlook;
+  if (hasPositivePregnancyTest(facts, cycle, today)) return null;
   const rejections = listRejections(facts, cycle, today);
   return {
     id: createConfirmationId(facts, cycle.start, rejections.length),

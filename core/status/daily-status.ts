@@ -2,6 +2,7 @@ import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { deriveOutlook } from '../fertility/derive-outlook';
 import type { Outlook } from '../fertility/outlook';
+import { hasPositivePregnancyTest } from '../pregnancy/positive-test';
 import { getActivePregnancy } from '../pregnancy/pregnancy';
 import { getPregnancyProgress, type PregnancyProgress } from '../pregnancy/pregnancy-progress';
 import type { Day } from '../time/day';
@@ -29,7 +30,11 @@ export function deriveTrackingState(facts: FactTable, today: Day): TrackingState
   if (pregnancy) return { mode: 'pregnant', pregnancy: getPregnancyProgress(pregnancy, today) };
   if (isPaused(facts, today)) return { mode: 'paused' };
   const outlook = deriveOutlook(facts, today);
-  return outlook ? { mode: 'cycle', outlook } : { mode: 'no_cycle' };
+  if (!outlook) return { mode: 'no_cycle' };
+  if (hasPositivePregnancyTest(facts, outlook.cycle, today)) {
+    return { mode: 'cycle', outlook: { ...outlook, nextPeriod: null } };
+  }
+  return { mode: 'cycle', outlook };
 }
 
 export function deriveDailyStatus(facts: FactTable, today: Day): DailyStatus {

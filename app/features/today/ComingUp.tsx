@@ -34,7 +34,7 @@ export function ComingUp({ outlook: { ovulation, nextPeriod } }: { outlook: Outl
         />
       }
     >
-      <ListSection footnote={change ? describePredictionChange(change) : undefined}>
+      <ListSection footnote={change && nextPeriod ? describePredictionChange(change) : undefined}>
         {ovulation && ovulation.day >= today && (
           <ListRow icon={CircleDot} label="Ovulation" {...describePrediction(ovulation, today)} />
         )}
