@@ -138,6 +138,11 @@ describe('a sync gap', () => {
     ).toEqual(['03-05']);
   });
 
+  test('is not marked during a break', () => {
+    const edits = [buildNightEdit('2026-03-01'), createSettingEdit('goal', 'paused')];
+    expect(listDates(edits, '2026-03-05', isSyncGap)).toEqual([]);
+  });
+
   test('is not counted from a deleted night', () => {
     const edits = [{ ...buildNightEdit('2026-02-01'), value: null }, buildNightEdit('2026-03-04')];
     expect(listDates(edits, '2026-03-05', isSyncGap)).toEqual([]);

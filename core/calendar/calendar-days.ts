@@ -28,7 +28,7 @@ export interface CalendarDay {
   pregnancyWeek: number | null;
   phase: Phase | null;
   ovulation: Ovulation | null;
-  /** The night is missing or insufficient. Last night is not missing until tomorrow. */
+  /** The night is insufficient or, before today and unless she is on a break, missing. */
   isSyncGap: boolean;
   log: DayLog;
 }
@@ -58,7 +58,8 @@ export function listCalendarDays(facts: FactTable, range: DayRange, today: Day):
   ]);
   const qualityByDay = new Map(listNights(facts, range).map(({ day, quality }) => [day, quality]));
   const pregnancy = getActivePregnancy(facts, today);
-  const expectedNights = { first: findFirstNightDay(facts) ?? Infinity, last: today - 1 };
+  const firstExpectedNight = isPaused(facts, today) ? null : findFirstNightDay(facts);
+  const expectedNights = { first: firstExpectedNight ?? Infinity, last: today - 1 };
 
   return listDays(range).map((day) => {
     const quality = qualityByDay.get(day);

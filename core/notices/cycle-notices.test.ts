@@ -93,12 +93,31 @@ describe('a long bleed', () => {
 });
 
 describe('without a logged period', () => {
+  const REJECTION = {
+    kind: 'periodRejection',
+    id: '2026-07-06',
+    value: { askAgainOn: '2026-07-08' },
+  };
+
+  test.each([
+    [13, []],
+    [14, ['missing_periods']],
+    [200, ['missing_periods']],
+  ])('%d days overdue raises %j when she has not answered', (overdueDays, codes) => {
+    expect(listCodesAfter(28 + overdueDays, REGULAR_CYCLES)).toEqual(codes);
+  });
+
   test.each([
     [59, []],
     [60, ['missing_periods']],
-    [200, ['missing_periods']],
-  ])('%d days overdue raises %j', (overdueDays, codes) => {
-    expect(listCodesAfter(28 + overdueDays, REGULAR_CYCLES)).toEqual(codes);
+  ])('%d days overdue raises %j when she said that it was late', (overdueDays, codes) => {
+    expect(listCodesAfter(28 + overdueDays, [...REGULAR_CYCLES, REJECTION])).toEqual(codes);
+  });
+
+  test('after time away, the question comes before advice to take a pregnancy test', () => {
+    expect(
+      listCodesAfter(28 + 37, [...REGULAR_CYCLES, createSettingEdit('goal', 'conceive')]),
+    ).toEqual(['missing_periods', 'pregnancy_test_due']);
   });
 
   test.each([

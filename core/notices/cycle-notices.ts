@@ -11,6 +11,7 @@ import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import type { Outlook } from '../fertility/outlook';
 import { getMedian } from '../nights/statistics';
+import { listRejections } from '../periods/period-confirmation';
 import { toIsoDate, type Day } from '../time/day';
 import { isDismissed } from './dismissal';
 import { SOURCES, type Notice } from './notice';
@@ -19,6 +20,7 @@ const USUAL_CYCLE_LENGTH = { min: 24, max: 38 };
 const MIN_UNUSUAL_CYCLE_COUNT = 3;
 const MAX_USUAL_BLEED_DAYS = 8;
 const NO_RECENT_PERIOD_DAYS = 90;
+const UNANSWERED_OVERDUE_DAYS = 14;
 
 /** Just under 2, because two shorter-than-usual cycles can also merge into one. */
 const UNLOGGED_PERIOD_LENGTH_RATIO = 1.75;
@@ -99,6 +101,13 @@ export function findLongBleedNotice(
   };
 }
 
+/** Only a rejected confirmation shows that an overdue period is late and not just unlogged. */
+function isPeriodLikelyUnlogged(facts: FactTable, outlook: Outlook, today: Day): boolean {
+  if (outlook.nextPeriod === null) return true;
+  const isUnanswered = listRejections(facts, outlook.cycle, today).length === 0;
+  return isUnanswered && today - outlook.periodDueDay >= UNANSWERED_OVERDUE_DAYS;
+}
+
 /** Asks about unlogged periods first, so coming back after months away raises no health notice. */
 export function findAbsentPeriodNotice(
   facts: FactTable,
@@ -112,7 +121,8 @@ export function findAbsentPeriodNotice(
     id: `missing_periods/${date}`,
     lastPeriodDay,
   };
-  if (outlook.nextPeriod === null && !isDismissed(facts, question)) return question;
+  if (isPeriodLikelyUnlogged(facts, outlook, today) && !isDismissed(facts, question))
+    return question;
 
   const dayCount = today - lastPeriodDay;
   if (dayCount < NO_RECENT_PERIOD_DAYS) return null;

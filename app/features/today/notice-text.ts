@@ -17,7 +17,7 @@ export function describeNotice(notice: Notice): { title: string; body: string } 
     case 'missing_periods':
       return {
         title: 'Are any periods missing?',
-        body: `The last one you logged began on ${formatDay(notice.lastPeriodDay, 'withYear')}. Add your latest, and your forecasts start again.`,
+        body: `The last one you logged began on ${formatDay(notice.lastPeriodDay, 'withYear')}. If you have had one since, add it to bring your forecasts up to date.`,
       };
     case 'no_recent_period':
       return {
