@@ -33,6 +33,14 @@ test.each([
   expect(getOpenCycleLength(buildHistory(lengths))).toBe(expected);
 });
 
+test.each([
+  [9, 31],
+  [10, 10],
+])('a period that she marks %d days after the last start gives %d', (length, expected) => {
+  const override = { kind: 'periodOverride', id: OPEN_CYCLE_DATE, value: 'period' };
+  expect(getOpenCycleLength(buildFactTable([override], buildHistory([length])))).toBe(expected);
+});
+
 describe('of a 28-day and a 60-day cycle', () => {
   const facts = buildHistory([28, 60]);
   const longCycleStart = toDay(OPEN_CYCLE_DATE) - 60;

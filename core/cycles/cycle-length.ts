@@ -3,7 +3,7 @@ import { getSetting } from '../facts/settings';
 import { getMedian } from '../nights/statistics';
 import { toIsoDate, type Day } from '../time/day';
 import type { CycleSpan } from './cycle';
-import { listCycleSpans } from './cycle-spans';
+import { listCycleSpans, MIN_CYCLE_LENGTH } from './cycle-spans';
 
 export const RECENT_CYCLE_COUNT = 6;
 
@@ -22,8 +22,10 @@ export function getCycleLength(span: ClosedCycleSpan): number {
 
 /** Whether a cycle enters her averages. */
 export function isCountedCycle<Span extends CycleSpan>(span: Span): span is Span & ClosedCycleSpan {
-  if (span.isExcluded || span.isPregnancy) return false;
-  return isClosedCycle(span) && getCycleLength(span) <= MAX_COUNTED_CYCLE_LENGTH;
+  if (span.isExcluded || span.isPregnancy || !isClosedCycle(span)) return false;
+  // Only an override starts a cycle sooner than MIN_CYCLE_LENGTH, which leaves no time to ovulate.
+  const length = getCycleLength(span);
+  return length >= MIN_CYCLE_LENGTH && length <= MAX_COUNTED_CYCLE_LENGTH;
 }
 
 /** Returns the last `count` counted cycles that ended before `day`, oldest first. */

@@ -1,6 +1,7 @@
 import type { Ovulation } from '../calendar/timeline';
 import type { CycleSpan } from '../cycles/cycle';
 import { isCountedCycle } from '../cycles/cycle-length';
+import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
 import { getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { formatDay, formatDayRange } from '../format/dates';
@@ -23,6 +24,7 @@ export function describeUncountedCycle(span: CycleSpan): string | null {
   if (span.isPregnancy) return 'Pregnancy, not in averages';
   if (span.end === null) return 'Current cycle';
   if (span.isExcluded) return 'Left out of averages';
+  if (span.end - span.start + 1 < MIN_CYCLE_LENGTH) return 'Very short, not in averages';
   return isCountedCycle(span) ? null : 'Long gap, not in averages';
 }
 

@@ -31,7 +31,12 @@ test.each([
     [buildConfirmedStartEdit('2026-03-01'), buildFlowEdit('2026-03-03')],
     '3 days',
   ],
-  ['one day of logged flow', [buildFlowEdit('2026-03-01')], '1 day'],
+  ['flow logged on the first day alone', [buildFlowEdit('2026-03-01')], 'Start only'],
+  [
+    'one day of flow and then none',
+    [buildFlowEdit('2026-03-01'), buildFlowEdit('2026-03-02', 'none')],
+    '1 day',
+  ],
 ])('the period length of %s', (_, edits, expected) => {
   expect(formatPeriodLength(listCycles(edits)[0])).toBe(expected);
 });

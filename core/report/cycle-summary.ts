@@ -9,7 +9,7 @@ export interface CycleSummary extends CycleSpan {
   /** Ends today while the cycle is open. */
   days: DayRange;
   length: number;
-  /** Null when she gave only the start date. */
+  /** Null when she logged only the first day, so that its end is unknown. */
   periodLength: number | null;
   window: DayRange | null;
   /** `window` ends today only because its later days have not happened yet. */
@@ -38,7 +38,8 @@ export function summarizeCycle(facts: FactTable, span: CycleSpan, today: Day): C
   const timeline = getObservedTimeline(facts, span, today);
   const ovulation = timeline.ovulations[0] ?? null;
   const window = timeline.phases.find(({ kind }) => kind === 'fertile') ?? null;
-  const isStartOnly = span.periodEnd === span.start && isFlowIntensityAssumed(facts, span.start);
+  const isStartOnly =
+    span.periodEnd === span.start && getValue(facts, 'flow', toIsoDate(span.start + 1)) === null;
   return {
     ...span,
     days,
