@@ -83,8 +83,8 @@ export function SleepWindowScreen({ navigation }: MainScreenProps<'SleepWindow'>
         </Stack>
       </Row>
       <Text variant="small" color="textMuted">
-        Your bracelet gets the new times at your next sync, and looks again at any recent nights
-        that fell short.
+        Your bracelet gets the new times as soon as it is nearby, and looks again at any recent
+        nights that fell short.
       </Text>
     </DetailScreen>
   );

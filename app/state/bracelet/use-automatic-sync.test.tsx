@@ -1,6 +1,7 @@
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
+import { createSettingEdit } from '../../../core/facts/settings';
 import { createBraceletSimulator } from '../../../dev/bracelet/bracelet-simulator';
 import { createBraceletPhone } from '../../../test/support/bracelet-phone';
 import { buildNight } from '../../../test/support/fact-builders';
@@ -48,6 +49,13 @@ it('syncs on a return to the foreground', async () => {
   notifyAppState('background');
   await returnWithNewNight();
   expect(phone.listNights()).toHaveLength(2);
+});
+
+it('sends a new sleep window at once', async () => {
+  const sleepWindow = { start: '04:00', end: '20:00' };
+  act(() => void phone.save(createSettingEdit('sleepWindow', sleepWindow)));
+  await waitForSync();
+  expect(simulator.getState().settings.sleepWindow).toEqual({ startMinute: 240, endMinute: 1200 });
 });
 
 describe.each(['inactive', 'background'])('after the %s state interrupts a sync', (status) => {

@@ -1,7 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'react-redux';
+import { getSetting } from '../../../core/facts/settings';
 import { usePorts } from '../../ports/ports-context';
+import { useAppSelector } from '../hooks';
 import type { AppStore } from '../store';
 import { selectBraceletSync } from './selectors';
 import { syncBracelet } from './sync-bracelet';
@@ -14,10 +16,14 @@ export const INTERRUPTION_COOLDOWN_MS = 60_000;
 
 const useAppStore = useStore.withTypes<AppStore>();
 
-/** Syncs on mount and whenever the app returns to the foreground. */
+/**
+ * Syncs on mount, on a return to the foreground, and when the sleep window changes, because the
+ * bracelet must recount its nights.
+ */
 export function useAutomaticSync(): void {
   const store = useAppStore();
   const { clock } = usePorts();
+  const { start, end } = useAppSelector(({ facts }) => getSetting(facts, 'sleepWindow'));
   useEffect(() => {
     let cooldownEnd = 0;
     const startSync = () => void store.dispatch(syncBracelet({ isAutomatic: true }));
@@ -30,5 +36,5 @@ export function useAutomaticSync(): void {
       }
     });
     return () => subscription.remove();
-  }, [store, clock]);
+  }, [store, clock, start, end]);
 }
