@@ -6,14 +6,13 @@ import type { AppStore } from './store';
 export function observeStore<Value>(
   store: AppStore,
   selectValue: (state: RootState) => Value,
-  listener: (value: Value) => void,
+  listener: (value: Value, previousValue: Value) => void,
 ): Unsubscribe {
-  let previous = selectValue(store.getState());
+  let value = selectValue(store.getState());
   return store.subscribe(() => {
-    const value = selectValue(store.getState());
-    if (value === previous) return;
-    previous = value;
-    listener(value);
+    const previousValue = value;
+    value = selectValue(store.getState());
+    if (value !== previousValue) listener(value, previousValue);
   });
 }
 

@@ -41,6 +41,12 @@ export async function signIn(phone: Phone, credentials: Credentials): Promise<vo
   await phone.tapButton('Sign in');
 }
 
+/** Signs in on a new phone to an account that has reminders on. */
+export async function restoreAccount(phone: Phone, credentials: Credentials): Promise<void> {
+  await signIn(phone, credentials);
+  await phone.tapDialogButton('Allow');
+}
+
 /** Ends on Pair bracelet, with the goal of conceiving, a 28-day cycle and reminders allowed. */
 export async function completeOnboarding(phone: Phone, lastPeriodDate: IsoDate): Promise<void> {
   await phone.chooseOption(/Trying to conceive/);

@@ -1,5 +1,10 @@
 import { expect } from '@playwright/test';
-import { readMailedCode, readScenarioCredentials, signIn } from '../../dev/driver/account-flows';
+import {
+  readMailedCode,
+  readScenarioCredentials,
+  restoreAccount,
+  signIn,
+} from '../../dev/driver/account-flows';
 import { test } from './fixtures';
 
 const NEW_PASSWORD = 'amber meadow compass';
@@ -12,7 +17,7 @@ test('a second phone that signs in shows the same data', async ({ phone, openSec
   await phone.waitForServer();
   const secondPhone = await openSecondPhone();
 
-  await signIn(secondPhone, await readScenarioCredentials(phone));
+  await restoreAccount(secondPhone, await readScenarioCredentials(phone));
 
   await expect(secondPhone.getHeading('Fertile')).toBeVisible();
   await expect(secondPhone.screen).toMatchAriaSnapshot(await phone.screen.ariaSnapshot());
@@ -49,7 +54,7 @@ test('deleting the account erases it from both phones and the server', async ({
   const credentials = await readScenarioCredentials(phone);
   const [{ id: accountId }] = await database.query('SELECT id FROM accounts');
   const secondPhone = await openSecondPhone();
-  await signIn(secondPhone, credentials);
+  await restoreAccount(secondPhone, credentials);
   await expect(secondPhone.getText('Cycle day 10')).toBeVisible();
   await secondPhone.setCondition('Airplane mode', true);
 

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
-import { readScenarioCredentials, signIn } from '../../dev/driver/account-flows';
+import { readScenarioCredentials, restoreAccount } from '../../dev/driver/account-flows';
 import { test } from './fixtures';
 import { buildSteadyScenario } from './histories';
 import { listServerValues } from './server-records';
 
-test('pregnancy mode shows the week, hides fertility and sends no period confirmation', async ({
+test('Pregnancy mode: Today shows the week, hides fertility and sends no period confirmation', async ({
   phone,
 }) => {
   // The last period was 60 days ago, and the next is predicted for tomorrow.
@@ -136,6 +136,17 @@ test.describe('60 days into a pregnancy', () => {
     expect(await phone.listFacts('goal')).toMatchObject([{ value: 'aware' }]);
   });
 
+  test('a double tap on Continue does not also end the pregnancy', async ({ phone }) => {
+    await phone.openTab('Settings');
+    await phone.tapButton(/^Goal/);
+    await phone.chooseOption(/Know my body/);
+
+    await phone.getButton('Continue').dblclick();
+
+    await phone.chooseOption('Rather not say');
+    expect(await phone.listFacts('pregnancy')).toMatchObject([{ value: { endedAt: null } }]);
+  });
+
   test('removing a pregnancy entered by mistake restores the cycle', async ({ phone }) => {
     await phone.tapButton('End pregnancy mode');
     await phone.tapButton('I turned this on by mistake');
@@ -162,7 +173,7 @@ test.describe('60 days into a pregnancy', () => {
     await phone.tapButton(/^This week/);
     await phone.setCondition('Airplane mode', true);
     const secondPhone = await openSecondPhone();
-    await signIn(secondPhone, await readScenarioCredentials(phone));
+    await restoreAccount(secondPhone, await readScenarioCredentials(phone));
     await secondPhone.openTab('Pregnancy');
     await endPregnancy(secondPhone);
     await secondPhone.waitForServer();

@@ -1,6 +1,7 @@
 import { createSettingEdit } from '../../../core/facts/settings';
 import {
   createAccount,
+  createConnectedPhone,
   createReadyPhone,
   flushPromises,
 } from '../../../test/support/connected-phone';
@@ -81,8 +82,17 @@ describe('with reminders on', () => {
     expect(notifier).toMatchObject({ isRegistered: false, scheduledReminders: [] });
   });
 
-  test('a second phone registers only after its own permission is granted', async () => {
+  test('a new phone requests its own permission once the account is restored', async () => {
     const { ports } = await createReadyPhone(backend, account);
+    expect(ports.notifier).toMatchObject({ isPermitted: true, isRegistered: true });
+  });
+
+  test('a new phone that was refused registers once the system settings allow it', async () => {
+    const newPhone = await createConnectedPhone(backend);
+    const { ports } = newPhone;
+    ports.notifier.promptAnswer = false;
+    await newPhone.signIn(account);
+    await newPhone.waitUntilIdle();
     expect(ports.notifier.isRegistered).toBe(false);
     ports.notifier.isPermitted = true;
     ports.clock.update();

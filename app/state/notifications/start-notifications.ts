@@ -4,8 +4,9 @@ import type { Ports } from '../../ports/ports';
 import type { Unsubscribe } from '../../ports/subscription';
 import { combineSubscriptions, observeStore } from '../observe-store';
 import type { RootState } from '../root-reducer';
-import { selectFacts, selectSubject } from '../selectors';
+import { selectFacts, selectPhase, selectSubject } from '../selectors';
 import type { AppStore } from '../store';
+import { enableNotifications } from './enable-notifications';
 import { permissionChanged, registrationChanged } from './notifications-slice';
 
 function selectAreRemindersActive({ facts, notifications }: RootState): boolean {
@@ -24,6 +25,12 @@ export function startNotifications(store: AppStore, { clock, notifier }: Ports):
     notifier
       .hasPermission()
       .then((hasPermission) => store.dispatch(permissionChanged(hasPermission)), ignoreFailure);
+  }
+
+  // A new phone restores `notificationsOn`, but the permission belongs to each phone.
+  function requestRestoredPermission(): void {
+    if (!getSetting(store.getState().facts, 'reminders').notificationsOn) return;
+    store.dispatch(enableNotifications()).catch(ignoreFailure);
   }
 
   function scheduleReminders(): void {
@@ -51,6 +58,9 @@ export function startNotifications(store: AppStore, { clock, notifier }: Ports):
   return combineSubscriptions([
     () => stopRegistration?.(),
     observeStore(store, selectSubject, checkPermission),
+    observeStore(store, selectPhase, (phase, previousPhase) => {
+      if (previousPhase === 'restoring' && phase === 'ready') requestRestoredPermission();
+    }),
     observeStore(store, selectAreRemindersActive, (isActive) =>
       isActive ? activateReminders() : deactivateReminders(),
     ),

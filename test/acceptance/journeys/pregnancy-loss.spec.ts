@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { readScenarioCredentials, signIn } from '../../../dev/driver/account-flows';
+import { readScenarioCredentials, restoreAccount } from '../../../dev/driver/account-flows';
 import { test } from '../fixtures';
 
 test('after a loss she takes a break and resumes on a new phone', async ({
@@ -29,7 +29,7 @@ test('after a loss she takes a break and resumes on a new phone', async ({
 
   const newPhone = await openSecondPhone();
   await test.step('the new phone restores the break and every night', async () => {
-    await signIn(newPhone, await readScenarioCredentials(phone));
+    await restoreAccount(newPhone, await readScenarioCredentials(phone));
     await expect(newPhone.getHeading('You’re taking a break')).toBeVisible();
     expect(await newPhone.listFacts('night')).toEqual(await phone.listFacts('night'));
   });
