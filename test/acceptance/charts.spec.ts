@@ -53,7 +53,7 @@ test.describe('with three closed cycles', () => {
     await phone.openTab('Charts');
   });
 
-  test('each swipe plots the adjacent cycle', async ({ phone }) => {
+  test('Charts navigation: each swipe plots the adjacent cycle', async ({ phone }) => {
     await expectPlottedCycle(phone, OPEN_CYCLE);
 
     for (const cycle of CLOSED_CYCLES) {
@@ -65,7 +65,7 @@ test.describe('with three closed cycles', () => {
     await expectPlottedCycle(phone, CLOSED_CYCLES[1]);
   });
 
-  test('the overlay aligns three cycles on cycle days', async ({ phone }) => {
+  test('Charts navigation: the overlay aligns three cycles on cycle days', async ({ phone }) => {
     await phone.chooseOption('3 cycles');
     await swipeRight(getChart(phone));
 

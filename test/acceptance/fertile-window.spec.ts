@@ -8,7 +8,7 @@ test.beforeEach(({ phone }) =>
   phone.loadScenario(buildSteadyScenario({ cycleLength: 30, cycleDay: 6 })),
 );
 
-test('pulse +3 bpm with HRV -8% opens the window before the fallback day', async ({
+test('Window opens: pulse +3 bpm with HRV -8% opens the window before the fallback day', async ({
   phone,
   database,
 }) => {
@@ -20,7 +20,10 @@ test('pulse +3 bpm with HRV -8% opens the window before the fallback day', async
   expect(await listServerCycles(database)).toMatchObject([{ fertile_start: '2026-05-13' }]);
 });
 
-test('a baseline night on the same day opens nothing', async ({ phone, database }) => {
+test('Window opens: a baseline night on the same day opens nothing', async ({
+  phone,
+  database,
+}) => {
   await phone.sleepNights(1, 'baseline');
   await phone.syncBracelet();
 
@@ -30,7 +33,7 @@ test('a baseline night on the same day opens nothing', async ({ phone, database 
   expect(await listServerCycles(database)).toMatchObject([{ fertile_start: null }]);
 });
 
-test('three nights at +0.25 °C confirm ovulation and close the window', async ({
+test('Window confirmed: three nights at +0.25 °C confirm ovulation and close the window', async ({
   phone,
   database,
 }) => {

@@ -7,7 +7,9 @@ const LAST_PERIOD_DATE = '2026-05-10';
 
 test.beforeEach(({ phone }) => signUp(phone));
 
-test('onboarding leads to pairing, then to a prompt to wear the bracelet', async ({ phone }) => {
+test('Empty app: onboarding leads to pairing, then to a prompt to wear the bracelet', async ({
+  phone,
+}) => {
   await completeOnboarding(phone, LAST_PERIOD_DATE);
   await expect(phone.getHeading('Pair bracelet')).toBeVisible();
   await expect(phone.getButton(/BR-00A1/)).toContainText('Battery 82%');
@@ -18,7 +20,9 @@ test('onboarding leads to pairing, then to a prompt to wear the bracelet', async
   await expect(phone.getText('Cycle day 3')).toBeVisible();
 });
 
-test('denied Bluetooth is explained, and can be granted through settings', async ({ phone }) => {
+test('Bluetooth denied: denied Bluetooth is explained, and can be granted through settings', async ({
+  phone,
+}) => {
   await phone.setCondition('Bluetooth denied', true);
   await completeOnboarding(phone, LAST_PERIOD_DATE);
   await expect(phone.getText(/sends its nights to this phone over Bluetooth/)).toBeVisible();
@@ -30,7 +34,7 @@ test('denied Bluetooth is explained, and can be granted through settings', async
   await expect(phone.getButton(/BR-00A1/)).toBeVisible();
 });
 
-test('the first sync stores three nights and its time', async ({ phone, database }) => {
+test('First sync: the first sync stores three nights and its time', async ({ phone, database }) => {
   await completeOnboarding(phone, LAST_PERIOD_DATE);
   await pairBracelet(phone);
   await phone.sleepNights(3);

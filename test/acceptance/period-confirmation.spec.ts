@@ -13,7 +13,7 @@ test.beforeEach(async ({ phone }) => {
   await phone.syncBracelet();
 });
 
-test('the push arrives at the reminder time, and confirming starts a cycle', async ({
+test('Period confirmed: the push arrives at the reminder time, and confirming starts a cycle', async ({
   phone,
   database,
 }) => {
@@ -32,7 +32,9 @@ test('the push arrives at the reminder time, and confirming starts a cycle', asy
   ]);
 });
 
-test('a rejected confirmation is asked again two days later', async ({ phone }) => {
+test('Period rejected: a rejected confirmation is asked again two days later', async ({
+  phone,
+}) => {
   await phone.tapButton('Not yet');
   await phone.sleepNights(1);
   await expect(phone.getText('Cycle day 30')).toBeVisible();

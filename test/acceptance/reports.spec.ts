@@ -39,7 +39,7 @@ test('History is empty until the first cycle closes', async ({ phone }) => {
   await expect(phone.getHeading('No finished cycles yet')).toBeVisible();
 });
 
-test('the CSV of a closed cycle reaches the share sheet with all nine parameters of every night', async ({
+test('Report export: the CSV of a closed cycle reaches the share sheet with all nine parameters of every night', async ({
   phone,
 }) => {
   await openCycleReport(phone);

@@ -6,7 +6,10 @@ import { listServerValues } from './server-records';
 
 test.beforeEach(({ phone }) => phone.loadScenario(buildSteadyScenario({ cycleDay: 6 })));
 
-test('a night of 3.2 hours is stored but does not count', async ({ phone, database }) => {
+test('Short night: a night of 3.2 hours is stored but does not count', async ({
+  phone,
+  database,
+}) => {
   await phone.sleepNights(1, 'short');
   await phone.syncBracelet();
 
@@ -16,7 +19,7 @@ test('a night of 3.2 hours is stored but does not count', async ({ phone, databa
     .toMatchObject({ nightDate: '2026-05-13', validHours: 3.2 });
 });
 
-test('a night of 3.2 hours leaves a gap in the chart', async ({ phone }) => {
+test('Short night: a night of 3.2 hours leaves a gap in the chart', async ({ phone }) => {
   await phone.sleepNights(1, 'short');
   await phone.sleepNights(2, 'baseline');
   await phone.syncBracelet();
@@ -29,7 +32,7 @@ test('a night of 3.2 hours leaves a gap in the chart', async ({ phone }) => {
   expect(await countLineSegments(phone)).toBe(2);
 });
 
-test('a sync in airplane mode updates Today, and uploads on reconnection', async ({
+test('Offline sync: a sync in airplane mode updates Today, and uploads on reconnection', async ({
   phone,
   database,
 }) => {
