@@ -45,7 +45,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     log: app.log,
   };
   const jobContext = { ...context, pool: jobPool };
-  const jobRunners: JobRunner[] = [];
+  let jobRunners: JobRunner[] = [];
 
   async function close(): Promise<void> {
     await Promise.all([app.close(), ...jobRunners.map((runner) => runner.stop())]);
@@ -56,9 +56,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     await migrateDatabases(pool, ledgerPool);
     await recordClusterId(pool);
     await applyDeletionLedger(context);
-    for (const group of createTaskGroups(jobContext)) {
-      jobRunners.push(await startJobRunner(jobContext, group));
-    }
+    jobRunners = createTaskGroups(jobContext).map((group) => startJobRunner(jobContext, group));
     await registerRoutes(app, context);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
     app.log.info({ url, pushServices: Object.keys(pushSenders) }, 'server started');

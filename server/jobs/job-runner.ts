@@ -1,5 +1,6 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { Logger, parseCronItems, run } from 'graphile-worker';
 import type { Context } from '../context';
 import { enqueueDueJobs } from './enqueue-jobs';
 import type { TaskGroup } from './tasks';
@@ -12,32 +13,61 @@ export interface JobRunner {
   stop(): Promise<void>;
 }
 
-export async function startJobRunner(context: Context, group: TaskGroup): Promise<JobRunner> {
-  let runner: Runner | null = await createRunner(context, group);
-  let isStopping = false;
+/**
+ * Works the queue, and replaces graphile-worker's runner after any database error, which version
+ * 0.17 may not survive: it caches a failed task lookup, and after a failed job completion it stops
+ * fetching without ever settling `runner.promise` or `runner.stop()`.
+ */
+export function startJobRunner(context: Context, group: TaskGroup): JobRunner {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const stopRequest = once(signal, 'abort');
 
-  // The runner shuts itself down when it loses its connection while it completes a job.
   async function superviseRunner(): Promise<void> {
-    while (!isStopping) {
+    while (!signal.aborted) {
       try {
-        runner ??= await createRunner(context, group);
-        await (isStopping ? runner.stop() : runner.promise);
+        await runQueue(context, group, stopRequest);
       } catch (error) {
-        context.log.error({ err: error }, 'job runner stopped');
+        context.log.error({ err: error }, 'job runner failed');
+        await Promise.race([sleep(RESTART_DELAY_MS), stopRequest]);
       }
-      runner = null;
-      if (!isStopping) await sleep(RESTART_DELAY_MS);
     }
   }
 
   const supervision = superviseRunner();
   return {
-    async stop() {
-      isStopping = true;
-      // stop() rejects if the runner is already shutting itself down.
-      await Promise.allSettled([runner?.stop(), supervision]);
+    stop() {
+      stopController.abort();
+      return supervision;
     },
   };
+}
+
+/** Resolves when the running jobs have ended after `stopRequest`. Rejects on a database error. */
+async function runQueue(
+  { pool }: Context,
+  { taskList, cronItems, concurrency }: TaskGroup,
+  stopRequest: Promise<unknown>,
+): Promise<void> {
+  const runner = await run({
+    pgPool: pool,
+    taskList,
+    concurrency,
+    parsedCronItems: parseCronItems(cronItems),
+    noHandleSignals: true,
+    logger: new Logger(() => () => undefined),
+    // A lost connection is an unhandled rejection without these two options, or with `localQueue`.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  });
+  const failure = new Promise<never>((_resolve, reject) => {
+    runner.events.on('worker:getJob:error', ({ error }) => reject(error));
+    runner.events.on('pool:fatalError', ({ error }) => reject(error));
+  });
+  try {
+    await Promise.race([failure, stopRequest, runner.promise]);
+  } finally {
+    await Promise.race([failure, runner.stop()]);
+  }
 }
 
 /** Does what the next minute's cron entry would, and resolves when no server has a job left. */
@@ -55,28 +85,4 @@ async function hasUnfinishedJobs({ pool }: Context): Promise<boolean> {
      WHERE attempts = 0 OR locked_at > now() - interval '30 seconds' LIMIT 1`,
   );
   return rowCount === 1;
-}
-
-function createRunner(
-  context: Context,
-  { taskList, cronItems, concurrency }: TaskGroup,
-): Promise<Runner> {
-  return run({
-    pgPool: context.pool,
-    taskList,
-    parsedCronItems: parseCronItems(cronItems),
-    noHandleSignals: true,
-    logger: new Logger(() => (level, message) => {
-      if (level === 'error') context.log.error(message);
-    }),
-    preset: {
-      worker: {
-        concurrentJobs: concurrency,
-        localQueue: { size: 2 * concurrency },
-        // Without batching, a lost connection during either step is an unhandled rejection.
-        completeJobBatchDelay: 0,
-        failJobBatchDelay: 0,
-      },
-    },
-  });
 }

@@ -6,6 +6,7 @@ import { buildNight } from '../support/fact-builders';
 import { startTestServer } from '../support/server';
 import { sendRequest } from '../support/server-api';
 import { spawnServerProcess } from '../support/server-process';
+import { waitUntil } from '../support/server-wait';
 import { SEED, selectSize } from './fault-scale';
 
 const WRITER_COUNT = 8;
@@ -26,14 +27,6 @@ afterEach(async () => {
   await serverProcess.kill('SIGKILL');
   await server.close();
 });
-
-async function waitUntil(description, isSatisfied) {
-  const deadline = Date.now() + 20_000;
-  while (!(await isSatisfied())) {
-    if (Date.now() > deadline) throw new Error(`timed out waiting until ${description}`);
-    await sleep(2);
-  }
-}
 
 /** Injects each fault after a random number of writes. Returns the acknowledged nights. */
 async function writeDuringFaults(faultCount, injectFault) {
