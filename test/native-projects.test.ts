@@ -1,5 +1,6 @@
 // Values that the native projects must share with the JavaScript, and that no compiler compares.
-import { readFileSync } from 'node:fs';
+import fontkit from '@cantoo/fontkit';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createBluetoothPermission } from '../adapters/bracelet/bluetooth-permission';
 import { createAndroidPermission } from '../adapters/push/android-permission';
 import appConfig from '../app.json';
@@ -36,6 +37,27 @@ test('Android creates the channel that FCM posts to', () => {
 
 test.each(Object.values(FONTS))('Info.plist registers %s', (fontName) => {
   expect(readText('ios/Morrow/Info.plist')).toContain(`<string>fonts/${fontName}.ttf</string>`);
+});
+
+// Android finds a font by its file name, and iOS by its PostScript name.
+test.each(Object.values(FONTS))('%s.ttf has the same PostScript name', (fontName) => {
+  const font = fontkit.create(readFileSync(`assets/fonts/${fontName}.ttf`));
+  expect(font.postscriptName).toBe(fontName);
+});
+
+test.each([
+  ['NSBluetoothAlwaysUsageDescription', 'react-native-ble-plx'],
+  ['NSFaceIDUsageDescription', '@sbaiahmed1/react-native-biometrics'],
+  ['NSPhotoLibraryUsageDescription', 'react-native-share'],
+])('Info.plist has %s, which %s requires', (key) => {
+  expect(readText('ios/Morrow/Info.plist')).toContain(`<key>${key}</key>`);
+});
+
+test('the Xcode project references exactly the files in ios/Morrow', () => {
+  const project = readText('ios/Morrow.xcodeproj/project.pbxproj');
+  const referencedNames = project.match(/(?<=path = "?Morrow\/)[^";]+/g);
+  const fileNames = readdirSync('ios/Morrow').filter((name) => !name.startsWith('.'));
+  expect(referencedNames.sort()).toEqual(fileNames.sort());
 });
 
 test.each(Object.entries(createAndroidResources()))(

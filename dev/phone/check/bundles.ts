@@ -12,6 +12,10 @@ import {
 const UNSHIPPED_SOURCE =
   /^(dev|test|server)\/|\.test\.tsx?$|node_modules\/(@notifee|msw|react-dom|react-native-web)\//;
 
+/** hermesc compiles a call to a missing built-in, and the linter does not read dependencies. */
+const UNSUPPORTED_CALL =
+  /(\.toSorted|Array\.fromAsync|AbortSignal\.(any|timeout)|Intl\.(PluralRules|Segmenter))\(/;
+
 async function buildBundle(entryFile: string, platform: PlatformName, bundleName: string) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${bundleName}.bundle`);
   await runReactNative('bundle', {
@@ -35,6 +39,8 @@ export async function checkReleaseBundle(platform: PlatformName): Promise<string
   assert(unshipped.length === 0, `${bundlePath} contains ${unshipped.join(', ')}`);
   const code = await readFile(bundlePath, 'utf8');
   assert(code.includes(SERVER_URL), `${bundlePath} does not contain MORROW_SERVER_URL`);
+  const unsupportedName = UNSUPPORTED_CALL.exec(code)?.[1];
+  assert(!unsupportedName, `${bundlePath} calls ${unsupportedName}, which Hermes lacks`);
 
   const bytecodePath = `${bundlePath}.hbc`;
   await runHermesCompiler(['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
