@@ -1,44 +1,13 @@
-import { normalizeName } from './text';
-
 // Excel translates TRUE and FALSE into the language of the computer that saves the file.
-const TRUE_WORDS = [
-  'true',
-  'yes',
-  'y',
-  'x',
-  '1',
-  '✓',
-  '✔',
-  'wahr',
-  'vrai',
-  'verdadero',
-  'verdadeiro',
-  'vero',
-  'waar',
-  'ja',
-  'oui',
-  'sí',
-];
-const FALSE_WORDS = [
-  'false',
-  'no',
-  'n',
-  '0',
-  'falsch',
-  'faux',
-  'falso',
-  'onwaar',
-  'nein',
-  'non',
-  'nee',
-];
-const BLANK_WORDS = ['', '–', '—', 'n/a', '#n/a', 'na', 'nan', 'null'];
+const TRUE_WORD = /^(?:true|yes|y|x|1|✓|✔\uFE0F?|✅|wahr|vrai|verdadei?ro|vero|waar|ja|oui|s[ií])$/;
+const FALSE_WORD = /^(?:false|no|n|0|falsch|faux|falso|onwaar|nein|non|nee)$/;
+const PLACEHOLDER = /^(?:[-–—_.]*|#?n\/?a|nan|null)$/i;
 
 /** Returns null for text that is neither. */
 export function parseBoolean(text: string): boolean | null {
-  const word = text.toLowerCase();
-  if (TRUE_WORDS.includes(word)) return true;
-  return FALSE_WORDS.includes(word) ? false : null;
+  const word = text.trim().toLowerCase();
+  if (TRUE_WORD.test(word)) return true;
+  return FALSE_WORD.test(word) ? false : null;
 }
 
 /** Reads "2", "2.0" and "2,00". Returns null for anything but a non-negative integer. */
@@ -48,5 +17,5 @@ export function parseLevel(text: string): number | null {
 
 /** Whether a cell is empty or holds a placeholder such as "-" or "n/a". */
 export function isBlankCell(text: string): boolean {
-  return text === '' || BLANK_WORDS.includes(normalizeName(text));
+  return PLACEHOLDER.test(text.trim());
 }

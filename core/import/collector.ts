@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { getFactKey, type FactEdit, type FactValue } from '../facts/fact';
+import { getFactDay, getFactKey, type FactEdit, type FactValue } from '../facts/fact';
 import {
   CERVICAL_FLUIDS,
   FLOWS,
@@ -64,7 +64,8 @@ export function createCollector(today: Day) {
   }
 
   function addEdit(edit: FactEdit): void {
-    if (isFutureObservation(edit, today)) {
+    const isFutureCycle = edit.kind === 'cycleExclusion' && getFactDay(edit) > today;
+    if (isFutureCycle || isFutureObservation(edit, today)) {
       skipItem('future_date', getEditLabel(edit), getEditDate(edit));
       return;
     }

@@ -1,4 +1,6 @@
+import { weakMapMemoize } from 'reselect';
 import type { IsoDate } from '../time/day';
+import { isBlankCell } from './cell-values';
 import {
   needsDateOrder,
   normalizeDateText,
@@ -8,6 +10,8 @@ import {
 } from './dates';
 import { ImportError } from './import-error';
 import { abbreviateText } from './text';
+
+const MAX_CACHED_DATE_COUNT = 20_000;
 
 export type DateParser = (text: string) => IsoDate | null;
 
@@ -32,15 +36,16 @@ interface Interpretation {
   dates: (IsoDate | null)[];
 }
 
-function countDistinctFields(dateTexts: string[], fieldIndex: number): number {
-  return new Set(dateTexts.map((text) => text.split(' ')[fieldIndex])).size;
+function getFieldRange(dateTexts: string[], fieldIndex: number): number {
+  const values = new Set(dateTexts.map((text) => Number(text.split(' ')[fieldIndex])));
+  return Math.max(...values) - Math.min(...values);
 }
 
 /** "25-03-30" is rare, so it is a candidate only when the last field varies more than the first. */
 function listCandidateOrders(dateTexts: string[]): DateOrder[] {
   const mayStartWithYear =
     dateTexts.every((text) => /^\d\d \d+ \d\d?$/.test(text)) &&
-    countDistinctFields(dateTexts, 2) > countDistinctFields(dateTexts, 0);
+    getFieldRange(dateTexts, 2) > getFieldRange(dateTexts, 0);
   return mayStartWithYear
     ? ['day-first', 'month-first', 'year-first']
     : ['day-first', 'month-first'];
@@ -53,9 +58,9 @@ function findAmbiguousIndex(interpretations: Interpretation[], dateTexts: string
   );
 }
 
-/** `spellings` maps each normalised date to its text in the file. */
-function resolveNumericDates(spellings: Map<string, string>, answer?: DateOrder) {
-  const dateTexts = [...spellings.keys()].filter(needsDateOrder);
+/** Reads all of `texts` in the one order that fits them, or else in `answer`. */
+function resolveNumericDates(texts: string[], answer?: DateOrder): (IsoDate | null)[] {
+  const dateTexts = texts.map(normalizeDateText);
   const candidates = listCandidateOrders(dateTexts).map((order) => ({
     order,
     dates: dateTexts.map((text) => parseOrderedDate(text, order)),
@@ -70,32 +75,45 @@ function resolveNumericDates(spellings: Map<string, string>, answer?: DateOrder)
   const ambiguousIndex = findAmbiguousIndex(choices, dateTexts);
   const isSettled = complete.length > 0 && ambiguousIndex === -1;
   const chosen = isSettled ? complete[0] : choices.find(({ order }) => order === answer);
-  if (chosen) return new Map(dateTexts.map((text, index) => [text, chosen.dates[index] ?? null]));
+  if (chosen) return chosen.dates;
 
   const exampleIndex = ambiguousIndex === -1 ? isReadable.indexOf(true) : ambiguousIndex;
   throw new AmbiguousDatesError({
-    example: abbreviateText(spellings.get(dateTexts[exampleIndex] ?? '') ?? ''),
+    example: abbreviateText(texts[exampleIndex] ?? ''),
     choices: choices.map(({ order, dates }) => ({ order, date: dates[exampleIndex] ?? null })),
   });
 }
 
 /**
- * Returns a parser for `texts`, which are all the dates of one file: a single 30/03 settles every
- * 01/04. Throws `AmbiguousDatesError` when they leave the order open and `answer` does not give it.
+ * Returns a parser for `texts`, which are all the dates of one file. A single 30/03 settles every
+ * 01/04, but not 01.04, which may come from another source. Throws `AmbiguousDatesError` when the
+ * dates leave the order open and `answer` does not give it.
  */
-export function createDateParser(texts: Iterable<string>, answer?: DateOrder): DateParser {
-  const dateTexts = new Map([...new Set(texts)].map((text) => [text, normalizeDateText(text)]));
-  const spellings = new Map([...dateTexts].map(([text, dateText]) => [dateText, text]));
-  spellings.delete('');
-
-  const dates = resolveNumericDates(spellings, answer);
-  for (const dateText of spellings.keys()) {
-    if (!dates.has(dateText)) dates.set(dateText, parseUnambiguousDate(dateText));
+export function createDateParser(texts: string[], answer?: DateOrder): DateParser {
+  const distinctTexts = [...new Set(texts)].filter((text) => !isBlankCell(text));
+  // Timestamps of one day differ as text, and are equal once normalised.
+  const parseCachedDate = weakMapMemoize(parseUnambiguousDate, { maxSize: MAX_CACHED_DATE_COUNT });
+  const dates = new Map<string, IsoDate | null>();
+  const textsBySeparator = new Map<string | undefined, string[]>();
+  for (const text of distinctTexts) {
+    const dateText = normalizeDateText(text);
+    if (needsDateOrder(dateText)) {
+      const separator = /\d(\D)/.exec(text)?.[1];
+      const group = textsBySeparator.get(separator) ?? [];
+      group.push(text);
+      textsBySeparator.set(separator, group);
+    } else {
+      dates.set(text, parseCachedDate(dateText));
+    }
+  }
+  for (const group of textsBySeparator.values()) {
+    const groupDates = resolveNumericDates(group, answer);
+    group.forEach((text, index) => dates.set(text, groupDates[index] ?? null));
   }
 
-  const [firstSpelling] = spellings.values();
-  if (firstSpelling !== undefined && [...dates.values()].every((date) => date === null)) {
-    throw new ImportError('unreadable_dates', `“${abbreviateText(firstSpelling)}”`);
+  const [firstText] = distinctTexts;
+  if (firstText !== undefined && [...dates.values()].every((date) => date === null)) {
+    throw new ImportError('unreadable_dates', `“${abbreviateText(firstText)}”`);
   }
-  return (text) => dates.get(dateTexts.get(text) ?? '') ?? null;
+  return (text) => dates.get(text) ?? null;
 }

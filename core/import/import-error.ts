@@ -5,6 +5,10 @@ const FAILURES = {
     title: 'This file is too large',
     advice: `Morrow reads files of up to ${MAX_FILE_MEGABYTES} MB. Check that you chose the right one.`,
   },
+  too_many_entries: {
+    title: 'This file has too many entries',
+    advice: 'It holds far more than a lifetime of tracking. Check that you chose the right file.',
+  },
   too_deep: {
     title: 'This file is nested too deeply',
     advice: `No supported export has more than ${MAX_JSON_DEPTH} levels. Check that you chose the right file.`,
@@ -30,6 +34,10 @@ const FAILURES = {
   unbalanced_quote: {
     title: 'A quotation mark is out of place',
     advice: 'Correct it, or save the file as CSV again from your spreadsheet app.',
+  },
+  several_tables: {
+    title: 'This file is not a single table',
+    advice: 'Keep one row of headings, with all the entries below it, and save the file again.',
   },
   unreadable_dates: {
     title: 'The dates couldn’t be read',

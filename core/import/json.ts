@@ -1,28 +1,27 @@
 import { ImportError } from './import-error';
-import { MAX_JSON_DEPTH } from './limits';
+import { MAX_JSON_DEPTH, MAX_VALUE_COUNT } from './limits';
 
 /** A bracket alone is not enough, because a spreadsheet's title may start with one. */
 export function isJsonText(text: string): boolean {
-  return /^\s*(?:\{\s*["}]|\[\s*[[{"\]])/.test(text);
+  return /^\s*(?:\{\s*["}]|\[\s*(?:[[{"\]]|\w+\s*,))/.test(text);
 }
 
-/** JSON.parse has no depth limit of its own, and would first allocate every level. */
-function assertJsonDepth(text: string): void {
+/** JSON.parse has no limits of its own, and would first allocate every level and value. */
+function assertJsonLimits(text: string): void {
   let depth = 0;
-  let isInString = false;
-  for (let index = 0; index < text.length; index++) {
-    const character = text[index];
-    if (character === '\\') index++;
-    else if (character === '"') isInString = !isInString;
-    else if (isInString) continue;
-    else if (character === '[' || character === '{') depth++;
+  let valueCount = 1;
+  const structure = text.replace(/\\./gs, '').replace(/"[^"]*"|[^"[\]{},]+/g, '');
+  for (const character of structure) {
+    if (character === '[' || character === '{') depth++;
     else if (character === ']' || character === '}') depth--;
+    else valueCount++;
     if (depth > MAX_JSON_DEPTH) throw new ImportError('too_deep');
+    if (valueCount > MAX_VALUE_COUNT) throw new ImportError('too_many_entries');
   }
 }
 
 export function parseJson(text: string): unknown {
-  assertJsonDepth(text);
+  assertJsonLimits(text);
   try {
     return JSON.parse(text);
   } catch {

@@ -5,7 +5,9 @@ import { abbreviateText } from './text';
 export const SKIP_REASONS = {
   unreadable_date: 'The date is missing or couldn’t be read',
   unreadable_value: 'The value couldn’t be read',
-  invalid_period_end: 'The end date doesn’t fit, so only the first day is used',
+  unknown_scale: 'The scale isn’t clear. Use the words spotting, light, medium and heavy',
+  quoted_row: 'This row is between quotation marks, so it was read as text',
+  invalid_period_end: 'The end doesn’t fit a period, so only the first day is used',
   future_date: 'The date is in the future',
   conflicting_value: 'The file has another value for the same day',
   existing_entry: 'Morrow has a different entry, which stays',

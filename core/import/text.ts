@@ -2,12 +2,12 @@ import { capitalizeText } from '../format/text';
 
 const MAX_LABEL_LENGTH = 80;
 
-/** Makes "Egg white.", "egg_white" and "EggWhite" equal. */
+/** Makes "Egg white.", "egg_white" and "EggWhite" equal, and ignores accents. */
 export function normalizeName(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\s_:?!-]|\.$/g, '');
+    .replace(/[\u0300-\u036F]|[\s_:?!-]|\.$/g, '');
 }
 
 /** Turns another app's identifiers into words: ("sex_life", "HighDrive") is "Sex life: high drive". */

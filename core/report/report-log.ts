@@ -12,6 +12,8 @@ export interface ReportOptions {
 
 export const DEFAULT_REPORT_OPTIONS: ReportOptions = { includesNotes: false, includesSex: false };
 
+export const ASSUMED_FLOW_LABEL = 'Period, amount not logged';
+
 export const LOG_FIELD_LABELS = {
   flow: 'Flow',
   ...CHOICE_TITLES,
@@ -41,7 +43,7 @@ export function listLogEntries(facts: FactTable, day: Day, options: ReportOption
   function getText(field: LogField): string | null {
     switch (field) {
       case 'flow':
-        if (isFlowIntensityAssumed(facts, day)) return 'Period, amount not logged';
+        if (isFlowIntensityAssumed(facts, day)) return ASSUMED_FLOW_LABEL;
         return log.flow && FLOW_LABELS[log.flow];
       case 'symptoms':
         return log.symptoms.map((symptom) => SYMPTOM_LABELS[symptom]).join(', ');

@@ -4,6 +4,7 @@ import { factSchema } from '../../facts/fact-schema';
 import type { Collector } from '../collector';
 import { ImportError } from '../import-error';
 import { formatNames } from '../text';
+import { parseRecords } from './json-records';
 import type { JsonReader } from './reader';
 
 const headerSchema = z.object({
@@ -13,12 +14,11 @@ const headerSchema = z.object({
 const bodySchema = z.object({ facts: z.array(z.unknown()) });
 const recordSchema = z.object({ kind: z.string(), id: z.string(), value: z.unknown() });
 
-function readRecord(json: unknown, collector: Collector): void {
-  const record = recordSchema.safeParse(json).data;
-  const fact = record && factSchema.safeParse({ ...record, stamp: 0 }).data;
+function readRecord(record: z.infer<typeof recordSchema>, collector: Collector): void {
+  const fact = factSchema.safeParse({ ...record, stamp: 0 }).data;
   // An export never holds a deletion or an import, and restoring one would change her entries.
   if (!fact || fact.value === null || fact.kind === 'importBatch') {
-    collector.skipItem('unreadable_value', record ? formatNames(record.kind, record.id) : 'Entry');
+    collector.skipItem('unreadable_value', formatNames(record.kind, record.id));
     return;
   }
   const { stamp, ...edit } = fact;
@@ -34,6 +34,7 @@ export const backupReader: JsonReader = {
     if (version > BACKUP_VERSION) throw new ImportError('newer_backup');
     const body = bodySchema.safeParse(json).data;
     if (!body) throw new ImportError('invalid_json');
-    for (const record of body.facts) readRecord(record, collector);
+    const records = parseRecords(body.facts, recordSchema, 'Entry', collector);
+    for (const record of records) readRecord(record, collector);
   },
 };

@@ -25,6 +25,11 @@ test('spotting does not replace period flow on the same day', () => {
   expect(previewFile(JSON.stringify([PERIOD, spotting])).days).toMatchObject([{ flow: 'light' }]);
 });
 
+test('a measurement without a value is listed with its date', () => {
+  const { skipped } = previewFile(JSON.stringify([PERIOD, { type: 'period', date: '2025-03-31' }]));
+  expect(skipped).toMatchObject([{ label: 'Period', dates: ['2025-03-31'] }]);
+});
+
 test('malformed measurements are counted and the rest are read', () => {
   expect(previewFile(JSON.stringify([{ type: 'period' }, null, PERIOD]))).toMatchObject({
     days: [{ flow: 'light' }],

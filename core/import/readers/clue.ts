@@ -39,7 +39,11 @@ const OBSERVATIONS: Record<string, Observation> = {
   'discharge/eggwhite': { kind: 'cervicalFluid', value: 'egg_white' },
 };
 
-const measurementSchema = z.object({ type: z.string(), date: z.string(), value: z.unknown() });
+const measurementSchema = z.object({
+  type: z.string(),
+  date: z.string(),
+  value: z.unknown().optional(),
+});
 const optionSchema = z.object({ option: z.string() });
 const selectionSchema = z.union([optionSchema, z.array(optionSchema).min(1)]);
 

@@ -3,7 +3,7 @@ import { isBlankCell, parseBoolean, parseLevel } from '../cell-values';
 import type { Collector } from '../collector';
 import { createDateParser } from '../date-parser';
 import { createFlow, createSymptom, type Observation } from '../observations';
-import { collectDistinctCells } from '../table';
+import { listColumnCells } from '../table';
 import { formatNames } from '../text';
 import { createExclusionOverrides } from './drip-exclusions';
 import type { TableReader } from './reader';
@@ -74,7 +74,7 @@ export const dripReader: TableReader = {
   canRead: (columns) =>
     columns.includes('date') && columns.some((column) => DRIP_COLUMN.test(column)),
   read(table, collector, dateOrder) {
-    const parseDate = createDateParser(collectDistinctCells(table, ['date']), dateOrder);
+    const parseDate = createDateParser(listColumnCells(table, 'date'), dateOrder);
     const excludedDates = new Set<IsoDate>();
     readDatedRows({ table, dateColumn: 'date', parseDate, collector }, (row, date) => {
       if (readRow(row, date, collector).isBleedingExcluded) excludedDates.add(date);

@@ -35,7 +35,9 @@ export const floTextSchema = z
   .string()
   .nullish()
   .transform((text) => text ?? '');
-export const floFlagSchema = z.union([z.boolean(), z.number(), z.stringbool()]).nullish();
+export const floFlagSchema = z
+  .union([z.boolean(), z.number(), z.stringbool(), z.literal('')])
+  .nullish();
 
 /** A logged event or, with `text`, a note. */
 export const floEventSchema = z.object({
@@ -43,7 +45,7 @@ export const floEventSchema = z.object({
   subcategory: floTextSchema,
   text: floTextSchema,
   local_date: floTextSchema,
-  date: z.string().catch(''),
+  date: floTextSchema.catch(''),
   deleted: floFlagSchema,
 });
 

@@ -45,6 +45,21 @@ test.each(['{"0":', '{"0": 9}'])(
   },
 );
 
+test('an unreadable level does not discard the other levels', () => {
+  const cycles = [{ period_start_date: '2025-03-30', period_intensity: '{"0": 3, "1": null}' }];
+  expect(previewOperationalData({ cycles }).days).toEqual([{ date: '2025-03-30', flow: 'heavy' }]);
+});
+
+test('an empty pregnant field does not discard the period', () => {
+  const cycles = [{ period_start_date: '2025-03-30', pregnant: '' }];
+  expect(previewOperationalData({ cycles }).days).toHaveLength(1);
+});
+
+test('a pregnant cycle in the future adds nothing', () => {
+  const cycles = [{ period_start_date: '2055-03-30', pregnant: true }];
+  expect(previewOperationalData({ cycles }).days).toEqual([]);
+});
+
 test('notes are read', () => {
   const notes = [{ date: '2025-03-30 00:00:00.0', text: 'Tired' }];
   expect(previewOperationalData({ notes })).toMatchObject({

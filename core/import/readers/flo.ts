@@ -3,7 +3,7 @@ import type { Collector } from '../collector';
 import { createDateParser, type DateParser } from '../date-parser';
 import { parseJson } from '../json';
 import { ASSUMED_FLOW, createFlow } from '../observations';
-import { expandPeriod } from '../period-range';
+import { countPeriodDays, expandPeriod } from '../period-range';
 import { formatNames } from '../text';
 import {
   floEventSchema,
@@ -37,7 +37,7 @@ const cycleSchema = z.object({
   period_intensity: z.unknown().optional(),
   pregnant: floFlagSchema,
 });
-const levelsSchema = z.record(z.string(), z.union([z.number(), z.string()]));
+const levelsSchema = z.record(z.string(), z.union([z.number(), z.string()]).catch(''));
 
 type Section = z.infer<typeof sectionSchema>;
 
@@ -67,7 +67,8 @@ function readCycle(
 
   const levels = parseLevels(cycle.period_intensity);
   let usedLevelCount = 0;
-  expandPeriod(start, parseDate(endText || startText), collector).forEach((date, offset) => {
+  const dayCount = countPeriodDays(start, parseDate(endText || startText));
+  expandPeriod(start, dayCount, collector).forEach((date, offset) => {
     const flow = FLOWS_BY_LEVEL.get(String(levels?.[offset]));
     if (flow) usedLevelCount++;
     collector.addObservation(date, flow ?? ASSUMED_FLOW);

@@ -2,31 +2,26 @@ import { CHOICE_LABELS } from '../../calendar/log-choices';
 import type { Flow } from '../../cycles/bleeds';
 import { CERVICAL_FLUIDS, FLOWS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../facts/fact-kinds';
 import { SYMPTOM_LABELS } from '../../format/log-labels';
+import { ASSUMED_FLOW_LABEL } from '../../report/report-log';
 import { ASSUMED_FLOW, createFlow, createSymptom, type Observation } from '../observations';
 import { normalizeName } from '../text';
-
-/** Normalised column names. Where a file has several of one list, the earliest in the list applies. */
-export const COLUMN_NAMES = {
-  date: 'date dates datetime date/time entrydate logdate perioddate datum fecha data timestamp day tag'.split(
-    ' ',
-  ),
-  start:
-    'periodstart periodstartdate periodstarted firstdayofperiod cyclestart startdate start started firstday from'.split(
-      ' ',
-    ),
-  end: 'periodend periodenddate periodended enddate end ended lastday to'.split(' '),
-  flow: 'flow periodflow menstrualflow flowlevel flowintensity flowtype bleeding bleed intensity period menstruation menses blutung periode flux règles flujo sangrado'.split(
-    ' ',
-  ),
-  note: 'notes note comments comment remarks memo notiz notizen bemerkung notas'.split(' '),
-};
 
 const FLOW_SYNONYMS: Record<Flow, string[]> = {
   none: ['no flow', 'no bleeding', 'no period', 'nothing', 'keine'],
   spotting: ['spot', 'spots', 's', 'light spotting', 'schmierblutung'],
-  light: ['l', 'low', 'very light', 'leicht', 'léger', 'ligero'],
+  light: ['l', 'low', 'lite', 'very light', 'v light', 'leicht', 'léger', 'ligero'],
   medium: ['m', 'med', 'moderate', 'normal', 'regular', 'mittel', 'moyen', 'medio'],
-  heavy: ['h', 'high', 'strong', 'very heavy', 'stark', 'abondant', 'abundante'],
+  heavy: [
+    'h',
+    'high',
+    'strong',
+    'very heavy',
+    'v heavy',
+    'super heavy',
+    'stark',
+    'abondant',
+    'abundante',
+  ],
 };
 
 /** Maps each of `values` and its synonyms, normalised, to its observation. */
@@ -55,14 +50,17 @@ function createTestVocabulary(kind: 'ovulationTest' | 'pregnancyTest') {
 
 export const FLOW_WORDS = createVocabulary(
   FLOWS,
-  (flow) => [`${flow} flow`, ...FLOW_SYNONYMS[flow]],
+  (flow) => [`${flow} flow`, `${flow} bleeding`, ...FLOW_SYNONYMS[flow]],
   createFlow,
 )
   .set('period', ASSUMED_FLOW)
-  .set('bleeding', ASSUMED_FLOW);
+  .set('bleeding', ASSUMED_FLOW)
+  .set('🩸', ASSUMED_FLOW)
+  .set(normalizeName(ASSUMED_FLOW_LABEL), ASSUMED_FLOW);
 
-/** Optional columns. The first name of each is the heading in our own CSV report. */
+/** Optional columns, including those of our own CSV report. The word "yes" stands for any mark. */
 export const LOG_COLUMNS = [
+  { names: ['spotting'], words: new Map([['yes', createFlow('spotting')]]) },
   { names: ['ovulationtest', 'opk', 'lhtest'], words: createTestVocabulary('ovulationTest') },
   { names: ['pregnancytest'], words: createTestVocabulary('pregnancyTest') },
   {

@@ -1,77 +1,79 @@
+import { CYCLE_LENGTH_LIMITS } from '../../facts/fact-kinds';
+import { getMedian } from '../../nights/statistics';
 import type { IsoDate } from '../../time/day';
 import { isBlankCell, parseBoolean, parseLevel } from '../cell-values';
 import type { Collector } from '../collector';
-import { createDateParser } from '../date-parser';
-import { ASSUMED_FLOW, createFlow, type Observation } from '../observations';
-import { expandPeriod } from '../period-range';
-import { collectDistinctCells, type Table } from '../table';
+import { createDateParser, type DateParser } from '../date-parser';
+import { ASSUMED_FLOW, type Observation } from '../observations';
+import { countPeriodDays, expandPeriod } from '../period-range';
+import { getCell, listColumnCells, type Table } from '../table';
 import { formatNames, normalizeName } from '../text';
 import type { TableReader } from './reader';
-import { COLUMN_NAMES, FLOW_WORDS, LOG_COLUMNS } from './spreadsheet-vocabulary';
+import { createFlowParser, type FlowParser, type FlowRole } from './spreadsheet-flow';
+import { findLayout, type Layout } from './spreadsheet-layout';
+import { LOG_COLUMNS } from './spreadsheet-vocabulary';
 import { readDatedRows, type Row } from './table-rows';
 
-const NO_FLOW = createFlow('none');
+/** Our own CSV report, like others, puts an apostrophe before text that looks like a formula. */
+const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
 
-/** Each is indexed by level. A longer scale could mean anything, such as the day of the period. */
-const FLOW_SCALES = [
-  [NO_FLOW, ASSUMED_FLOW],
-  [NO_FLOW, createFlow('light'), createFlow('medium'), createFlow('heavy')],
-];
-
-/** A row is either one day, or one period with a start and perhaps an end. */
-interface Layout {
-  rowType: 'day' | 'period';
-  date: string;
-  end?: string;
-  flow?: string;
+interface Sheet {
+  table: Table;
+  layout: Layout;
+  collector: Collector;
+  parseDate: DateParser;
+  flowParsers: Record<FlowRole, FlowParser>;
 }
 
-function findLayout(columns: string[]): Layout | null {
-  const findColumn = (names: string[]) => names.find((name) => columns.includes(name));
-  const date = findColumn(COLUMN_NAMES.date);
-  const flow = findColumn(COLUMN_NAMES.flow);
-  if (date && flow) return { rowType: 'day', date, flow };
-
-  const end = findColumn(COLUMN_NAMES.end);
-  const start = findColumn(COLUMN_NAMES.start);
-  // "Start" and "End" alone could head any list of events.
-  const isAboutPeriods = columns.some((column) => /period|cycle|flow/.test(column));
-  if (!start || !isAboutPeriods) return null;
-  // Beside a start date, "Period" numbers the rows.
-  return { rowType: 'period', date: start, end, flow: flow === 'period' ? undefined : flow };
+/** `text` is from the end or length column. Returns null if it is unreadable. */
+function parseDayCount({ layout, parseDate }: Sheet, start: IsoDate, text: string): number | null {
+  return layout.end
+    ? countPeriodDays(start, parseDate(text))
+    : parseLevel(text.replace(/ ?d(?:ays?)?$/i, ''));
 }
 
-/** `cells` are all the values of the flow column, which decide the scale of its numbers. */
-function createFlowParser(cells: Set<string>): (text: string) => Observation | undefined {
-  const levels = [...cells].map((cell) => parseLevel(cell) ?? 0);
-  const scale = FLOW_SCALES.find(({ length }) => levels.every((level) => level < length));
-  return (text) => {
-    const level = parseLevel(text);
-    if (level !== null) return scale?.[level];
-    const isBleeding = parseBoolean(text);
-    if (isBleeding !== null) return isBleeding ? ASSUMED_FLOW : NO_FLOW;
-    return FLOW_WORDS.get(normalizeName(text));
-  };
+/** "End" and "Length" can describe the whole cycle instead of its period. */
+function hasCycleRanges(sheet: Sheet): boolean {
+  const { table, layout, parseDate } = sheet;
+  const dayCounts = table.rows.flatMap(({ cells }) => {
+    const start = parseDate(getCell(table, cells, layout.date));
+    if (!start) return [];
+    return parseDayCount(sheet, start, getCell(table, cells, layout.end ?? layout.length)) ?? [];
+  });
+  return (getMedian(dayCounts) ?? 0) >= CYCLE_LENGTH_LIMITS.min;
 }
 
-function isYesNoColumn(table: Table, column: string): boolean {
-  if (!table.columns.includes(column)) return false;
-  const cells = [...collectDistinctCells(table, [column])];
-  return cells.every((cell) => isBlankCell(cell) || parseBoolean(cell) !== null);
+function takeFlows(sheet: Sheet, row: Row, date: IsoDate, role: FlowRole): Observation[] {
+  const text = row.takeCell(sheet.layout[role]);
+  if (isBlankCell(text)) return [];
+  const flows = sheet.flowParsers[role](text);
+  if (flows.length === 0) {
+    const reason = parseLevel(text) === null ? 'unreadable_value' : 'unknown_scale';
+    sheet.collector.skipItem(reason, formatNames(role, text), date);
+  }
+  return flows;
 }
 
-function readLogCells(row: Row, date: IsoDate, collector: Collector): void {
-  for (const column of COLUMN_NAMES.note) collector.addNote(date, row.takeText(column));
+function listRowFlows(sheet: Sheet, row: Row, date: IsoDate): Observation[] {
+  const statedFlows = takeFlows(sheet, row, date, 'flow');
+  const impliedFlows =
+    sheet.layout.rowType === 'period' ? [ASSUMED_FLOW] : takeFlows(sheet, row, date, 'period');
+  return statedFlows.length > 0 ? statedFlows : impliedFlows;
+}
+
+function readLogCells({ table, layout, collector }: Sheet, row: Row, date: IsoDate): void {
+  for (const column of layout.notes) {
+    collector.addNote(date, row.takeText(column).replace(FORMULA_ESCAPE, ''));
+  }
   for (const { names, words } of LOG_COLUMNS) {
-    for (const column of names) {
-      const cell = row.takeCell(column);
-      if (cell === '' || parseBoolean(cell) === false) continue;
-      for (const word of cell.split(/[,;]/).filter((text) => !isBlankCell(text))) {
-        const observation = words.get(normalizeName(word));
-        if (observation) collector.addObservation(date, observation);
-        else
-          collector.skipItem('unsupported', formatNames(row.getTitle(column), word.trim()), date);
-      }
+    const column = names.find((name) => table.columns.includes(name));
+    const cell = row.takeCell(column);
+    if (cell === '' || parseBoolean(cell) === false) continue;
+    const title = getCell(table, table.titles, column);
+    for (const word of cell.split(/[,;]/).filter((text) => !isBlankCell(text))) {
+      const observation = words.get(parseBoolean(word) ? 'yes' : normalizeName(word));
+      if (observation) collector.addObservation(date, observation);
+      else collector.skipItem('unsupported', formatNames(title, word.trim()), date);
     }
   }
 }
@@ -82,32 +84,28 @@ export const spreadsheetReader: TableReader = {
   read(table, collector, dateOrder) {
     const layout = findLayout(table.columns);
     if (!layout) throw new Error('table.columns must satisfy canRead');
-    const parseDate = createDateParser(
-      collectDistinctCells(table, [layout.date, layout.end]),
-      dateOrder,
-    );
-    const parseFlow = createFlowParser(collectDistinctCells(table, [layout.flow]));
-    const hasPeriodMarks = isYesNoColumn(table, 'period');
+    const dateTexts = [layout.date, layout.end].flatMap((column) => listColumnCells(table, column));
+    const parseDate = createDateParser(dateTexts, dateOrder);
+    const flowParsers = {
+      flow: createFlowParser(table, layout, 'flow'),
+      period: createFlowParser(table, layout, 'period'),
+    };
+    const sheet = { table, layout, collector, parseDate, flowParsers };
+    const ignoresRanges = hasCycleRanges(sheet);
+
+    function listRangeDates(start: IsoDate, text: string): IsoDate[] {
+      if (isBlankCell(text)) return [start];
+      const dayCount = ignoresRanges ? null : parseDayCount(sheet, start, text);
+      return expandPeriod(start, dayCount, collector);
+    }
 
     readDatedRows({ table, dateColumn: layout.date, parseDate, collector }, (row, date) => {
-      const flowText = row.takeCell(layout.flow);
-      const flow = parseFlow(flowText);
-      if (!flow && !isBlankCell(flowText)) {
-        collector.skipItem('unreadable_value', formatNames('Flow', flowText), date);
+      const flows = listRowFlows(sheet, row, date);
+      const rangeText = flows.length > 0 ? row.takeCell(layout.end ?? layout.length) : '';
+      for (const flowDate of listRangeDates(date, rangeText)) {
+        for (const flow of flows) collector.addObservation(flowDate, flow);
       }
-      if (layout.rowType === 'period') {
-        const endText = row.takeCell(layout.end);
-        const dates = expandPeriod(
-          date,
-          isBlankCell(endText) ? date : parseDate(endText),
-          collector,
-        );
-        for (const periodDate of dates) collector.addObservation(periodDate, flow ?? ASSUMED_FLOW);
-      } else {
-        const isMarkedAsPeriod = hasPeriodMarks && parseBoolean(row.takeCell('period'));
-        if (flow || isMarkedAsPeriod) collector.addObservation(date, flow ?? ASSUMED_FLOW);
-      }
-      readLogCells(row, date, collector);
+      readLogCells(sheet, row, date);
     });
   },
 };
