@@ -7,7 +7,7 @@ import { createHttpServer, type LogStream } from './http/http-server';
 import { createRateLimiters } from './http/rate-limits';
 import { registerRoutes } from './http/routes';
 import { runDueJobs, startJobRunner, type JobRunner } from './jobs/job-runner';
-import { createTaskGroups } from './jobs/tasks';
+import { createTaskList } from './jobs/tasks';
 import { createMailer } from './mail/mailer';
 import type { Settings } from './settings';
 import { recordClusterId } from './sync/cursor';
@@ -33,7 +33,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const pool = createPool(settings.DATABASE_URL, 10, app.log);
   const ledgerPool = createPool(settings.DELETION_LEDGER_URL, 2, app.log);
   // Separate, so that a backlog of jobs cannot take the connections that requests need.
-  const jobPool = createPool(settings.DATABASE_URL, 10, app.log);
+  const jobPool = createPool(settings.DATABASE_URL, 6, app.log);
   const context: Context = {
     pool,
     ledgerPool,
@@ -45,10 +45,10 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     log: app.log,
   };
   const jobContext = { ...context, pool: jobPool };
-  let jobRunners: JobRunner[] = [];
+  let jobRunner: JobRunner | undefined;
 
   async function close(): Promise<void> {
-    await Promise.all([app.close(), ...jobRunners.map((runner) => runner.stop())]);
+    await Promise.all([app.close(), jobRunner?.stop()]);
     await Promise.all([pool.end(), ledgerPool.end(), jobPool.end()]);
   }
 
@@ -56,7 +56,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     await migrateDatabases(pool, ledgerPool);
     await recordClusterId(pool);
     await applyDeletionLedger(context);
-    jobRunners = createTaskGroups(jobContext).map((group) => startJobRunner(jobContext, group));
+    jobRunner = startJobRunner(jobContext, createTaskList(jobContext));
     await registerRoutes(app, context);
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
     app.log.info({ url, pushServices: Object.keys(pushSenders) }, 'server started');

@@ -1,3 +1,4 @@
+import { Pool } from 'pg';
 import { buildFlowEdit, buildNight, buildNightEdit } from '../../test/support/fact-builders';
 import { startTestServer } from '../../test/support/server';
 import {
@@ -5,6 +6,7 @@ import {
   signInInstallation,
   signUpInstallation,
 } from '../../test/support/server-accounts';
+import { enqueueDueJobs } from '../jobs/enqueue-jobs';
 
 let server;
 let phone;
@@ -51,16 +53,22 @@ test('empties every table', async () => {
   expect((await listTablesWithAccountRows()).withRows).toEqual([]);
 });
 
-test('removes queued jobs', async () => {
-  await server.database.query(
-    `SELECT graphile_worker.add_job(task, job_key => key, run_at => now() + interval '1 hour')
-     FROM (SELECT 'derive_account' AS task, id::text AS key FROM accounts
-       UNION SELECT 'send_reminder', id::text FROM reminders) AS jobs`,
+test('has no queued job to remove, because no job refers to an account', async () => {
+  const pool = new Pool({ connectionString: server.database.url, max: 1 });
+  // The open transaction hides the jobs from the running server, and is never committed.
+  await pool.query('BEGIN');
+  await enqueueDueJobs({ pool, clock: { now: () => Date.parse('2026-05-11T09:00Z') } });
+  const { rows: jobs } = await pool.query(
+    `SELECT task_identifier, key, payload
+     FROM graphile_worker.jobs
+       JOIN (SELECT id, payload FROM graphile_worker._private_jobs) AS payloads USING (id)
+     WHERE created_at = now() ORDER BY 1`,
   );
-  await deleteAccount();
-  expect(
-    await server.database.query('SELECT key FROM graphile_worker.jobs WHERE key IS NOT NULL'),
-  ).toEqual([]);
+  await pool.end();
+  expect(jobs).toEqual([
+    { task_identifier: 'derive_accounts', key: null, payload: {} },
+    { task_identifier: 'send_reminders', key: null, payload: {} },
+  ]);
 });
 
 test('tells a second phone on every route', async () => {

@@ -1,6 +1,5 @@
 import type { Context } from '../context';
 import { runInTransaction } from '../database/pool';
-import { removeAccountJobs } from '../jobs/enqueue-jobs';
 import { listUnerasedAccountIds, recordDeletion } from './deletion-ledger';
 import { computeKeyedHash } from './keys';
 
@@ -19,16 +18,13 @@ export async function applyDeletionLedger(context: Context): Promise<void> {
 
 function eraseAccountRows({ pool, keys, rateLimiters }: Context, accountId: string): Promise<void> {
   return runInTransaction(pool, async (client) => {
+    // Cascades to every table that references the account.
     const { rows } = await client.query<{ email: string }>(
-      'SELECT email FROM accounts WHERE id = $1 FOR UPDATE',
+      'DELETE FROM accounts WHERE id = $1 RETURNING email',
       [accountId],
     );
     const [account] = rows;
     if (!account) return;
-
-    await removeAccountJobs(client, accountId);
-    // Cascades to every table that references the account.
-    await client.query('DELETE FROM accounts WHERE id = $1', [accountId]);
 
     const emailHash = computeKeyedHash(keys, account.email);
     await client.query('DELETE FROM mailed_codes WHERE email_hash = $1', [emailHash]);

@@ -7,10 +7,14 @@ import { EMPTY_FACT_TABLE, putFacts, type FactTable } from '../../core/facts/fac
 import { LEARNED_CYCLE_COUNT } from '../../core/forecast/personal-model';
 import { toDay, toIsoDate, type Day } from '../../core/time/day';
 
-/** Also leaves out notes, which no rule reads. */
+// '0' is the byte after '/', so the keys of a kind run from 'kind/' to 'kind0'.
+
+/** Also leaves out notes, which no rule reads. The key ranges let the index skip both kinds. */
 export async function loadFactsWithoutNights(pool: Pool, accountId: string): Promise<FactTable> {
   const { rows } = await pool.query<{ fact: Fact }>(
-    "SELECT fact FROM facts WHERE account_id = $1 AND key NOT LIKE ALL ('{night/%,note/%}')",
+    `SELECT fact FROM facts WHERE account_id = $1 AND key < 'night/'
+     UNION ALL SELECT fact FROM facts WHERE account_id = $1 AND key >= 'night0' AND key < 'note/'
+     UNION ALL SELECT fact FROM facts WHERE account_id = $1 AND key >= 'note0'`,
     [accountId],
   );
   const facts = rows.map((row) => row.fact);
@@ -31,7 +35,6 @@ export async function loadNights(
   );
   // A baseline can come from the previous cycle.
   const [oldestSpan = firstSpan] = listSpansFromPrevious(facts, oldestLearnedSpan.start);
-  // '0' is the byte after '/', so 'night0' is the upper bound of the kind.
   const { rows } = await pool.query<{ fact: Fact }>(
     "SELECT fact FROM facts WHERE account_id = $1 AND key >= $2 AND key < 'night0'",
     [accountId, `night/${toIsoDate(oldestSpan.start)}`],

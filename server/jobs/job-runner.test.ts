@@ -48,7 +48,7 @@ test.each([
   // Jobs end at different times, so that some are completed after the cut.
   const count = ({ index }) => sleep(index * 20).then(() => finishedCount++);
 
-  runner = startJobRunner({ pool, log }, { concurrency: 8, taskList: { count }, cronItems: [] });
+  runner = startJobRunner({ pool, log }, { count });
 
   await waitUntil('every job has run', () => finishedCount >= JOB_COUNT);
   expect(finishedCount).toBe(JOB_COUNT);

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import { enqueueDueJobs } from './enqueue-jobs';
-import type { TaskGroup } from './tasks';
+import { CRON_ITEMS } from './tasks';
 
+const CONCURRENT_JOB_COUNT = 4;
 const RESTART_DELAY_MS = 1000;
 const DRAIN_POLL_INTERVAL_MS = 5;
 
@@ -18,7 +19,7 @@ export interface JobRunner {
  * 0.17 may not survive: it caches a failed task lookup, and after a failed job completion it stops
  * fetching without ever settling `runner.promise` or `runner.stop()`.
  */
-export function startJobRunner(context: Context, group: TaskGroup): JobRunner {
+export function startJobRunner(context: Context, taskList: TaskList): JobRunner {
   const stopController = new AbortController();
   const { signal } = stopController;
   const stopRequest = once(signal, 'abort');
@@ -26,7 +27,7 @@ export function startJobRunner(context: Context, group: TaskGroup): JobRunner {
   async function superviseRunner(): Promise<void> {
     while (!signal.aborted) {
       try {
-        await runQueue(context, group, stopRequest);
+        await runQueue(context, taskList, stopRequest);
       } catch (error) {
         context.log.error({ err: error }, 'job runner failed');
         await Promise.race([sleep(RESTART_DELAY_MS), stopRequest]);
@@ -46,14 +47,14 @@ export function startJobRunner(context: Context, group: TaskGroup): JobRunner {
 /** Resolves when the running jobs have ended after `stopRequest`. Rejects on a database error. */
 async function runQueue(
   { pool }: Context,
-  { taskList, cronItems, concurrency }: TaskGroup,
+  taskList: TaskList,
   stopRequest: Promise<unknown>,
 ): Promise<void> {
   const runner = await run({
     pgPool: pool,
     taskList,
-    concurrency,
-    parsedCronItems: parseCronItems(cronItems),
+    concurrency: CONCURRENT_JOB_COUNT,
+    parsedCronItems: parseCronItems(CRON_ITEMS),
     noHandleSignals: true,
     logger: new Logger(() => () => undefined),
     // A lost connection is an unhandled rejection without these two options, or with `localQueue`.

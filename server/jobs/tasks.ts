@@ -1,47 +1,35 @@
-import type { CronItem, Job, Task, TaskList } from 'graphile-worker';
+import type { CronItem, Task, TaskList } from 'graphile-worker';
 import type { Context } from '../context';
-import { deriveAccount } from '../derivation/derive-account';
-import { sendReminder } from '../reminders/send-reminder';
+import { deriveDueAccounts } from '../derivation/derive-due-accounts';
+import { sendDueReminders } from '../reminders/send-reminders';
 import { enqueueDueJobs } from './enqueue-jobs';
 import { purgeExpiredRows } from './purge-expired-rows';
 
-export interface TaskGroup {
-  concurrency: number;
-  taskList: TaskList;
-  /** The queue runs each occurrence on one server only. */
-  cronItems: CronItem[];
-}
+/** The queue runs each occurrence on one server only. */
+export const CRON_ITEMS: CronItem[] = [
+  { task: 'enqueue_due_jobs', match: '* * * * *', options: { maxAttempts: 1, priority: -1 } },
+  { task: 'purge_expired_rows', match: '17 * * * *', options: { maxAttempts: 1 } },
+];
 
-export function createTaskGroups(context: Context): TaskGroup[] {
-  // The queue would store and log a thrown error's message, which can quote data. A failed job
-  // needs no retry from the queue: its row becomes due again when its lease ends.
-  function defineTask(runJob: (job: Job) => Promise<unknown>): Task {
+export function createTaskList(context: Context): TaskList {
+  // The queue would store a thrown error's message, which can quote data. A failed job needs no
+  // retry from the queue, because its rows become due again.
+  function defineTask(runJob: (context: Context) => Promise<unknown>): Task {
     return async (_payload, { job }) => {
-      await runJob(job).catch((error: unknown) => {
+      await runJob(context).catch((error: unknown) => {
         context.log.error({ err: error, task: job.task_identifier }, 'job failed');
       });
     };
   }
 
-  const networkBoundGroup: TaskGroup = {
-    concurrency: 50,
-    taskList: {
-      enqueue_due_jobs: defineTask(() => enqueueDueJobs(context)),
-      send_reminder: defineTask(({ key, payload }) =>
-        sendReminder(context, String(key), (payload as { attemptCount: number }).attemptCount),
-      ),
-    },
-    cronItems: [
-      { task: 'enqueue_due_jobs', match: '* * * * *', options: { maxAttempts: 1, priority: -1 } },
-    ],
+  return {
+    enqueue_due_jobs: defineTask(enqueueDueJobs),
+    purge_expired_rows: defineTask(purgeExpiredRows),
+    send_reminders: defineTask(sendDueReminders),
+    derive_accounts: defineTask(async () => {
+      await deriveDueAccounts(context);
+      // A reminder that was waiting for its derivation need not wait for the next minute too.
+      await sendDueReminders(context);
+    }),
   };
-  const cpuBoundGroup: TaskGroup = {
-    concurrency: 4,
-    taskList: {
-      derive_account: defineTask(({ key }) => deriveAccount(context, String(key))),
-      purge_expired_rows: defineTask(() => purgeExpiredRows(context)),
-    },
-    cronItems: [{ task: 'purge_expired_rows', match: '17 * * * *', options: { maxAttempts: 1 } }],
-  };
-  return [networkBoundGroup, cpuBoundGroup];
 }

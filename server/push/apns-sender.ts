@@ -21,7 +21,7 @@ export function createApnsSender(options: ApnsOptions): PushSender {
     ca: options.rootCertificates,
     token: { key: Buffer.from(options.privateKey), keyId: options.keyId, teamId: options.teamId },
     requestTimeout: options.timeoutMs ?? PUSH_TIMEOUT_MS,
-    // The library retries a 429 or 5xx with no delay; sendReminder retries with backoff instead.
+    // The library retries a 429 or 5xx with no delay; sendDueReminders retries with backoff instead.
     connectionRetryLimit: 0,
   });
 

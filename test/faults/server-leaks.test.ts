@@ -88,7 +88,7 @@ function findMarkers(output, markers) {
 
 test('the scenario reaches every failure that is logged', () => {
   expect(server.logLines.map((line) => JSON.parse(line).msg)).toEqual(
-    expect.arrayContaining(['request failed', 'job failed', 'push failed']),
+    expect.arrayContaining(['request failed', 'derivation failed', 'push failed']),
   );
 });
 

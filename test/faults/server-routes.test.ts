@@ -178,7 +178,7 @@ describe('bad input', () => {
     for (const body of fc.sample(anyBatches, FUZZ_OPTIONS)) await phone.request('POST /sync', body);
     await phone.uploadEdits([VALID_FACT]);
     await server.runDueJobs();
-    expect(server.logLines.filter((line) => line.includes('job failed'))).toEqual([]);
+    expect(server.logLines.filter((line) => /(job|derivation) failed/.test(line))).toEqual([]);
   });
 
   test.each(BODY_ROUTES)('a deeply nested body for $route is refused', async ({ route }) => {
