@@ -1,24 +1,29 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CalendarDay } from '../../../core/calendar/calendar-days';
 import type { Day } from '../../../core/time/day';
+import { useToday } from '../../state/hooks';
 import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/use-colors';
 import { DAY_MARKS, DayMarkIcon, MARK_SIZE } from './day-marks';
-import { DayBead, type BeadPhase } from './DayBead';
 import { describeDay } from './describe-day';
+import { getPhasePaint, PhaseShape, type PhaseType } from './PhaseShape';
 
-const BEAD_SIZE = 34;
+export const BAND_HEIGHT = 38;
+export const BAND_TOP = SPACE.xs;
+
+/** Two digits at this scale fill today's circle. Day Detail has the same facts at any text size. */
+export const MAX_GRID_FONT_SCALE = 1.3;
+
 const MAX_MARK_COUNT = 3;
-
-const SELECTED_PHASE: BeadPhase = { kind: 'period', isPredicted: false };
 
 interface DayCellProps {
   calendarDay: CalendarDay;
   dayOfMonth: number;
-  today: Day;
-  /** Part of a period that is being entered. */
+  /** The phase to paint, which for a selected day is not yet `calendarDay.phase`. */
+  phase: PhaseType | null;
   isSelected: boolean;
   isFocusable: boolean;
   onPress: (day: Day) => void;
@@ -27,33 +32,35 @@ interface DayCellProps {
 export function DayCell({
   calendarDay,
   dayOfMonth,
-  today,
+  phase,
   isSelected,
   isFocusable,
   onPress,
 }: DayCellProps) {
   const colors = useColors();
-  const { day, phase } = calendarDay;
-  const isToday = day === today;
+  const today = useToday();
+  const isToday = calendarDay.day === today;
+  const textColor = phase ? getPhasePaint(phase).text : 'text';
   const marks = DAY_MARKS.filter((mark) => mark.appliesTo(calendarDay)).slice(0, MAX_MARK_COUNT);
   const description = describeDay(calendarDay, today);
   return (
     <Touchable
       aria-label={isSelected ? `${description}, Selected` : description}
       tabIndex={isFocusable ? 0 : -1}
-      onPress={() => onPress(day)}
-      style={[
-        styles.cell,
-        isToday && { backgroundColor: colors.surface, borderColor: colors.text },
-        isSelected && { backgroundColor: colors.periodTint },
-      ]}
+      onPress={() => onPress(calendarDay.day)}
+      style={styles.cell}
     >
-      <DayBead
-        phase={isSelected ? SELECTED_PHASE : phase}
-        size={BEAD_SIZE}
-        label={dayOfMonth}
-        isBold={isToday}
-      />
+      <View style={styles.number}>
+        {phase?.kind === 'peak' && <PhaseShape phase={phase} style={StyleSheet.absoluteFill} />}
+        {isToday && <View style={[styles.todayCircle, { backgroundColor: colors.text }]} />}
+        <Text
+          variant={isToday ? 'bodyStrong' : 'body'}
+          color={isToday ? 'background' : textColor}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        >
+          {dayOfMonth}
+        </Text>
+      </View>
       <Row aria-hidden gap="xxs" style={styles.marks}>
         {marks.map((mark) => (
           <DayMarkIcon key={mark.label} mark={mark} />
@@ -64,13 +71,13 @@ export function DayCell({
 }
 
 const styles = StyleSheet.create({
-  cell: {
+  cell: { alignItems: 'center', gap: 3, paddingVertical: BAND_TOP },
+  number: {
+    width: BAND_HEIGHT,
+    height: BAND_HEIGHT,
     alignItems: 'center',
-    gap: SPACE.xxs,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: 'transparent',
+    justifyContent: 'center',
   },
+  todayCircle: { position: 'absolute', width: 30, height: 30, borderRadius: RADIUS.pill },
   marks: { height: MARK_SIZE },
 });

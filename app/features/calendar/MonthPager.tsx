@@ -9,8 +9,9 @@ import { Row, Stack } from '../../ui/layout';
 import { PagerHeader } from '../../ui/PagerHeader';
 import { Text } from '../../ui/Text';
 import { WindowedPager } from '../../ui/WindowedPager';
-import { MAX_GRID_FONT_SCALE } from './DayBead';
-import { MonthGrid, WEEK_HEIGHT } from './MonthGrid';
+import { MAX_GRID_FONT_SCALE } from './DayCell';
+import { MonthGrid } from './MonthGrid';
+import { WEEK_HEIGHT } from './WeekRow';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
