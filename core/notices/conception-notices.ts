@@ -59,16 +59,21 @@ export function findTestDueNotice(facts: FactTable, outlook: Outlook, today: Day
   };
 }
 
-/** The count restarts when a pregnancy ends. */
-export function findTryingDurationNotice(facts: FactTable, today: Day): Notice | null {
-  const profile = getProfile(facts);
-  if (!profile || getSetting(facts, 'goal') !== 'conceive') return null;
+/** The day from which her months of trying count. They restart when a pregnancy ends. */
+export function findTryingStart(facts: FactTable, today: Day): Day | null {
+  if (getSetting(facts, 'goal') !== 'conceive') return null;
   const tryingSince = getValue(facts, 'tryingSince', SINGLETON_ID);
   const start = Math.max(
     tryingSince ? toDay(tryingSince) : -Infinity,
     getLastPregnancyEnd(facts, today),
   );
-  if (start === -Infinity) return null;
+  return start === -Infinity ? null : start;
+}
+
+export function findTryingDurationNotice(facts: FactTable, today: Day): Notice | null {
+  const profile = getProfile(facts);
+  const start = findTryingStart(facts, today);
+  if (!profile || start === null) return null;
 
   const ageYears = countWholeMonths(toDay(profile.dateOfBirth), today) / 12;
   const thresholdMonths = ageYears >= 35 ? TRYING_MONTHS_FROM_AGE_35 : TRYING_MONTHS;

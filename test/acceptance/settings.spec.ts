@@ -40,6 +40,16 @@ test('a break hides the fertility status', async ({ phone }) => {
   await expect(phone.getText(/fertile/i)).toHaveCount(0);
 });
 
+test('months of trying before she joined count towards the check-up notice', async ({ phone }) => {
+  await phone.tapButton(/^Goal/);
+  await phone.chooseOption(/Trying to conceive/);
+  await phone.pickDate('Trying since', '2025-03-01');
+  await phone.tapButton('Save');
+  await phone.openTab('Today');
+
+  await expect(phone.getText(/^You have been trying for 14 months/)).toBeVisible();
+});
+
 test('a new date of birth reaches the server', async ({ phone, database }) => {
   await phone.tapButton(/^Profile/);
   await phone.pickDate('Date of birth', '1989-02-28');

@@ -14,6 +14,8 @@ import type { StartingGoal } from './goal-options';
 export interface OnboardingAnswers {
   goal: StartingGoal | null;
   birthDay: Day | null;
+  /** Null means today. */
+  tryingSince: Day | null;
   temperatureUnit: TemperatureUnit;
   cycleSettings: FactValue<'cycleSettings'>;
   /** Stays null when she doesn't remember. */
@@ -30,6 +32,7 @@ export interface StepProps {
 export const INITIAL_ANSWERS: OnboardingAnswers = {
   goal: null,
   birthDay: null,
+  tryingSince: null,
   temperatureUnit: DEFAULT_SETTINGS.temperatureUnit,
   cycleSettings: DEFAULT_SETTINGS.cycleSettings,
   lastPeriodDay: null,
@@ -41,7 +44,7 @@ function createTrackingEdits(facts: FactTable, answers: OnboardingAnswers, today
   const { goal, lastPeriodDay, pregnancyDating } = answers;
   if (goal === 'pregnant') return pregnancyDating ? createStartPregnancyEdits(pregnancyDating) : [];
   return [
-    ...createGoalEdits(facts, goal ?? DEFAULT_SETTINGS.goal, today),
+    ...createGoalEdits(facts, goal ?? DEFAULT_SETTINGS.goal, answers.tryingSince ?? today),
     createSettingEdit('cycleSettings', answers.cycleSettings),
     ...(lastPeriodDay === null ? [] : [createPeriodStartEdit(lastPeriodDay)]),
   ];

@@ -12,6 +12,7 @@ import type { StepProps } from './onboarding-answers';
 import { PregnancyDateFields } from './PregnancyDateFields';
 import { StepScreen } from './StepScreen';
 import { TemperatureUnitField } from './TemperatureUnitField';
+import { TryingSinceField } from './TryingSinceField';
 
 const MAX_DAYS_SINCE_PERIOD = 365;
 
@@ -45,6 +46,7 @@ export function GoalStep({ answers, onChange, onContinue }: StepProps) {
 }
 
 export function ProfileStep({ answers, onChange, onContinue }: StepProps) {
+  const today = useToday();
   return (
     <StepScreen
       stepNumber={2}
@@ -55,6 +57,12 @@ export function ProfileStep({ answers, onChange, onContinue }: StepProps) {
       }
     >
       <BirthDateField value={answers.birthDay} onChange={(birthDay) => onChange({ birthDay })} />
+      {answers.goal === 'conceive' && (
+        <TryingSinceField
+          value={answers.tryingSince ?? today}
+          onChange={(tryingSince) => onChange({ tryingSince })}
+        />
+      )}
       <TemperatureUnitField
         value={answers.temperatureUnit}
         onChange={(temperatureUnit) => onChange({ temperatureUnit })}

@@ -1,10 +1,14 @@
 import { useState } from 'react';
-import { createGoalEdits } from '../../../core/status/goal-edits';
+import type { FactEdit, FactValue } from '../../../core/facts/fact';
+import { createSettingEdit } from '../../../core/facts/settings';
+import { findTryingStart } from '../../../core/notices/conception-notices';
+import { createTryingSinceEdit } from '../../../core/status/goal-edits';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { OptionCards } from '../../ui/OptionCards';
+import { TryingSinceField } from '../onboarding/TryingSinceField';
 import { ALL_GOAL_OPTIONS } from './goal-options';
 import { useGoal } from './use-goal';
 
@@ -14,13 +18,20 @@ export function GoalScreen({ navigation }: MainScreenProps<'Goal'>) {
   const saveEdits = useSaveEdits();
   const currentGoal = useGoal();
   const [goal, setGoal] = useState(currentGoal);
+  const [tryingSince, setTryingSince] = useState(findTryingStart(facts, today) ?? today);
   const hasNextStep = (goal === 'pregnant') !== (currentGoal === 'pregnant');
 
+  function saveGoal(trackingGoal: FactValue<'goal'>) {
+    const edits: FactEdit[] = [createSettingEdit('goal', trackingGoal)];
+    if (trackingGoal === 'conceive') edits.push(createTryingSinceEdit(tryingSince));
+    if (saveEdits(edits)) navigation.goBack();
+  }
+
   function submitGoal() {
-    if (goal === currentGoal) navigation.goBack();
+    if (goal === 'pregnant' && currentGoal === 'pregnant') navigation.goBack();
     else if (goal === 'pregnant') navigation.replace('StartPregnancy');
     else if (currentGoal === 'pregnant') navigation.replace('EndPregnancy', { goal });
-    else if (saveEdits(createGoalEdits(facts, goal, today))) navigation.goBack();
+    else saveGoal(goal);
   }
 
   return (
@@ -30,6 +41,9 @@ export function GoalScreen({ navigation }: MainScreenProps<'Goal'>) {
       footer={<Button label={hasNextStep ? 'Continue' : 'Save'} onPress={submitGoal} />}
     >
       <OptionCards label="Goal" options={ALL_GOAL_OPTIONS} value={goal} onChange={setGoal} />
+      {goal === 'conceive' && !hasNextStep && (
+        <TryingSinceField value={tryingSince} onChange={setTryingSince} />
+      )}
     </DetailScreen>
   );
 }

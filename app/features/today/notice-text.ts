@@ -42,7 +42,7 @@ export function describeNotice(notice: Notice): { title: string; body: string } 
     case 'trying_duration':
       return {
         title: 'Support is there if you want it',
-        body: `You have been trying for ${notice.monthCount} months. At your age, a fertility check-up is usually offered after ${notice.thresholdMonths}. It doesn’t mean that anything is wrong.`,
+        body: `You have been trying for ${notice.monthCount} months. At your age, a fertility check-up is usually offered after ${notice.thresholdMonths} months. It doesn’t mean that anything is wrong.`,
       };
     case 'sleep_window':
       return {
