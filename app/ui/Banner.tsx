@@ -46,18 +46,17 @@ export function Banner({
   const look = TONES[tone];
   return (
     <Stack
+      gap="sm"
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[look.fill] }]}
     >
       {tone === 'error' && <Announcement message={title} isAlert />}
-      <Row gap="md" align="flex-start">
+      <Row align="flex-start">
         <View style={styles.icon}>
           <Icon icon={icon ?? look.icon} color={look.color} />
         </View>
-        <Stack gap="xs" fill>
+        <Stack fill>
           <Text variant="bodyStrong">{title}</Text>
-          {body !== undefined && <Text variant="small">{body}</Text>}
-          {children}
         </Stack>
         {onDismiss && (
           <View style={styles.dismiss}>
@@ -65,8 +64,10 @@ export function Banner({
           </View>
         )}
       </Row>
+      {body !== undefined && <Text variant="small">{body}</Text>}
+      {children}
       {actions.length > 0 && (
-        <Row gap="xs" wrap>
+        <Row gap="xs" wrap style={styles.actions}>
           {actions.map((action, index) => (
             <Button
               key={action.label}
@@ -84,5 +85,6 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { padding: SPACE.lg, borderRadius: RADIUS.lg },
   icon: { paddingTop: SPACE.xxs },
+  actions: { paddingTop: SPACE.xs },
   dismiss: { margin: -SPACE.md },
 });

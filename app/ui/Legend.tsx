@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './Text';
-import { SPACE } from './theme';
+import { SPACE, TYPE } from './theme';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
@@ -19,7 +19,10 @@ export function Legend({ entries }: { entries: LegendEntry[] }) {
     <Row role="list" aria-label="Legend" align="flex-start" wrap>
       {entries.map(({ label, swatch, value }) => (
         <Row key={label} role="listitem" accessible align="flex-start" style={{ width }}>
-          <View aria-hidden style={styles.swatch}>
+          <View
+            aria-hidden
+            style={[styles.swatch, { height: TYPE.caption.lineHeight * fontScale }]}
+          >
             {swatch}
           </View>
           <Text variant="caption" color="textMuted">
@@ -33,5 +36,5 @@ export function Legend({ entries }: { entries: LegendEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: SPACE.lg, height: SPACE.lg, alignItems: 'center', justifyContent: 'center' },
+  swatch: { width: SPACE.lg, alignItems: 'center', justifyContent: 'center' },
 });

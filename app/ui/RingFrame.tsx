@@ -14,11 +14,11 @@ interface RingFrameProps {
   children: ReactNode;
 }
 
-/** A ring with text in its centre. Large text moves below the ring. */
+/** A ring with text in its centre. Large text moves above the ring. */
 export function RingFrame({ drawing, children }: RingFrameProps) {
   const isLargeText = useIsLargeText();
   return (
-    <Stack align="center">
+    <Stack align="center" style={isLargeText && styles.reversed}>
       <View aria-hidden>
         <Svg width={RING_SIZE} height={RING_SIZE} viewBox={VIEW_BOX}>
           {drawing}
@@ -36,3 +36,5 @@ export function RingFrame({ drawing, children }: RingFrameProps) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ reversed: { flexDirection: 'column-reverse' } });

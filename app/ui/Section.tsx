@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface SectionProps {
   title: string;
-  /** A control at the end of the title row. */
-  action?: ReactNode;
+  /** A link at the end of the title row. */
+  action?: { label: string; onPress: () => void };
   children: ReactNode;
 }
 
@@ -16,9 +18,17 @@ export function Section({ title, action, children }: SectionProps) {
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {action}
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="label" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </Row>
       {children}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ action: { justifyContent: 'center' } });

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { minHeight: 80, textAlignVertical: 'top' },
 });

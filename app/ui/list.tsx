@@ -9,6 +9,7 @@ import { Text } from './Text';
 import { SPACE } from './theme';
 import { Touchable } from './Touchable';
 import { useColors } from './use-colors';
+import { useIsLargeText } from './use-is-large-text';
 
 interface ListSectionProps {
   title?: string;
@@ -52,9 +53,10 @@ interface RowContentProps {
 }
 
 function RowContent({ label, description, value, icon, isDestructive }: RowContentProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      {icon && !isLargeText && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <Stack gap="xxs" fill>
         <Row justify="space-between" wrap style={styles.labelAndValue}>
           <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>

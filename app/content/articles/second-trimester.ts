@@ -17,7 +17,7 @@ export const SECOND_TRIMESTER_ARTICLES: Article[] = [
   },
   {
     week: 16,
-    title: 'More blood, everywhere',
+    title: 'A busier circulation',
     summary: 'A stuffy nose and tender gums share the same cause.',
     size: 'about 10 cm, like an apple',
     body: 'By late pregnancy you will carry nearly half as much blood again as you did before. Together with your hormones, it swells the delicate linings of your nose and mouth, so congestion, small nosebleeds and bleeding gums are common. Keep brushing twice a day with a soft brush. Dental check-ups are safe, as long as the dentist knows that you are pregnant.',

@@ -23,7 +23,7 @@ export function ContentsSummary({
     <Stack>
       <TileGrid>
         <Tile icon={Droplet} label="Periods" value={String(summary.periods.length)} />
-        <Tile icon={CalendarDays} label="Days with data" value={String(summary.dayCount)} />
+        <Tile icon={CalendarDays} label="Days" value={String(summary.dayCount)} />
       </TileGrid>
       <ListSection footnote={footnote}>
         {rows.map(({ label, count }) => (

@@ -25,8 +25,7 @@ import { NightSection } from './NightSection';
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
 function summarizeLog(log: DayLog): string {
-  const lines = [listEntryLabels(log).join(' · '), ...log.notes.map(({ text }) => text)];
-  return lines.filter(Boolean).join('\n') || 'Add symptoms, a test, sex or a note';
+  return listEntryLabels(log).join(' · ') || 'Add symptoms, a test or sex';
 }
 
 export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetail'>) {
@@ -79,9 +78,9 @@ export function DayDetailScreen({ route, navigation }: MainScreenProps<'DayDetai
               onPress={() => navigation.navigate('Log', { day })}
             />
           </ListSection>
+          <NoteEditor drafts={drafts} />
           <NightSection day={day} />
           {getNight(facts, day)?.quality === 'valid' && <NightExclusionEditor day={day} />}
-          <NoteEditor drafts={drafts} />
         </>
       )}
     </DetailScreen>

@@ -1,4 +1,4 @@
-import Activity from 'lucide-react-native/icons/activity';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Moon from 'lucide-react-native/icons/moon';
 import { getSetting } from '../../../core/facts/settings';
 import { capitalizeText, formatCount } from '../../../core/format/text';
@@ -73,11 +73,7 @@ export function NightSection({ day }: { day: Day }) {
           />
         )}
         {stressLevel && (
-          <Tile
-            icon={Activity}
-            label={PARAMETERS.stress.label}
-            value={capitalizeText(stressLevel)}
-          />
+          <Tile icon={Gauge} label={PARAMETERS.stress.label} value={capitalizeText(stressLevel)} />
         )}
       </TileGrid>
     </Section>

@@ -16,7 +16,7 @@ export const BRACELET_FAILURE_TEXT: Record<
   permission_denied: {
     icon: BluetoothOff,
     title: 'Morrow needs Bluetooth',
-    body: 'Your bracelet sends its nights to this phone over Bluetooth, and has no other way to. Allow it in your phone’s settings, then come back.',
+    body: 'It is how your bracelet sends your nights to this phone. Allow it in your phone’s settings, then come back.',
   },
   bluetooth_off: {
     icon: BluetoothOff,

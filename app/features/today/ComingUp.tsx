@@ -6,7 +6,6 @@ import { findPredictionChange } from '../../../core/fertility/prediction-change'
 import { formatDay, formatDayRange } from '../../../core/format/dates';
 import type { Day } from '../../../core/time/day';
 import { useFacts, useToday } from '../../state/hooks';
-import { Button } from '../../ui/Button';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
 import { describePredictionChange } from './status-text';
@@ -25,14 +24,7 @@ export function ComingUp({ outlook: { ovulation, nextPeriod } }: { outlook: Outl
   return (
     <Section
       title="Coming up"
-      action={
-        <Button
-          size="small"
-          variant="plain"
-          label="Log period"
-          onPress={() => navigation.navigate('LogPeriod')}
-        />
-      }
+      action={{ label: 'Log period', onPress: () => navigation.navigate('LogPeriod') }}
     >
       <ListSection footnote={change && nextPeriod ? describePredictionChange(change) : undefined}>
         {ovulation && ovulation.day >= today && (

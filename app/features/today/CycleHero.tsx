@@ -13,7 +13,8 @@ import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 import { CycleRing } from './CycleRing';
 import { RingLegend } from './RingLegend';
-import { describeReason, FERTILITY_LABELS, STATUS_QUALIFIERS } from './status-text';
+import { FERTILITY_LABELS, STATUS_QUALIFIERS } from './status-text';
+import { StatusReason } from './StatusReason';
 
 const DISC_RADIUS = 101;
 
@@ -63,14 +64,7 @@ export function CycleHero({ outlook }: { outlook: Outlook }) {
         </RingFrame>
         <RingLegend />
       </Stack>
-      <Stack gap="xs">
-        <Text align="center">{describeReason(reason, today)}</Text>
-        {fertility === 'not_fertile' && (
-          <Text variant="small" color="textMuted" align="center">
-            This is an estimate, not contraception.
-          </Text>
-        )}
-      </Stack>
+      <StatusReason outlook={outlook} />
       <Row justify="center" wrap>
         <Button
           size="small"

@@ -3,7 +3,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import { NIGHT_EXCLUSION_LABELS } from '../../../core/format/log-labels';
 import { MIN_VALID_HOURS } from '../../../core/nights/nights';
 import type { NightSummary } from '../../../core/status/night-summary';
-import { Button } from '../../ui/Button';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -28,10 +27,7 @@ export function LastNight({ summary }: { summary: NightSummary | null }) {
   const { night, insufficientReason } = summary;
   const openDay = () => navigation.navigate('DayDetail', { day: night.day });
   return (
-    <Section
-      title="Last night"
-      action={<Button size="small" variant="plain" label="See all" onPress={openDay} />}
-    >
+    <Section title="Last night" action={{ label: 'See all', onPress: openDay }}>
       {insufficientReason ? (
         <ListSection>
           <ListRow

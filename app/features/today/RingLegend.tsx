@@ -9,7 +9,7 @@ import { PHASE_PAINTS } from './CycleRing';
 export function RingLegend() {
   const colors = useColors();
   return (
-    <Row aria-hidden gap="lg" justify="center" wrap style={styles.legend}>
+    <Row aria-hidden gap="md" justify="center" wrap style={styles.legend}>
       {PHASE_PAINTS.map(({ label, color }) => (
         <Row key={label} gap="xs">
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
@@ -18,6 +18,12 @@ export function RingLegend() {
           </Text>
         </Row>
       ))}
+      <Row gap="xs">
+        <View style={[styles.swatch, { borderWidth: 1, borderColor: colors.outline }]} />
+        <Text variant="caption" color="textMuted">
+          Expected
+        </Text>
+      </Row>
     </Row>
   );
 }

@@ -40,7 +40,7 @@ export function ChartCard({ view, controls, onOpenPoint, children }: ChartCardPr
   return (
     <Card style={styles.card}>
       {isPlotted && (
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           <ChartReadout view={view} x={x} onPress={onOpenPoint} />
           <IconButton
             icon={ZoomOut}

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getPrimaryValue } from '../../../core/charts/chart-data';
 import { formatParameterNumber } from '../../../core/format/parameters';
 import { PARAMETERS } from '../../../core/units/parameters';
@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsLargeText } from '../use-is-large-text';
 import type { ChartView } from './chart-view';
 
 interface ChartReadoutProps {
@@ -20,6 +21,7 @@ export function ChartReadout({
   x,
   onPress,
 }: ChartReadoutProps) {
+  const isLargeText = useIsLargeText();
   const value = getPrimaryValue(chart, x);
   const content = (
     <>
@@ -40,7 +42,7 @@ export function ChartReadout({
     </>
   );
   return (
-    <Stack role="status" aria-live="polite" fill>
+    <Stack role="status" aria-live="polite" fill style={isLargeText && styles.fullWidth}>
       {onPress ? (
         <Touchable onPress={() => onPress()}>{content}</Touchable>
       ) : (
@@ -49,3 +51,5 @@ export function ChartReadout({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { minWidth: '100%' } });

@@ -1,0 +1,20 @@
+import type { Outlook } from '../../../core/fertility/outlook';
+import { useToday } from '../../state/hooks';
+import { Stack } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { describeReason } from './status-text';
+
+/** Goes wherever the status is shown, so that "Not fertile" never appears without its caution. */
+export function StatusReason({ outlook: { fertility, reason } }: { outlook: Outlook }) {
+  const today = useToday();
+  return (
+    <Stack gap="xs">
+      <Text align="center">{describeReason(reason, today)}</Text>
+      {fertility === 'not_fertile' && (
+        <Text variant="small" color="textMuted" align="center">
+          This is an estimate, not contraception.
+        </Text>
+      )}
+    </Stack>
+  );
+}
