@@ -41,14 +41,27 @@ function getVariationFigure({ cycleLength }: CycleStatistics): Figure {
   return { label, value, caption: 'Longest minus shortest' };
 }
 
+/** A cycle without the bracelet must not read as a cycle without ovulation. */
+function getConfirmationFigure({
+  cycleCount,
+  recordedCount,
+  confirmedCount,
+}: CycleStatistics): Figure {
+  const label = 'Cycles confirmed';
+  if (recordedCount === 0) return { label, value: MISSING_VALUE, caption: 'Too few nights' };
+  const unrecordedCount = cycleCount - recordedCount;
+  return {
+    label,
+    value: `${confirmedCount} of ${recordedCount}`,
+    caption:
+      unrecordedCount > 0 ? `${unrecordedCount} more had too few nights` : 'By a temperature rise',
+  };
+}
+
 export function listClinicalFigures(statistics: CycleStatistics): Figure[] {
   return [
     ...listAverageFigures(statistics),
     getVariationFigure(statistics),
-    {
-      label: 'Cycles confirmed',
-      value: `${statistics.confirmedCount} of ${statistics.cycleCount}`,
-      caption: 'By a temperature rise',
-    },
+    getConfirmationFigure(statistics),
   ];
 }

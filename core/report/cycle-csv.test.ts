@@ -1,3 +1,4 @@
+import { parse } from 'csv-parse/sync';
 import { buildNightEdit } from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
 import {
@@ -18,11 +19,12 @@ const PRIVATE_EDITS = [
   { kind: 'sex', id: DATE, value: 'unprotected' },
 ];
 
-function exportRows(edits = [], options = {}) {
+function exportBytes(edits = [], options = {}) {
   const context = buildReportContext([...CYCLE_EDITS, ...edits], '2026-04-02', options);
-  return readCsv(createCycleCsv(context.facts, context.cycles[0], context.options));
+  return createCycleCsv(context.facts, context.cycles[0], context.options);
 }
 
+const exportRows = (edits, options) => readCsv(exportBytes(edits, options));
 const exportRow = (edits, options) => exportRows(edits, options).find((row) => row.Date === DATE);
 
 test('every night of the cycle is one row, and no other night is', () => {
@@ -92,6 +94,12 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t1', '\r1', '\n1', ' =1', '＝1', '
     expect(exportRow([buildNoteEdit(DATE, note)], { includesNotes: true }).Notes).toBe(`'${note}`);
   },
 );
+
+test.each([';', '\t'])('a reader that also splits at %j keeps a note in one cell', (separator) => {
+  const note = `a${separator}=1+1`;
+  const bytes = exportBytes([buildNoteEdit(DATE, note)], { includesNotes: true });
+  expect(parse(Buffer.from(bytes), { delimiter: [',', separator] }).flat()).toContain(note);
+});
 
 test('a note with quotes, line breaks and any script is unchanged', () => {
   const note = 'a, "b"\nżółć Привет 你好 مرحبا 😀';

@@ -22,6 +22,9 @@ const DECIMALS = 2;
 /** Papa Parse's default pattern misses multi-line text, leading spaces and full-width operators. */
 const FORMULA_PREFIX = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
+/** A spreadsheet app may also split at these, which would start an unescaped cell inside a note. */
+const OTHER_DELIMITERS = /[;\t]/;
+
 /** Papa Parse escapes strings only, so a numeric cell must stay a number. */
 type CsvColumn = [
   header: string,
@@ -76,6 +79,9 @@ export function createCycleCsv(
     const nightCells = columns.map(([, getCell]) => summary && getCell(summary));
     return [[toIsoDate(day), getCycleDay(cycle, day), ...nightCells, ...logCells]];
   });
-  const text = Papa.unparse([headers, ...rows], { escapeFormulae: FORMULA_PREFIX });
+  const text = Papa.unparse([headers, ...rows], {
+    escapeFormulae: FORMULA_PREFIX,
+    quotes: (cell) => OTHER_DELIMITERS.test(cell),
+  });
   return Buffer.from(`${Papa.BYTE_ORDER_MARK}${text}\r\n`, 'utf8');
 }

@@ -14,6 +14,8 @@ export interface Statistic {
 /** A statistic is null when no cycle has a value for it. */
 export interface CycleStatistics {
   cycleCount: number;
+  /** The cycles with enough nights to show a temperature rise. */
+  recordedCount: number;
   confirmedCount: number;
   cycleLength: Statistic | null;
   periodLength: Statistic | null;
@@ -41,6 +43,7 @@ export function computeCycleStatistics(summaries: readonly CycleSummary[]): Cycl
   );
   return {
     cycleCount: cycles.length,
+    recordedCount: cycles.filter(({ hasTooFewNights }) => !hasTooFewNights).length,
     confirmedCount: ovulationCycleDays.length,
     cycleLength: computeStatistic(cycles.map(({ length }) => length)),
     periodLength: computeStatistic(cycles.map(({ periodLength }) => periodLength)),

@@ -2,6 +2,7 @@ import { getCycleTimeline, type Ovulation, type Timeline } from '../calendar/tim
 import type { CycleSpan } from '../cycles/cycle';
 import { getCycleDay } from '../cycles/cycle-spans';
 import { getValue, type FactTable } from '../facts/fact-table';
+import { listUsableNights } from '../nights/nights';
 import { toIsoDate, type Day, type DayRange } from '../time/day';
 
 /** What happened in one cycle. It holds no prediction. */
@@ -17,6 +18,10 @@ export interface CycleSummary extends CycleSpan {
   ovulation: Ovulation | null;
   /** Null unless the cycle is closed and its ovulation is confirmed. */
   lutealLength: number | null;
+  /** Counted nights only. */
+  nightCount: number;
+  /** Its ovulation is unconfirmed and over half of its nights are missing, so it shows nothing. */
+  hasTooFewNights: boolean;
   timeline: Timeline;
 }
 
@@ -40,15 +45,19 @@ export function summarizeCycle(facts: FactTable, span: CycleSpan, today: Day): C
   const window = timeline.phases.find(({ kind }) => kind === 'fertile') ?? null;
   const isStartOnly =
     span.periodEnd === span.start && getValue(facts, 'flow', toIsoDate(span.start + 1)) === null;
+  const length = getCycleDay(span, days.last);
+  const nightCount = listUsableNights(facts, days).length;
   return {
     ...span,
     days,
-    length: getCycleDay(span, days.last),
+    length,
     periodLength: isStartOnly ? null : getCycleDay(span, span.periodEnd),
     window,
     isWindowOpen: ovulation === null && window?.last === today,
     ovulation,
     lutealLength: ovulation?.isConfirmed && span.end !== null ? span.end - ovulation.day : null,
+    nightCount,
+    hasTooFewNights: !ovulation?.isConfirmed && nightCount < length / 2,
     timeline,
   };
 }

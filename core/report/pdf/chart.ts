@@ -14,9 +14,9 @@ const VALUE_STEPS = [0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 const SERIES_ROLES: ChartSeries['role'][] = ['comparison', 'trend', 'primary'];
 
 export const SERIES_PAINTS = {
-  comparison: { stroke: COLORS.outline, strokeWidth: 0.4, dotDiameter: 1.1 },
+  comparison: { stroke: COLORS.outline, strokeWidth: 0.6, dotDiameter: 1.5 },
   trend: { stroke: COLORS.fertile, strokeWidth: 2.4, dotDiameter: 2.4 },
-  primary: { stroke: COLORS.accent, strokeWidth: 0.9, dotDiameter: 2.6 },
+  primary: { stroke: COLORS.accent, strokeWidth: 1.1, dotDiameter: 2.6 },
 };
 
 export const BASELINE_PAINT: Paint = { stroke: COLORS.textMuted, strokeWidth: 0.6, dash: [2, 2.5] };

@@ -1,10 +1,8 @@
 import { buildAnnotations } from '../../charts/annotations';
 import { isClosedCycle, isCountedCycle, MAX_COUNTED_CYCLE_LENGTH } from '../../cycles/cycle-length';
 import { getCycleDay } from '../../cycles/cycle-spans';
-import type { FactTable } from '../../facts/fact-table';
 import { formatDay } from '../../format/dates';
 import { formatCount } from '../../format/text';
-import { listUsableNights } from '../../nights/nights';
 import { getScaleDayCount } from '../cycle-beads';
 import { formatConfirmation, formatPeriodLength } from '../cycle-figures';
 import type { CycleSummary } from '../cycle-summary';
@@ -41,10 +39,11 @@ function drawCycleBar(page: PdfPage, cell: Box, cycle: CycleSummary, scaleDayCou
 function formatOvulation(cycle: CycleSummary): string {
   const { ovulation } = cycle;
   if (!ovulation) return MISSING_VALUE;
-  return `Day ${getCycleDay(cycle, ovulation.day)}, ${formatConfirmation(ovulation).toLowerCase()}`;
+  const status = cycle.hasTooFewNights ? 'too few nights' : formatConfirmation(ovulation);
+  return `Day ${getCycleDay(cycle, ovulation.day)}, ${status.toLowerCase()}`;
 }
 
-export function writeCycleTable(flow: PdfFlow, facts: FactTable, cycles: CycleSummary[]): void {
+export function writeCycleTable(flow: PdfFlow, cycles: CycleSummary[]): void {
   const scaleDayCount = getScaleDayCount(cycles.filter(isClosedCycle));
   const isUncounted = (cycle: CycleSummary) => !isCountedCycle(cycle);
   const columns: TableColumn<CycleSummary>[] = [
@@ -72,7 +71,7 @@ export function writeCycleTable(flow: PdfFlow, facts: FactTable, cycles: CycleSu
       label: 'Nights',
       width: 34,
       isNumeric: true,
-      formatCell: ({ days }) => String(listUsableNights(facts, days).length),
+      formatCell: ({ nightCount }) => String(nightCount),
     },
     { label: 'Ovulation estimate', width: 98, formatCell: formatOvulation },
     {

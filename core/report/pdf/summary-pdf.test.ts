@@ -2,7 +2,7 @@ import { buildFlowEdit } from '../../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../../test/support/ovulatory-cycles';
 import { buildNoteEdit, buildReportContext } from '../../../test/support/report-builders';
 import { readPdf } from '../../../test/support/report-readers';
-import { buildCycleEdits } from '../../../test/support/rule-builders';
+import { buildCycleEdits, buildNightEdits } from '../../../test/support/rule-builders';
 import { createCycleExclusionEdits } from '../../cycles/cycle-edits';
 import { toDay } from '../../time/day';
 import { listCycleSelections } from '../clinician-summary';
@@ -51,10 +51,24 @@ test('a cycle that she left out is listed, marked and not counted', async () => 
   expect(text).toContain('27–28 in 2 cycles');
 });
 
-test('cycles without nights are unconfirmed and have no chart', async () => {
+test('cycles without nights say so and have no chart', async () => {
   const { text } = await exportPdf(buildCycleEdits([28, 29], '2026-03-29'));
-  expect(text.match(/Day \d+, not confirmed/g)).toHaveLength(2);
+  expect(text.match(/Day \d+, too few nights/g)).toHaveLength(2);
+  expect(text).toContain('Cycles confirmed – Too few nights');
   expect(text).not.toContain('overlaid');
+});
+
+test('a cycle from before the bracelet does not count as unconfirmed', async () => {
+  const { text } = await exportPdf([buildFlowEdit('2025-12-04'), ...CYCLE_EDITS]);
+  expect(text).toContain('Cycles confirmed 3 of 3 1 more had too few nights');
+});
+
+test('a recorded cycle without a temperature rise counts as unconfirmed', async () => {
+  const { text } = await exportPdf([
+    ...CYCLE_EDITS,
+    ...buildNightEdits('2026-01-01', '2026-01-28'),
+  ]);
+  expect(text).toMatch(/Cycles confirmed 2 of 3.*Day \d+, not confirmed/);
 });
 
 test.each([

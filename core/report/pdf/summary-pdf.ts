@@ -21,7 +21,7 @@ import { TEXT_STYLES } from './pdf-style';
 import { createReportPdf, type PdfContext } from './report-document';
 
 const STATISTICS_NOTE =
-  'Figures are medians; ovulation day and luteal phase use confirmed cycles only.';
+  'Figures are medians; ovulation day and luteal phase use confirmed cycles only. Pregnancies, if any, are not listed.';
 
 /** The overlay shrinks so that, with 12 cycles, the method note still fits on the first page. */
 const METHOD_NOTE_HEIGHT = 44;
@@ -100,7 +100,7 @@ export function createSummaryPdf(
     .map((cycle) => ({ cycle, panel: createCyclePanel(context, cycle) }))
     .filter(({ panel }) => hasEnoughValues(panel.chart));
   return createReportPdf(context, header, (flow) => {
-    writeCycleTable(flow, context.facts, cycles);
+    writeCycleTable(flow, cycles);
     writeOverlay(
       flow,
       context,
