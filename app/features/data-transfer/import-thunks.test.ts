@@ -138,6 +138,14 @@ describe('a backup in a newly onboarded account', () => {
     expect(readValues()).toMatchObject(RESTORED_VALUES);
   });
 
+  test('it reaches her other phone whole', async () => {
+    const secondPhone = await openSecondPhone();
+    phone.dispatch(saveImport(BACKUP, true));
+    await phone.sync();
+    await secondPhone.sync();
+    expect(indexValues(Object.values(secondPhone.readFacts()))).toMatchObject(RESTORED_VALUES);
+  });
+
   test('it leaves the time zone and the pairing to the phone', () => {
     phone.dispatch(saveImport(BACKUP, true));
     expect(phone.getValue('timeZone')).toBe('Europe/London');
