@@ -3,15 +3,7 @@ function createTransformIgnorePatterns(packageNames) {
   return [`/node_modules/(?!(.*/node_modules/)?(${packageNames.join('|')})/)`];
 }
 
-const ESM_PACKAGES = [
-  '@exodus',
-  'jose',
-  'postgrator',
-  'until-async',
-  'rettime',
-  '@open-draft',
-  'cookie',
-];
+const ESM_PACKAGES = ['@exodus', 'postgrator', 'until-async', 'rettime', '@open-draft', 'cookie'];
 
 module.exports = {
   testTimeout: 30_000,

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import type { Instant } from '../core/time/zone';
 import type { Keys } from './accounts/keys';
+import type { Tokens } from './accounts/tokens';
 import type { RateLimiters } from './http/rate-limits';
 import type { Mailer } from './mail/mailer';
 import type { PushSenders } from './push/push-sender';
@@ -13,6 +14,7 @@ export interface Context {
   ledgerPool: Pool;
   clock: { now(): Instant };
   keys: Keys;
+  tokens: Tokens;
   mailer: Mailer;
   pushSenders: PushSenders;
   rateLimiters: RateLimiters;

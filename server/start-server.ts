@@ -1,5 +1,6 @@
 import { applyDeletionLedger } from './accounts/delete-account';
 import { deriveKeys } from './accounts/keys';
+import { createTokens } from './accounts/tokens';
 import type { Context } from './context';
 import { migrateDatabases } from './database/migrate';
 import { createPool } from './database/pool';
@@ -34,12 +35,14 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const ledgerPool = createPool(settings.DELETION_LEDGER_URL, 2, app.log);
   // Separate, so that a backlog of jobs cannot take the connections that requests need.
   const jobPool = createPool(settings.DATABASE_URL, 6, app.log);
+  const keys = deriveKeys(settings.TOKEN_SECRET);
   const context: Context = {
     pool,
     ledgerPool,
     clock,
     pushSenders,
-    keys: deriveKeys(settings.TOKEN_SECRET),
+    keys,
+    tokens: createTokens(keys, clock),
     mailer: createMailer(settings),
     rateLimiters: createRateLimiters(pool, settings),
     log: app.log,

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
 import { enforceRateLimit } from '../http/rate-limits';
 import { assertAccountNotDeleted } from './deletion-ledger';
-import { createAccessTokenVerifier, type AccessClaims } from './tokens';
+import type { AccessClaims } from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -18,14 +18,13 @@ declare module 'fastify' {
 
 /** Makes every route of `scope` require the access token of an active session. */
 export function authenticateRequests(scope: FastifyInstance, context: Context): void {
-  const verifyAccessToken = createAccessTokenVerifier(context);
   scope.decorateRequest('claims');
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ accessToken: [] }] };
   });
   scope.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const claims = token && verifyAccessToken(token);
+    const claims = token && context.tokens.access.verifyToken(token);
     if (!claims) {
       throw new ApiError('invalid_access_token', 'access token is missing, invalid or expired');
     }

@@ -6,7 +6,6 @@ import type { RoutePlugin } from '../http/route-plugin';
 import { deleteAccount } from './delete-account';
 import { assertAccountNotDeleted, isAccountDeleted } from './deletion-ledger';
 import { endSession, rotateSession } from './sessions';
-import { decryptRefreshToken } from './tokens';
 
 function createRefusal(): ApiError {
   return new ApiError('session_revoked', 'refreshToken is invalid, expired or revoked');
@@ -15,7 +14,7 @@ function createRefusal(): ApiError {
 /** The routes that a refresh token authorizes. */
 export const registerSessionRoutes: RoutePlugin = async (app, { context }) => {
   async function readClaims(refreshToken: string) {
-    const claims = await decryptRefreshToken(context, refreshToken);
+    const claims = context.tokens.refresh.verifyToken(refreshToken);
     if (claims) await enforceRateLimit(context.rateLimiters.syncBySession, claims.sessionId);
     return claims;
   }

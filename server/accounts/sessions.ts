@@ -4,12 +4,7 @@ import type { SessionResponse } from '../../core/api/auth';
 import type { Context } from '../context';
 import { runInTransaction, type Queryable } from '../database/pool';
 import { isAccountDeleted } from './deletion-ledger';
-import {
-  ACCESS_TOKEN_LIFETIME_SECONDS,
-  encryptRefreshToken,
-  signAccessToken,
-  type RefreshClaims,
-} from './tokens';
+import { ACCESS_TOKEN_LIFETIME_MS, type RefreshClaims } from './tokens';
 
 export async function createSession(
   context: Context,
@@ -80,12 +75,13 @@ async function recoverLostSession(context: Context, claims: RefreshClaims): Prom
   });
 }
 
-async function issueTokens(context: Context, claims: RefreshClaims): Promise<SessionResponse> {
+function issueTokens({ tokens }: Context, claims: RefreshClaims): SessionResponse {
+  const { accountId, sessionId, email } = claims;
   return {
-    subject: claims.accountId,
-    email: claims.email,
-    accessToken: signAccessToken(context, claims),
-    expiresInSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
-    refreshToken: await encryptRefreshToken(context, claims),
+    subject: accountId,
+    email,
+    accessToken: tokens.access.signToken({ accountId, sessionId }),
+    expiresInSeconds: ACCESS_TOKEN_LIFETIME_MS / 1000,
+    refreshToken: tokens.refresh.signToken(claims),
   };
 }

@@ -1,10 +1,9 @@
 import { createSigner, createVerifier } from 'fast-jwt';
-import { EncryptJWT, jwtDecrypt } from 'jose';
 import { MS_PER_DAY } from '../../core/time/day';
 import type { Instant } from '../../core/time/zone';
-import type { Context } from '../context';
+import type { Keys } from './keys';
 
-export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 export const REFRESH_TOKEN_LIFETIME_MS = 365 * MS_PER_DAY;
 
 export interface AccessClaims {
@@ -20,57 +19,36 @@ export interface RefreshClaims extends AccessClaims {
   signedInAt: Instant;
 }
 
-type TokenContext = Pick<Context, 'keys' | 'clock'>;
-
-export function signAccessToken({ keys, clock }: TokenContext, claims: AccessClaims): string {
-  const signPayload = createSigner({
-    key: keys.accessToken,
-    algorithm: 'HS256',
-    clockTimestamp: clock.now(),
-    expiresIn: ACCESS_TOKEN_LIFETIME_SECONDS * 1000,
-  });
-  return signPayload({ sub: claims.accountId, sid: claims.sessionId });
+interface Clock {
+  now(): Instant;
 }
 
-/**
- * The verifier returns null for a malformed, forged or expired token. It runs on every request, so
- * it uses fast-jwt, which is synchronous; jose would queue behind password hashes in the thread pool.
- */
-export function createAccessTokenVerifier({ keys, clock }: TokenContext) {
-  // The library reads the system clock, so expiry is checked below against `clock`.
-  const verifySignature = createVerifier({
-    key: keys.accessToken,
-    algorithms: ['HS256'],
-    ignoreExpiration: true,
-  });
-  return function verifyAccessToken(token: string): AccessClaims | null {
-    try {
-      const { sub, sid, exp }: { sub: string; sid: string; exp: number } = verifySignature(token);
-      return clock.now() < exp * 1000 ? { accountId: sub, sessionId: sid } : null;
-    } catch {
-      return null;
-    }
+export type Tokens = ReturnType<typeof createTokens>;
+
+export function createTokens(keys: Keys, clock: Clock) {
+  return {
+    access: createTokenCodec<AccessClaims>(keys.accessToken, ACCESS_TOKEN_LIFETIME_MS, clock),
+    refresh: createTokenCodec<RefreshClaims>(keys.refreshToken, REFRESH_TOKEN_LIFETIME_MS, clock),
   };
 }
 
-export function encryptRefreshToken({ keys, clock }: TokenContext, claims: RefreshClaims) {
-  return new EncryptJWT({ claims })
-    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
-    .setExpirationTime(new Date(clock.now() + REFRESH_TOKEN_LIFETIME_MS))
-    .encrypt(keys.refreshToken);
-}
+function createTokenCodec<Claims extends object>(key: Buffer, lifetimeMs: number, clock: Clock) {
+  const signPayload = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
+  // The library reads the system clock, so `exp` is set and checked here against `clock`.
+  const verifySignature = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  return {
+    signToken(claims: Claims): string {
+      return signPayload({ ...claims, exp: Math.floor((clock.now() + lifetimeMs) / 1000) });
+    },
 
-/** Resolves to null for a malformed, forged or expired token. */
-export function decryptRefreshToken(
-  { keys, clock }: TokenContext,
-  token: string,
-): Promise<RefreshClaims | null> {
-  return jwtDecrypt<{ claims: RefreshClaims }>(token, keys.refreshToken, {
-    keyManagementAlgorithms: ['dir'],
-    contentEncryptionAlgorithms: ['A256GCM'],
-    currentDate: new Date(clock.now()),
-  }).then(
-    ({ payload }) => payload.claims,
-    () => null,
-  );
+    /** Returns null for a malformed, forged or expired token. */
+    verifyToken(token: string): Claims | null {
+      try {
+        const claims: Claims & { exp: number } = verifySignature(token);
+        return clock.now() < claims.exp * 1000 ? claims : null;
+      } catch {
+        return null;
+      }
+    },
+  };
 }

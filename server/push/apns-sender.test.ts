@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createSecureServer } from 'node:http2';
 import { json as readJson } from 'node:stream/consumers';
-import { jwtVerify } from 'jose';
+import { createVerifier } from 'fast-jwt';
 import { generate as generateCertificate } from 'selfsigned';
 import { createApnsSender } from './apns-sender';
 
@@ -75,8 +75,9 @@ test('posts an alert that collapses on the reminder id', async () => {
 test('authorizes with an ES256 provider token', async () => {
   await (await createSenderWithReply({ status: 200 })).send(MESSAGE);
   const token = requests[0].headers.authorization.replace('bearer ', '');
-  expect(await jwtVerify(token, signingKeys.publicKey)).toMatchObject({
-    protectedHeader: { alg: 'ES256', kid: 'KEY1234567' },
+  const key = signingKeys.publicKey.export({ type: 'spki', format: 'pem' });
+  expect(createVerifier({ key, complete: true })(token)).toMatchObject({
+    header: { alg: 'ES256', kid: 'KEY1234567' },
     payload: { iss: 'TEAM123456', iat: expect.any(Number) },
   });
 });

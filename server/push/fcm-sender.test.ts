@@ -2,7 +2,7 @@ import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
-import { jwtVerify } from 'jose';
+import { createVerifier } from 'fast-jwt';
 import { createFcmSender } from './fcm-sender';
 
 const MESSAGE = {
@@ -71,7 +71,13 @@ describe('the OAuth token', () => {
   test('is requested with a signed assertion', async () => {
     await createSender().send(MESSAGE);
     const form = new URLSearchParams(handleToken.mock.lastCall[0].body);
-    expect((await jwtVerify(form.get('assertion'), signingKeys.publicKey)).payload).toMatchObject({
+    const key = signingKeys.publicKey.export({ type: 'spki', format: 'pem' });
+    const verifyAssertion = createVerifier({
+      key,
+      algorithms: ['RS256'],
+      requiredClaims: ['iat', 'exp'],
+    });
+    expect(verifyAssertion(form.get('assertion'))).toMatchObject({
       iss: 'sender@example.com',
       aud: `${url}/token`,
       scope: 'https://www.googleapis.com/auth/firebase.messaging',

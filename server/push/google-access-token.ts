@@ -1,5 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
-import { SignJWT } from 'jose';
+import { createSigner } from 'fast-jwt';
 import { z } from 'zod';
 
 const MESSAGING_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -19,23 +18,22 @@ const tokenResponseSchema = z.object({ access_token: z.string(), expires_in: z.n
 
 /** Gets OAuth tokens by the JWT bearer grant (RFC 7523). Concurrent callers share one request. */
 export function createAccessTokenCache(account: ServiceAccount, timeoutMs: number) {
-  const privateKey = createPrivateKey(account.private_key);
+  const signAssertion = createSigner({
+    key: account.private_key,
+    algorithm: 'RS256',
+    iss: account.client_email,
+    aud: account.token_uri,
+    expiresIn: '30m',
+  });
   let token: Promise<string> | null = null;
   let renewAt = 0;
 
   async function requestToken(): Promise<string> {
-    const assertion = await new SignJWT({ scope: MESSAGING_SCOPE })
-      .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-      .setIssuer(account.client_email)
-      .setAudience(account.token_uri)
-      .setIssuedAt()
-      .setExpirationTime('30m')
-      .sign(privateKey);
     const response = await fetch(account.token_uri, {
       method: 'POST',
       body: new URLSearchParams({
         grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
-        assertion,
+        assertion: signAssertion({ scope: MESSAGING_SCOPE }),
       }),
       signal: AbortSignal.timeout(timeoutMs),
     });

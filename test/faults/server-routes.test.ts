@@ -1,6 +1,6 @@
 // The routes come from the OpenAPI document, so a new route is covered without being listed here.
 import fc from 'fast-check';
-import { decodeJwt, UnsecuredJWT } from 'jose';
+import { createDecoder, createSigner } from 'fast-jwt';
 import { FACT_KINDS } from '../../core/facts/fact-kinds';
 import openApiDocument from '../../docs/openapi.json';
 import { buildFlowEdit, buildNight } from '../support/fact-builders';
@@ -39,12 +39,15 @@ beforeAll(async () => {
   await server.request('POST /auth/sign-out', { body: revoked });
 
   const { accessToken, refreshToken } = owner.getSession();
-  const unsignedToken = new UnsecuredJWT(decodeJwt(accessToken)).encode();
+  const removeSignature = (token) => createSigner({ algorithm: 'none' })(createDecoder()(token));
   invalidSessions = {
     missing: {},
     expired,
     revoked,
-    unsigned: { accessToken: unsignedToken, refreshToken: unsignedToken },
+    unsigned: {
+      accessToken: removeSignature(accessToken),
+      refreshToken: removeSignature(refreshToken),
+    },
     swapped: { accessToken: refreshToken, refreshToken: accessToken },
   };
 });
