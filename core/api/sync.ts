@@ -6,10 +6,16 @@ import { MAX_UPLOAD_BATCH_SIZE } from './limits';
 const batchSchema = z.array(z.unknown()).max(MAX_UPLOAD_BATCH_SIZE);
 
 /** POST /nights. Each item is a NightRecord. */
-export const uploadNightsRequestSchema = z.object({ nights: batchSchema });
+export const uploadNightsRequestSchema = z.object(
+  { nights: batchSchema },
+  'must be a JSON object with a nights array',
+);
 
 /** POST /sync. Each item is a Fact. */
-export const uploadFactsRequestSchema = z.object({ facts: batchSchema });
+export const uploadFactsRequestSchema = z.object(
+  { facts: batchSchema },
+  'must be a JSON object with a facts array',
+);
 
 const rejectionSchema = z.object({
   /** The record's index in the request. */

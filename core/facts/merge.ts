@@ -2,12 +2,16 @@ import stringify from 'fast-json-stable-stringify';
 import type { Instant } from '../time/zone';
 import type { Fact, FactEdit } from './fact';
 
-/** Sleep outside the sleep window adds to sleepMinutes only, so it breaks a validHours tie. */
-function compareNightLength(left: Fact, right: Fact): number {
+/**
+ * Sleep outside the sleep window adds to sleepMinutes only, so it breaks a validHours tie. Of two
+ * equally long readings, the one with more measurements wins.
+ */
+function compareNights(left: Fact, right: Fact): number {
   if (left.kind !== 'night' || right.kind !== 'night') return 0;
   return (
     (left.value?.validHours ?? 0) - (right.value?.validHours ?? 0) ||
-    (left.value?.sleepMinutes ?? 0) - (right.value?.sleepMinutes ?? 0)
+    (left.value?.sleepMinutes ?? 0) - (right.value?.sleepMinutes ?? 0) ||
+    Object.keys(left.value ?? {}).length - Object.keys(right.value ?? {}).length
   );
 }
 
@@ -17,7 +21,7 @@ function compareNightLength(left: Fact, right: Fact): number {
  */
 export function isNewerVersion(incoming: Fact, stored: Fact | undefined): boolean {
   if (!stored) return true;
-  const order = incoming.stamp - stored.stamp || compareNightLength(incoming, stored);
+  const order = incoming.stamp - stored.stamp || compareNights(incoming, stored);
   return order === 0 ? stringify(incoming) > stringify(stored) : order > 0;
 }
 

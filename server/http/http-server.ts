@@ -25,6 +25,9 @@ export function createHttpServer(settings: Settings, logStream?: LogStream): Fas
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: 16 * 1024,
     requestTimeout: 30_000,
+    // The default refuses the whole body, so one bad record would block its batch.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);

@@ -34,11 +34,30 @@ async function pullValues() {
 describe('POST /nights', () => {
   const partialNight = buildNight('2026-05-10', { validHours: 3 });
   const fullNight = buildNight('2026-05-10', { validHours: 7 });
+  const sparseNight = {
+    deviceId: 'BR-00A1',
+    nightDate: '2024-03-12',
+    pulseBpm: 58.4,
+    hrvMs: 46,
+    skinTempC: 35.12,
+    validHours: 6.8,
+  };
 
   test('stores a record with only the required fields', async () => {
     const night = { deviceId: 'BR-00A1', nightDate: '2024-03-12', validHours: 6.8 };
     await uploadNights(night);
     expect(await pullValues()).toEqual([night]);
+  });
+
+  test('stores the measurements that a record has', async () => {
+    await uploadNights(sparseNight);
+    expect(await pullValues()).toEqual([sparseNight]);
+  });
+
+  test('a repeat that lacks a measurement does not remove it', async () => {
+    await uploadNights(sparseNight);
+    await uploadNights({ ...sparseNight, pulseBpm: null });
+    expect(await pullValues()).toEqual([sparseNight]);
   });
 
   test('is idempotent', async () => {
@@ -70,6 +89,19 @@ describe('POST /nights', () => {
       { index: 2, code: 'invalid_record', field: '' },
     ]);
     expect(await pullValues()).toEqual([fullNight]);
+  });
+
+  test.each(['{"__proto__":{}}', '{"constructor":{"prototype":{}}}'])(
+    'the record %s does not block the rest',
+    async (record) => {
+      await phone.request('POST /nights', `{"nights":[${record},${JSON.stringify(fullNight)}]}`);
+      expect(await pullValues()).toEqual([fullNight]);
+    },
+  );
+
+  test('names the missing envelope of a bare array', async () => {
+    const { body } = await phone.request('POST /nights', [fullNight]);
+    expect(body.message).toBe('body: must be a JSON object with a nights array');
   });
 
   test('refuses an oversize batch', async () => {
