@@ -11,7 +11,6 @@ import { runDueJobs, startJobRunner, type JobRunner } from './jobs/job-runner';
 import { createTaskList } from './jobs/tasks';
 import { createMailer } from './mail/mailer';
 import type { Settings } from './settings';
-import { recordClusterId } from './sync/cursor';
 
 interface ServerOptions extends Pick<Context, 'clock' | 'pushSenders'> {
   settings: Settings;
@@ -57,7 +56,6 @@ export async function startServer(options: ServerOptions): Promise<Server> {
 
   try {
     await migrateDatabases(pool, ledgerPool);
-    await recordClusterId(pool);
     await applyDeletionLedger(context);
     jobRunner = startJobRunner(jobContext, createTaskList(jobContext));
     await registerRoutes(app, context);

@@ -40,7 +40,7 @@ async function listTablesWithAccountRows() {
   await query("DELETE FROM rate_limits WHERE key LIKE 'auth:%'");
   const tables = await query(
     `SELECT tablename AS name FROM pg_tables
-     WHERE schemaname = 'public' AND tablename NOT IN ('schema_version', 'sync_epoch')`,
+     WHERE schemaname = 'public' AND tablename <> 'schema_version'`,
   );
   const rowSets = await Promise.all(tables.map(({ name }) => query(`SELECT FROM ${name}`)));
   return { all: tables, withRows: tables.filter((_, index) => rowSets[index].length > 0) };

@@ -9,23 +9,15 @@ interface Cursor {
   version: number;
 }
 
-export async function recordClusterId(pool: Pool): Promise<void> {
-  await pool.query(
-    `UPDATE sync_epoch SET cluster_id = cluster.id
-     FROM (
-       SELECT system_identifier || '-' || left(pg_walfile_name(pg_current_wal_lsn()), 8) AS id
-       FROM pg_control_system()
-     ) AS cluster
-     WHERE cluster_id <> cluster.id`,
-  );
-}
-
 /** Returns the cursor that follows the account's latest write. */
 export async function getLatestCursor(pool: Pool, accountId: string): Promise<Cursor> {
   const { rows } = await pool.query<{ epoch: string; last_version: string }>({
     name: 'select-latest-cursor',
-    text: `SELECT left(md5(cluster_id || '-' || sync_epoch.tableoid), 12) AS epoch, last_version
-           FROM sync_epoch, accounts WHERE accounts.id = $1`,
+    // The name of a WAL file starts with the 8 digits of its timeline.
+    text: `SELECT last_version, left(md5(concat_ws('-',
+             system_identifier, left(pg_walfile_name(pg_current_wal_lsn()), 8), accounts.tableoid
+           )), 12) AS epoch
+           FROM accounts, pg_control_system() WHERE accounts.id = $1`,
     values: [accountId],
   });
   const [row] = rows;

@@ -47,10 +47,19 @@ export async function startTemporaryCluster() {
     '--no-locale',
   );
   const serverOptions = `-h 127.0.0.1 -p ${port} -k '' -c max_connections=300`;
-  runProgram(pgCtl, '--log=server.log', `--options=${serverOptions}`, 'start');
+  const startCluster = () =>
+    runProgram(pgCtl, '--log=server.log', `--options=${serverOptions}`, 'start');
+  startCluster();
 
   return {
     url: `postgres://morrow:${password}@127.0.0.1:${port}/postgres`,
+    /** Restarts the cluster as a standby and promotes it, which starts a new timeline. */
+    failOver() {
+      runProgram(pgCtl, '--mode=fast', 'stop');
+      writeFileSync(join(directory, 'data', 'standby.signal'), '');
+      startCluster();
+      runProgram(pgCtl, 'promote');
+    },
     stop() {
       runProgram(pgCtl, '--mode=immediate', 'stop');
       rmSync(directory, { recursive: true });

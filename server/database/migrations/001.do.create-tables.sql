@@ -58,10 +58,6 @@ CREATE TABLE facts (
 );
 CREATE INDEX facts_version ON facts (account_id, version);
 
--- One row; see server/sync/cursor.ts.
-CREATE TABLE sync_epoch (cluster_id text NOT NULL);
-INSERT INTO sync_epoch VALUES ('');
-
 CREATE TABLE cycles (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   start_date date NOT NULL,
