@@ -21,7 +21,7 @@ test('refuses to start without its secrets, naming each', async () => {
 test('refuses a deletion ledger in the main database', async () => {
   const environment = {
     ...server.environment,
-    DELETION_LEDGER_URL: server.environment.DATABASE_URL,
+    DELETION_LEDGER_URL: `${server.database.url}?application_name=ledger`,
   };
   await expect(spawnServerProcess(environment)).rejects.toThrow('DELETION_LEDGER_URL must differ');
 });

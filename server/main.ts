@@ -1,5 +1,6 @@
 // The production entry point.
 import closeWithGrace from 'close-with-grace';
+import { Client } from 'pg';
 import { serializeError } from './http/log-serializers';
 import { createPushSenders } from './push/push-senders';
 import { parseSettings } from './settings';
@@ -7,9 +8,16 @@ import { startServer } from './start-server';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
+function getDatabaseAddress(url: string): string {
+  const { host, port, database } = new Client(url);
+  return `${host}:${port}/${database}`;
+}
+
 async function main(): Promise<void> {
   const settings = parseSettings(process.env);
-  if (settings.DELETION_LEDGER_URL === settings.DATABASE_URL) {
+  if (
+    getDatabaseAddress(settings.DELETION_LEDGER_URL) === getDatabaseAddress(settings.DATABASE_URL)
+  ) {
     throw new Error('DELETION_LEDGER_URL must differ from DATABASE_URL, to survive its restore');
   }
   const pushSenders = createPushSenders(process.env);

@@ -5,13 +5,17 @@ import { startTestServer } from '../../test/support/server';
 const EMAIL = 'ada@example.com';
 const REQUEST_COUNT = 11;
 
-describe('when the SMTP server refuses mail', () => {
+describe.each([
+  [451, { code: 'internal_error' }],
+  [550, { code: 'invalid_request', field: 'email' }],
+])('when the SMTP server refuses the recipient with %i', (responseCode, expectedError) => {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onRcptTo: ({ address }, _session, callback) => callback(new Error(`${address} is refused`)),
+    onRcptTo: ({ address }, _session, callback) =>
+      callback(Object.assign(new Error(`${address} is refused`), { responseCode })),
   });
-  const statuses = [];
+  const errors = [];
   let server;
 
   beforeAll(async () => {
@@ -19,9 +23,9 @@ describe('when the SMTP server refuses mail', () => {
     await once(listener, 'listening');
     const environment = { SMTP_URL: `smtp://127.0.0.1:${listener.address().port}` };
     server = await startTestServer({ environment });
-    while (statuses.length < REQUEST_COUNT) {
+    while (errors.length < REQUEST_COUNT) {
       const options = { body: { email: EMAIL } };
-      statuses.push((await server.request('POST /auth/request-password-reset', options)).status);
+      errors.push((await server.request('POST /auth/request-password-reset', options)).body);
     }
   });
   afterAll(async () => {
@@ -30,7 +34,7 @@ describe('when the SMTP server refuses mail', () => {
   });
 
   test("each request fails without counting toward the address's daily limit", () => {
-    expect(statuses).toEqual(Array(REQUEST_COUNT).fill(500));
+    expect(errors).toMatchObject(Array(REQUEST_COUNT).fill(expectedError));
   });
 
   test('no code is stored', async () => {

@@ -1,8 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../core/api/limits';
 import type { Context } from '../context';
+import { ApiError } from '../http/api-error';
 import { enforceRateLimit } from '../http/rate-limits';
-import type { Mail } from '../mail/mailer';
+import { isAddressRefusal, type Mail } from '../mail/mailer';
 import { computeKeyedHash } from './keys';
 
 const MAX_ATTEMPTS = 5;
@@ -31,7 +32,10 @@ export async function mailCode(
   } catch (error) {
     // Retries during an SMTP outage must not use up the day's limit. No code is stored to guess.
     await mailByEmail.reward(emailHash);
-    throw error;
+    if (!isAddressRefusal(error)) throw error;
+    // An SMTP server that does not relay for this sender refuses every address in the same way.
+    context.log.warn({ err: error }, 'mail address refused');
+    throw new ApiError('invalid_request', 'email: cannot receive mail', { field: 'email' });
   }
   const expiresAt = new Date(context.clock.now() + CODE_LIFETIME_MINUTES * 60_000);
   await context.pool.query(

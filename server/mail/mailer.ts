@@ -15,6 +15,12 @@ export interface Mailer {
   sendMail(address: string, mail: Mail): Promise<void>;
 }
 
+/** Whether `sendMail` failed because the SMTP server permanently refused the address. */
+export function isAddressRefusal(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
 export function createMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { parseEnvironment, type Environment } from '../settings';
@@ -6,21 +7,34 @@ import { createFcmSender } from './fcm-sender';
 import { serviceAccountSchema } from './google-access-token';
 import type { PushSender, PushSenders } from './push-sender';
 
+/** A parser's own error can quote the file, which is a secret, so it is replaced. */
+function createKeyFileSchema<Key>(description: string, parseKey: (text: string) => Key) {
+  return z.string().transform((path, context) => {
+    try {
+      return parseKey(readFileSync(path, 'utf8'));
+    } catch {
+      context.addIssue(`must be the path of ${description}`);
+      return z.NEVER;
+    }
+  });
+}
+
 const apnsSettingsSchema = z.object({
   APNS_HOST: z.hostname(),
   APNS_PORT: z.coerce.number().int().default(443),
   APNS_BUNDLE_ID: z.string(),
   APNS_TEAM_ID: z.string(),
   APNS_KEY_ID: z.string(),
-  APNS_KEY_FILE: z.string(),
+  APNS_KEY_FILE: createKeyFileSchema('a .p8 private key', (text) =>
+    createPrivateKey(text).export({ type: 'pkcs8', format: 'pem' }).toString(),
+  ),
 });
 
 const fcmSettingsSchema = z.object({
   FCM_URL: z.url(),
-  FCM_SERVICE_ACCOUNT_FILE: z
-    .string()
-    .transform((path): unknown => JSON.parse(readFileSync(path, 'utf8')))
-    .pipe(serviceAccountSchema),
+  FCM_SERVICE_ACCOUNT_FILE: createKeyFileSchema('a JSON service account key', (text) =>
+    serviceAccountSchema.parse(JSON.parse(text)),
+  ),
 });
 
 /** A service with none of its variables set is disabled. One with only some set is an error. */
@@ -41,7 +55,7 @@ function configureApns(environment: Environment): PushSender {
     bundleId: settings.APNS_BUNDLE_ID,
     teamId: settings.APNS_TEAM_ID,
     keyId: settings.APNS_KEY_ID,
-    privateKey: readFileSync(settings.APNS_KEY_FILE, 'utf8'),
+    privateKey: settings.APNS_KEY_FILE,
   });
 }
 
