@@ -53,15 +53,18 @@ export function LogPeriodScreen({ route, navigation }: MainScreenProps<'LogPerio
       title="Log a period"
       subtitle="Tap the day it started."
       footer={
-        period ? (
-          <Button label={`Save ${formatDayRange(period)}`} onPress={() => savePeriod(period)} />
-        ) : (
-          isInFuture && (
+        <>
+          {isInFuture && (
             <Text role="alert" color="danger" align="center">
               That day hasn’t come yet. Choose today or an earlier day.
             </Text>
-          )
-        )
+          )}
+          <Button
+            label={period ? `Save ${formatDayRange(period)}` : 'Choose the first day'}
+            isDisabled={!period}
+            onPress={() => period && savePeriod(period)}
+          />
+        </>
       }
     >
       <MonthPager

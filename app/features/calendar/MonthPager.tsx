@@ -8,15 +8,14 @@ import { IconButton } from '../../ui/IconButton';
 import { Row, Stack } from '../../ui/layout';
 import { PagerHeader } from '../../ui/PagerHeader';
 import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { WindowedPager } from '../../ui/WindowedPager';
 import { MAX_GRID_FONT_SCALE } from './DayCell';
 import { MonthGrid } from './MonthGrid';
 import { WEEK_HEIGHT } from './WeekRow';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-
-/** Extending this far into the screen's margin keeps a cell 44 pt wide on a 320 pt screen. */
-const GRID_OUTSET = 14;
 
 interface MonthPagerProps {
   month: Month;
@@ -33,6 +32,7 @@ export function MonthPager({
   onMonthChange,
   onPressDay,
 }: MonthPagerProps) {
+  const isLargeText = useIsLargeText();
   const currentMonth = getMonth(useToday());
   // A Month counts from 1970, so it serves as its own page index.
   const position = { pageCount: lastMonth + 1, pageIndex: month, onPageChange: onMonthChange };
@@ -63,7 +63,7 @@ export function MonthPager({
               maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               style={styles.weekday}
             >
-              {name}
+              {isLargeText ? name[0] : name}
             </Text>
           ))}
         </Row>
@@ -85,6 +85,7 @@ export function MonthPager({
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -GRID_OUTSET },
+  // On a narrow screen the grid extends into the margins, so that each day stays easy to tap.
+  grid: { alignSelf: 'center', width: '100%', minWidth: WEEKDAY_NAMES.length * MIN_TOUCH_SIZE },
   weekday: { flex: 1 },
 });

@@ -71,7 +71,7 @@ export function PairBraceletScreen({ navigation }: MainScreenProps<'PairBracelet
   return (
     <DetailScreen
       title="Pair bracelet"
-      subtitle="Put it on its charger, next to your phone."
+      subtitle={failure ? undefined : 'Put it on its charger, next to your phone.'}
       footer={
         <>
           {failure && (

@@ -21,7 +21,7 @@ export const PHASE_PAINTS: {
   color: ColorName;
   predictedFill: ColorName;
 }[] = [
-  { kind: 'fertile', label: 'Fertile days', color: 'fertile', predictedFill: 'accentTint' },
+  { kind: 'fertile', label: 'Window', color: 'fertile', predictedFill: 'accentTint' },
   { kind: 'peak', label: 'Peak days', color: 'accent', predictedFill: 'fertile' },
   { kind: 'period', label: 'Period', color: 'period', predictedFill: 'periodTint' },
 ];

@@ -9,7 +9,7 @@ import { PHASE_PAINTS } from './CycleRing';
 export function RingLegend() {
   const colors = useColors();
   return (
-    <Row aria-hidden gap="md" justify="center" wrap style={styles.legend}>
+    <Row aria-hidden justify="center" wrap style={styles.legend}>
       {PHASE_PAINTS.map(({ label, color }) => (
         <Row key={label} gap="xs">
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
@@ -29,6 +29,6 @@ export function RingLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { rowGap: 0 },
+  legend: { rowGap: 0, columnGap: 10 },
   swatch: { width: SPACE.md, height: SPACE.sm, borderRadius: RADIUS.pill },
 });

@@ -4,12 +4,17 @@ import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { describeReason } from './status-text';
 
+/** Keeps a line from breaking inside "28 Apr" or "3 nights". */
+function bindNumbersToNextWord(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** Goes wherever the status is shown, so that "Not fertile" never appears without its caution. */
 export function StatusReason({ outlook: { fertility, reason } }: { outlook: Outlook }) {
   const today = useToday();
   return (
     <Stack gap="xs">
-      <Text align="center">{describeReason(reason, today)}</Text>
+      <Text align="center">{bindNumbersToNextWord(describeReason(reason, today))}</Text>
       {fertility === 'not_fertile' && (
         <Text variant="small" color="textMuted" align="center">
           This is an estimate, not contraception.

@@ -67,7 +67,9 @@ export function ChartBackdrop({
         })}
         {ovulations.map(({ x, isConfirmed }) => (
           <G key={x}>
-            <Line x1={scaleX(x)} x2={scaleX(x)} y1={markY} y2={bottom} stroke={colors.fertile} />
+            {ovulations.length === 1 && (
+              <Line x1={scaleX(x)} x2={scaleX(x)} y1={markY} y2={bottom} stroke={colors.fertile} />
+            )}
             <OvulationMark x={scaleX(x)} y={markY} isConfirmed={isConfirmed} />
           </G>
         ))}
