@@ -18,6 +18,8 @@ export function FinishStep({ answers }: { answers: OnboardingAnswers }) {
   const saveEdits = useSaveEdits();
   const [areRemindersOn, setAreRemindersOn] = useState(true);
   const [isSaving, setIsSaving] = useState(false);
+  const reminderPurpose =
+    answers.goal === 'pregnant' ? 'To sync.' : 'To sync and to confirm your period.';
 
   async function finishOnboarding() {
     setIsSaving(true);
@@ -48,7 +50,7 @@ export function FinishStep({ answers }: { answers: OnboardingAnswers }) {
         <SwitchRow
           icon={Bell}
           label="Reminders"
-          description="To sync and to confirm your period. They say nothing private on your lock screen."
+          description={`${reminderPurpose} They say nothing private on your lock screen.`}
           isOn={areRemindersOn}
           onChange={setAreRemindersOn}
         />

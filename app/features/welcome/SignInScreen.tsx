@@ -13,7 +13,11 @@ import { CURRENT_PASSWORD_FIELD, EMAIL_FIELD, NEXT_FIELD_KEY } from './credentia
 const resolver = zodResolver(z.object({ email: emailSchema, password: currentPasswordSchema }));
 
 export function SignInScreen({ navigation }: AccountScreenProps<'SignIn'>) {
-  const { sendRequest, isPending, failureBanner } = useAccountRequest();
+  const { sendRequest, isPending, failureBanner } = useAccountRequest({
+    // The server gives the same answer for an address that was never verified.
+    invalid_credentials:
+      'That email and password don’t match. If you never entered your sign-up code, create your account again.',
+  });
   const form = useForm({ resolver, defaultValues: { email: '', password: '' } });
   const submitForm = form.handleSubmit((credentials) => sendRequest(signIn(credentials)));
 
