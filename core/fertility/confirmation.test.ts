@@ -70,6 +70,12 @@ describe('confirmation on steady nights', () => {
     expect(getOutlook(facts, 14).cycle.fertileConfirmed).toBe(false);
   });
 
+  test('a new bracelet afterwards moves no date', () => {
+    const newNights = buildNights(17, 25, { deviceId: 'BR-00B2' });
+    const facts = buildCycle([buildNights(1, 11), buildNights(12, 16, WARM_NIGHT), newNights]);
+    expect(getOutlook(facts, 25).cycle.ovulationEstimate).toBe(getDay(11));
+  });
+
   describe('for any steady cycle', () => {
     const steadyCycle = fc
       .record({
@@ -138,10 +144,39 @@ describe('confirmation on noisy nights', () => {
     ).toBe(false);
   });
 
+  test('warm nights from before the rise are not given as its evidence', () => {
+    const facts = buildCycle(
+      [
+        buildNoisyNights(1, 19),
+        buildNights(13, 15, FEVER_NIGHT),
+        buildNights(20, 31, { ...LUTEAL_NIGHT, skinTempC: 35.28 }),
+      ],
+      { typicalCycleLength: 31 },
+    );
+    expect(getOutlook(facts, 31).reason.code).toBe('ended_unconfirmed');
+  });
+
   test('an early fever does not', () => {
     const nights = [buildNoisyNights(1, 10), buildNights(11, 13, FEVER_NIGHT)];
     expect(
       getOutlook(buildCycle(nights, { typicalCycleLength: 30 }), 13).cycle.fertileConfirmed,
     ).toBe(false);
+  });
+});
+
+describe('23 days after a confirmed ovulation, with no period logged', () => {
+  const getStatus = (lastWarmDay) =>
+    getOutlook(buildCycle([buildNights(1, 37), buildNights(15, lastWarmDay, LUTEAL_NIGHT)]), 37);
+
+  test('the status is Unknown if her temperature has fallen', () => {
+    expect(getStatus(28)).toMatchObject({
+      fertility: 'unknown',
+      reason: { code: 'no_period_after_rise' },
+      cycle: { fertileConfirmed: true },
+    });
+  });
+
+  test('the status stays Not fertile while the rise goes on', () => {
+    expect(getStatus(37).fertility).toBe('not_fertile');
   });
 });

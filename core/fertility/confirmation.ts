@@ -1,4 +1,8 @@
-import { getRiseProbability } from '../forecast/forecast';
+import {
+  getOvulatedProbability,
+  getOvulationRange,
+  getRiseProbability,
+} from '../forecast/forecast';
 import type { Day } from '../time/day';
 import type { Morning, TemperatureNight } from './morning';
 import { meetsThreshold, TEMPERATURE_THRESHOLD } from './signals';
@@ -8,12 +12,15 @@ export const WARM_NIGHT_COUNT = 3;
 /** The warm nights are consecutive among usable nights and lie within this many dates. */
 export const WARM_NIGHT_SPAN_DAYS = 5;
 
-/** Confirming before ovulation is the costly error, so the forecast must be this sure of a rise. */
-export const CONFIRMING_PROBABILITY = 0.84;
+/** On noisy nights the forecast must be this sure that the cycle has had a rise. */
+export const CONFIRMING_RISE_PROBABILITY = 0.86;
+
+/** Confirming before ovulation is the costly error, so it must be surer still that it is past. */
+const CONFIRMING_OVULATED_PROBABILITY = 0.985;
 
 export type WarmNights = [first: Day, second: Day, third: Day];
 
-function isWarmNight({ skinTempC, baselineC }: TemperatureNight): boolean {
+export function isWarmNight({ skinTempC, baselineC }: TemperatureNight): boolean {
   return meetsThreshold(TEMPERATURE_THRESHOLD, skinTempC, baselineC);
 }
 
@@ -40,9 +47,12 @@ function findLatestWarmNights({ temperatures }: Morning, firstDay: Day): WarmNig
 
 /** The three warm nights, none before `firstDay`, that confirm the end of the window. */
 export function findConfirmation(morning: Morning, firstDay: Day): WarmNights | null {
-  const warmNights = findLatestWarmNights(morning, firstDay);
-  if (!warmNights || morning.isSteady) return warmNights;
-  return getRiseProbability(morning.forecast, warmNights[0]) >= CONFIRMING_PROBABILITY
-    ? warmNights
-    : null;
+  if (morning.isSteady) return findLatestWarmNights(morning, firstDay);
+  const { day, forecast } = morning;
+  const isForecastSure =
+    getRiseProbability(forecast, day) >= CONFIRMING_RISE_PROBABILITY &&
+    getOvulatedProbability(forecast) >= CONFIRMING_OVULATED_PROBABILITY;
+  if (!isForecastSure) return null;
+  // Warm nights from before ovulation, such as a fever's, are no evidence of it.
+  return findLatestWarmNights(morning, Math.max(firstDay, getOvulationRange(forecast).first));
 }

@@ -70,18 +70,17 @@ function getClosedCycleWindow(
     span.isPregnancy || (window.phase === 'confirmed' && end - ovulationDay > MAX_LUTEAL_LENGTH);
   if (isEndUnrelated) return getDatedWindow(progress, ovulationDay);
   const isTrackedToEnd = morning.day === end;
-  if (!isTrackedToEnd) return getDatedWindow(progress, end - Math.round(TYPICAL_LUTEAL_LENGTH));
+  if (!isTrackedToEnd) return getDatedWindow(progress, end - TYPICAL_LUTEAL_LENGTH);
   const forecast = getClosedCycleForecast(forecaster);
   return getDatedWindow(progress, estimateOvulationDay({ ...morning, forecast }, window));
 }
 
 export function createCycle(span: CycleSpan, progress: CycleProgress): Cycle {
-  const fertileConfirmed = progress.window.phase === 'confirmed';
   return {
+    baseline: progress.morning.baseline,
+    fertileConfirmed: progress.window.phase === 'confirmed',
     ...span,
     ...getOpenCycleWindow(progress),
-    baseline: progress.morning.baseline,
-    fertileConfirmed,
   };
 }
 

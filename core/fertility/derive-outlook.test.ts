@@ -6,9 +6,11 @@ import {
   buildCycle,
   buildNights,
   buildNoisyNights,
+  getDate,
   getDay,
   getOutlook,
   listCycleDays,
+  LUTEAL_NIGHT,
 } from '../../test/support/cycle-builder';
 import { sumValues } from '../forecast/distribution';
 import { deriveOutlook } from './derive-outlook';
@@ -34,6 +36,13 @@ describe('deriveOutlook', () => {
     for (const { day, facts } of mornings) {
       expect(deriveOutlook(finalFacts, day)).toEqual(deriveOutlook(facts, day));
     }
+  });
+
+  test('treats an excluded night as a night that was not worn', () => {
+    const nights = [buildNoisyNights(1, 11), buildNoisyNights(13, 14)];
+    const exclusion = { kind: 'nightExclusion', id: getDate(12), value: 'alcohol' };
+    const facts = buildCycle([...nights, buildNights(12, 12, LUTEAL_NIGHT), exclusion]);
+    expect(getOutlook(facts, 14)).toEqual(getOutlook(buildCycle(nights), 14));
   });
 
   test('gives a valid forecast for any possible nights', () => {

@@ -9,12 +9,12 @@ import {
   getPeriodRange,
   getRiseProbability,
 } from '../forecast/forecast';
-import { LONG_OVERDUE_DAYS } from '../forecast/forecaster';
 import type { Day, DayRange } from '../time/day';
 import { createCycle, getWindowAround } from './derive-cycle';
 import { MAX_OPEN_DAYS } from './ending';
 import { explainMissingBaseline } from './missing-baseline';
 import type { Outlook, Prediction } from './outlook';
+import { LONG_OVERDUE_DAYS } from './period-due';
 import { getStatus, type Status } from './status';
 import type { CycleProgress } from './cycle-progress';
 import { trackCycle } from './track-cycle';
@@ -43,12 +43,14 @@ export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outl
   const { morning, ovulationDay, periodDueDay } = progress;
   const { forecast } = morning;
   const cycle = createCycle(span, progress);
-  const known = { cycle, cycleDay: getCycleDay(span, today), periodDueDay };
+  const cycleDay = getCycleDay(span, today);
 
   if (today >= span.start + morning.expectedCycleLength + LONG_OVERDUE_DAYS) {
     const reason = { code: 'period_long_overdue' } as const;
     return {
-      ...known,
+      cycle,
+      cycleDay,
+      periodDueDay,
       fertility: 'unknown',
       reason,
       window: null,
@@ -61,14 +63,16 @@ export const deriveOutlook = weakMapMemoize((facts: FactTable, today: Day): Outl
       ? getStatus(progress)
       : { fertility: 'unknown', reason: explainMissingBaseline(facts, span, today) };
   return {
-    ...known,
+    cycle,
+    cycleDay,
+    periodDueDay,
     ...status,
     window: getWindowRange(cycle, progress, status),
     ovulation: {
-      ...createPrediction(ovulationDay, getOvulationRange(forecast)),
       probabilities: forecast.ovulation.slice(1),
       fertileProbability: getFertileProbability(forecast),
       riseProbability: getRiseProbability(forecast, today),
+      ...createPrediction(ovulationDay, getOvulationRange(forecast)),
     },
     nextPeriod: createPrediction(
       periodDueDay >= today ? periodDueDay : getPeriodDay(forecast),

@@ -7,6 +7,7 @@ import {
   listFertileCycleDays,
   LUTEAL_NIGHT,
   SIGNAL_NIGHT,
+  WARM_NIGHT,
 } from '../../test/support/cycle-builder';
 
 describe('a window that is not confirmed though her nights are worn', () => {
@@ -39,5 +40,17 @@ describe('a window that is not confirmed though her nights are worn', () => {
   test('opens again when signs return', () => {
     const facts = buildCycle([buildNights(1, 29), buildNights(30, 30, SIGNAL_NIGHT)]);
     expect(getOutlook(facts, 30).fertility).toBe('fertile');
+  });
+
+  test('stays open again for as long as the signs last', () => {
+    const facts = buildCycle([buildNights(1, 45), buildNights(30, 34, SIGNAL_NIGHT)]);
+    expect(listFertileCycleDays(facts, 45).slice(14)).toEqual(listCycleDays(30, 34));
+  });
+
+  test('is not Fertile for months when every fourth night is warm', () => {
+    const warmDays = listCycleDays(6, 15).map((index) => 4 * index);
+    const warmNights = warmDays.map((day) => buildNights(day, day, WARM_NIGHT));
+    const facts = buildCycle([buildNights(1, 60), ...warmNights]);
+    expect(listFertileCycleDays(facts, 60)).toEqual([...listCycleDays(9, 22), ...warmDays]);
   });
 });

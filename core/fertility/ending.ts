@@ -1,4 +1,5 @@
 import {
+  findRecentSurge,
   getFertileProbability,
   getOvulatedProbability,
   getRiseProbability,
@@ -21,6 +22,9 @@ const STEADY_ENDING_PROBABILITY = 0.9;
 /** On noisy nights an opening was mistaken once today is less likely than this to be fertile. */
 const LAPSING_PROBABILITY = 0.17;
 
+/** Without signs, a reopened window lasts only while today is this likely to be fertile. */
+const SUSTAINING_PROBABILITY = 0.4;
+
 export function isOvulationPast(morning: Morning): boolean {
   const { day, forecast } = morning;
   if (!morning.isSteady) return getOvulatedProbability(forecast) >= ENDING_PROBABILITY;
@@ -28,17 +32,22 @@ export function isOvulationPast(morning: Morning): boolean {
   return riseProbability >= STEADY_ENDING_PROBABILITY;
 }
 
-/** Whether a window that opened on `openingDay` ends this morning without a confirmation. */
-export function hasWindowEnded(morning: Morning, openingDay: Day): boolean {
+/**
+ * Whether a window that last opened on `openingDay` ends this morning without a confirmation. On
+ * steady nights a reopened one lasts only as long as its signs, or stray nights would keep a long
+ * cycle Fertile for months.
+ */
+export function hasWindowEnded(morning: Morning, openingDay: Day, isReopened: boolean): boolean {
   if (areNightsMissing(morning)) return false;
-  const isOverlong = morning.day - openingDay >= MAX_OPEN_DAYS;
-  if (morning.isSteady) {
-    if (listCurrentWarmNights(morning, openingDay).length > 0) return false;
-    return isOverlong || (isOvulationPast(morning) && !isTemperatureAtBaseline(morning));
-  }
-  return (
-    isOverlong ||
-    isOvulationPast(morning) ||
-    getFertileProbability(morning.forecast) < LAPSING_PROBABILITY
-  );
+  const { day, forecast, firstSignalDay } = morning;
+  if (findRecentSurge(forecast) !== null && !isOvulationPast(morning)) return false;
+  const isOverlong = day - openingDay >= MAX_OPEN_DAYS;
+  const fertileProbability = getFertileProbability(forecast);
+  if (!morning.isSteady)
+    return isOverlong || fertileProbability < LAPSING_PROBABILITY || isOvulationPast(morning);
+
+  if (listCurrentWarmNights(morning, openingDay).length > 0) return false;
+  if (isReopened && firstSignalDay === null && fertileProbability < SUSTAINING_PROBABILITY)
+    return true;
+  return isOverlong || (isOvulationPast(morning) && !isTemperatureAtBaseline(morning));
 }

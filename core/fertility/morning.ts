@@ -25,16 +25,20 @@ export interface Morning {
   signals: SignalChange[];
   /** The first night of the current run of usable nights with opening signals. */
   firstSignalDay: Day | null;
-  /** Her latest positive ovulation test in this cycle. */
-  positiveTestDay: Day | null;
   /** A usable night or an ovulation test is dated this morning. */
   hasNewEvidence: boolean;
   /** This cycle's usable nights with a temperature and a baseline for it, oldest first. */
   temperatures: TemperatureNight[];
 }
 
-type MorningInputs = DayEvidence &
-  Pick<Morning, 'forecast' | 'expectedCycleLength' | 'baseline' | 'isSteady'>;
+export type Reference = Pick<Morning, 'baseline' | 'isSteady'>;
+
+interface MorningInputs {
+  forecast: Forecast;
+  expectedCycleLength: number;
+  evidence: DayEvidence;
+  reference: Reference;
+}
 
 function listTemperature(night: Night | undefined, means: Measurements): TemperatureNight[] {
   if (night?.skinTempC === undefined || means.skinTempC === undefined) return [];
@@ -42,7 +46,9 @@ function listTemperature(night: Night | undefined, means: Measurements): Tempera
 }
 
 export function createMorning(previous: Morning | undefined, inputs: MorningInputs): Morning {
-  const { forecast, expectedCycleLength, night, testResult, baseline, isSteady } = inputs;
+  const { forecast, expectedCycleLength } = inputs;
+  const { night, testResult } = inputs.evidence;
+  const { baseline, isSteady } = inputs.reference;
   const signals = night && baseline ? listOpeningSignals(night, baseline) : [];
   return {
     day: forecast.day,
@@ -54,7 +60,6 @@ export function createMorning(previous: Morning | undefined, inputs: MorningInpu
     signals,
     firstSignalDay:
       night && signals.length === 0 ? null : (previous?.firstSignalDay ?? night?.day ?? null),
-    positiveTestDay: testResult === 'positive' ? forecast.day : (previous?.positiveTestDay ?? null),
     hasNewEvidence: night !== undefined || testResult !== undefined,
     temperatures: [...(previous?.temperatures ?? []), ...listTemperature(night, baseline ?? {})],
   };

@@ -1,4 +1,9 @@
-import { getFertileProbability, getOvulationDay, isForecastWide } from '../forecast/forecast';
+import {
+  findRecentSurge,
+  getFertileProbability,
+  getOvulationDay,
+  isForecastWide,
+} from '../forecast/forecast';
 import { isInRange, type Day } from '../time/day';
 import { listCurrentWarmNights } from './confirmation';
 import { isOvulationPast } from './ending';
@@ -16,7 +21,7 @@ export const FIRST_SIGNAL_CYCLE_DAY = 6;
 const OPENING_PROBABILITY = 0.4;
 
 /** The forecast agrees with the signals or the fallback day. */
-const AGREEING_PROBABILITY = 0.34;
+const AGREEING_PROBABILITY = 0.35;
 
 /** The same for signals when the forecast is wide, and no day reaches the probabilities above. */
 const WIDE_AGREEING_PROBABILITY = 0.25;
@@ -32,6 +37,12 @@ export interface Opening {
 function findSignalOpening({ day, cycleStart, signals }: Morning): Opening | null {
   if (signals.length === 0 || day - cycleStart + 1 < FIRST_SIGNAL_CYCLE_DAY) return null;
   return { day, reason: { code: 'opened_by_signals', night: day, signals } };
+}
+
+function findTestOpening(morning: Morning): Opening | null {
+  const positiveTestDay = findRecentSurge(morning.forecast);
+  if (positiveTestDay === null || isOvulationPast(morning)) return null;
+  return { day: morning.day, reason: { code: 'opened_by_test', positiveTestDay } };
 }
 
 function createFallbackOpening(morning: Morning): Opening {
@@ -67,11 +78,15 @@ function findGuardedOpening(morning: Morning): Opening | null {
 }
 
 export function findOpening(morning: Morning): Opening | null {
-  return morning.isSteady ? findSteadyOpening(morning) : findGuardedOpening(morning);
+  return morning.isSteady
+    ? (findSteadyOpening(morning) ?? findTestOpening(morning))
+    : (findTestOpening(morning) ?? findGuardedOpening(morning));
 }
 
 /** A window that ended without a confirmation opens again when signs return. */
 export function findReopening(morning: Morning): Opening | null {
+  const byTest = findTestOpening(morning);
+  if (byTest) return byTest;
   const { day } = morning;
   const hasNewSign =
     morning.firstSignalDay === day || listCurrentWarmNights(morning, day).length > 0;

@@ -18,6 +18,7 @@ export type FertilityReason =
   | { code: 'opened_by_signals'; night: Day; signals: SignalChange[] }
   | { code: 'opened_by_calendar'; cycleLength: number }
   | { code: 'opened_by_forecast' }
+  | { code: 'opened_by_test'; positiveTestDay: Day }
   | { code: 'peak_predicted'; ovulation: Day; positiveTestDay: Day | null }
   | { code: 'rise_started'; warmNights: Day[] }
   | { code: 'nights_missing'; missingNights: Day[] }
@@ -26,6 +27,7 @@ export type FertilityReason =
   | { code: 'ended_unconfirmed'; ovulation: Day }
   | { code: 'no_rise_yet' }
   | { code: 'period_due_unconfirmed' }
+  | { code: 'no_period_after_rise' }
   | { code: 'period_long_overdue' };
 
 export interface Prediction {

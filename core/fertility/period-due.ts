@@ -8,6 +8,9 @@ import { getFallbackDay } from './fallback';
 import type { Morning } from './morning';
 import type { WindowState } from './window-state';
 
+/** There is no forecast once the period is this many days past her expected cycle length. */
+export const LONG_OVERDUE_DAYS = 60;
+
 /** A period that has come due stays due, unless a rise this likely puts it this far ahead. */
 const LATE_RISE_PROBABILITY = 0.5;
 const MAX_IGNORED_DAYS_AHEAD = 4;
@@ -17,7 +20,7 @@ const FINAL_DAYS = 7;
 
 function isOvulationSeenOrOverdue(morning: Morning, window: WindowState): boolean {
   const isSeen =
-    window.phase === 'confirmed' || window.phase === 'ended' || morning.positiveTestDay !== null;
+    window.phase === 'confirmed' || window.phase === 'ended' || morning.forecast.surgeDay !== null;
   return isSeen || morning.day > getFallbackDay(morning) + FERTILE_DAYS_BEFORE_OVULATION;
 }
 

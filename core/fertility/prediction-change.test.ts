@@ -1,9 +1,10 @@
 import {
   buildCycle,
   buildNights,
+  buildOvulationTest,
   FEVER_NIGHT,
-  getDate,
   getDay,
+  getOutlook,
   listCycleDays,
   LUTEAL_NIGHT,
 } from '../../test/support/cycle-builder';
@@ -34,7 +35,7 @@ describe('findPredictionChange', () => {
   });
 
   test('an ovulation test is named as the cause', () => {
-    const facts = buildCycle([{ kind: 'ovulationTest', id: getDate(11), value: 'positive' }]);
+    const facts = buildCycle([buildOvulationTest(11)]);
     expect(findPredictionChange(facts, getDay(11))).toMatchObject({
       subject: 'ovulation',
       cause: 'ovulation_test',
@@ -46,9 +47,22 @@ describe('findPredictionChange', () => {
     expect(findPredictionChange(facts, getDay(15)).cause).toBe('confirmation_withdrawn');
   });
 
-  test('a late period is reported once', () => {
-    expect(listChanges(buildCycle([]), 29, 36)).toMatchObject([
-      { subject: 'period', from: getDay(29), cause: 'period_late' },
-    ]);
+  test('each move of a late period is reported', () => {
+    const facts = buildCycle([]);
+    const getPeriodDay = (cycleDay) => getOutlook(facts, cycleDay).nextPeriod.day;
+    expect(listChanges(facts, 30, 36)).toEqual(
+      listCycleDays(30, 36).map((cycleDay) => ({
+        subject: 'period',
+        from: getPeriodDay(cycleDay - 1),
+        to: getPeriodDay(cycleDay),
+        cause: 'period_late',
+      })),
+    );
+  });
+
+  test('a negative test is not named as the cause of an earlier date', () => {
+    const nights = [buildNights(1, 10), buildNights(11, 13, LUTEAL_NIGHT)];
+    const facts = buildCycle([...nights, buildOvulationTest(13, 'negative')]);
+    expect(findPredictionChange(facts, getDay(13)).cause).toBe('rise_seen');
   });
 });

@@ -1,11 +1,18 @@
 import {
   FERTILE_DAYS_BEFORE_OVULATION,
+  findRecentSurge,
   getFertileProbability,
   getRiseProbability,
   isForecastWide,
 } from '../forecast/forecast';
+import { MAX_LUTEAL_LENGTH } from '../forecast/luteal-length';
 import { isInRange, type Day } from '../time/day';
-import { listCurrentWarmNights } from './confirmation';
+import {
+  isWarmNight,
+  listCurrentWarmNights,
+  WARM_NIGHT_SPAN_DAYS,
+  type WarmNights,
+} from './confirmation';
 import type { CycleProgress } from './cycle-progress';
 import { isOvulationPast } from './ending';
 import { getFallbackDay } from './fallback';
@@ -15,16 +22,13 @@ import type { Outlook } from './outlook';
 import { getPeakRange } from './peak';
 
 /** Under this probability of a rise, the days after the window are Unknown. */
-const MIN_RISE_PROBABILITY = 0.4;
+const MIN_RISE_PROBABILITY = 0.5;
 
 /** With a wide forecast, a day before the window is Unknown from this fertile probability on. */
 const UNCERTAIN_PROBABILITY = 0.12;
 
 /** Missing nights keep a window Fertile for no longer than this, however far off her period is. */
 const MAX_UNCONFIRMED_DAYS = 26;
-
-/** A positive test is named as the reason for Peak when ovulation follows within this many days. */
-const MAX_TEST_LEAD_DAYS = 3;
 
 export type Status = Pick<Outlook, 'fertility' | 'reason'>;
 
@@ -73,9 +77,7 @@ function getMissedNightsStatus({ morning, periodDueDay }: CycleProgress, opening
 }
 
 function getPeakStatus({ morning, ovulationDay }: CycleProgress): Status {
-  const testDay = morning.positiveTestDay;
-  const positiveTestDay =
-    testDay !== null && ovulationDay - testDay <= MAX_TEST_LEAD_DAYS ? testDay : null;
+  const positiveTestDay = findRecentSurge(morning.forecast);
   return {
     fertility: 'peak',
     reason: { code: 'peak_predicted', ovulation: ovulationDay, positiveTestDay },
@@ -99,9 +101,26 @@ function getOpenStatus(progress: CycleProgress, opening: Opening): Status {
   return { fertility: 'fertile', reason: opening.reason };
 }
 
+/** Past the longest luteal phase an unlogged cycle may have begun, unless she is still warm. */
+function getConfirmedStatus(
+  { morning, ovulationDay }: CycleProgress,
+  warmNights: WarmNights,
+): Status {
+  const { day, temperatures } = morning;
+  const isStillWarm = temperatures.some(
+    (night) => day - night.day < WARM_NIGHT_SPAN_DAYS && isWarmNight(night),
+  );
+  if (day - ovulationDay > MAX_LUTEAL_LENGTH && !isStillWarm)
+    return { fertility: 'unknown', reason: { code: 'no_period_after_rise' } };
+  return {
+    fertility: 'not_fertile',
+    reason: { code: 'confirmed', warmNights, ovulation: ovulationDay },
+  };
+}
+
 /** The status of a morning that has a baseline. */
 export function getStatus(progress: CycleProgress): Status {
-  const { window, ovulationDay } = progress;
+  const { window } = progress;
   switch (window.phase) {
     case 'waiting':
       return getWaitingStatus(progress);
@@ -110,9 +129,6 @@ export function getStatus(progress: CycleProgress): Status {
     case 'ended':
       return getEndedStatus(progress);
     case 'confirmed':
-      return {
-        fertility: 'not_fertile',
-        reason: { code: 'confirmed', warmNights: window.warmNights, ovulation: ovulationDay },
-      };
+      return getConfirmedStatus(progress, window.warmNights);
   }
 }

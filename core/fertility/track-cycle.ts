@@ -1,15 +1,15 @@
 import type { CycleSpan } from '../cycles/cycle';
-import { getExpectedCycleLength } from '../cycles/cycle-length';
+import { getExpectedCycleLength, MAX_COUNTED_CYCLE_LENGTH } from '../cycles/cycle-length';
 import { findCycleSpan } from '../cycles/cycle-spans';
 import { getFactDay } from '../facts/fact';
 import { listFacts, type FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
-import { createCache, getCacheOwner } from '../forecast/cache';
-import { getMaxCycleStateDay, type DayEvidence } from '../forecast/forecaster';
+import { createCache } from '../forecast/cache';
 import { learnPersonalModel } from '../forecast/personal-model';
 import { getBaselineRange } from '../nights/baseline';
 import { listUsableNights } from '../nights/nights';
-import { listDays, type Day, type DayRange } from '../time/day';
+import type { Day } from '../time/day';
+import { LONG_OVERDUE_DAYS } from './period-due';
 import {
   createInitialState,
   trackMorning,
@@ -18,8 +18,14 @@ import {
   type CycleState,
 } from './track-morning';
 
-const getCachedInitialState = createCache<InitialCycleState>();
-const getCachedState = createCache<CycleState>();
+/** Cycles that teach nothing, such as one that she left out, share a model with the next one. */
+const CACHED_CYCLES_PER_MODEL = 8;
+
+/** Yesterday, and today before and after its night and test, so that each costs only one step. */
+const CACHED_MORNINGS_PER_CYCLE = 4;
+
+const getCachedInitialState = createCache<InitialCycleState>(CACHED_CYCLES_PER_MODEL);
+const getCachedState = createCache<CycleState>(CACHED_MORNINGS_PER_CYCLE);
 
 function createContext(facts: FactTable, span: CycleSpan): CycleContext {
   const previousSpan = findCycleSpan(facts, span.start - 1);
@@ -35,50 +41,43 @@ function createContext(facts: FactTable, span: CycleSpan): CycleContext {
   };
 }
 
-/** Everything that a cycle's mornings depend on, apart from their own evidence. */
+/** Everything that a cycle's mornings depend on, apart from her model and their own evidence. */
 function listCycleInputs(context: CycleContext): unknown[] {
   const { facts, span } = context;
   return [
     facts.pregnancy,
     span.start,
-    context.model,
     context.expectedCycleLength,
     context.isIrregular,
     ...context.previousBaselineNights,
   ];
 }
 
-/** One entry for each day of `range`, which holds at least its first day. */
-function listEvidence(facts: FactTable, range: DayRange): [DayEvidence, ...DayEvidence[]] {
-  const nights = new Map(listUsableNights(facts, range).map((night) => [night.day, night]));
-  const tests = new Map(
-    listFacts(facts, 'ovulationTest', range).map((fact) => [getFactDay(fact), fact.value]),
-  );
-  const getEvidence = (day: Day) => ({ night: nights.get(day), testResult: tests.get(day) });
-  return [getEvidence(range.first), ...listDays(range).slice(1).map(getEvidence)];
+/** Bounds the cost of a cycle that stays open for months. */
+function getLastTrackedDay({ span, expectedCycleLength }: CycleContext): Day {
+  const dayCount = Math.max(expectedCycleLength + LONG_OVERDUE_DAYS, MAX_COUNTED_CYCLE_LENGTH);
+  return span.start + dayCount - 1;
 }
 
-/** Replays a cycle morning by morning up to `day`, so the window keeps the dates that she saw. */
-export function trackCycle(facts: FactTable, span: CycleSpan, day: Day): CycleState {
+/** Replays a cycle morning by morning up to `lastDay`, so the window keeps the dates that she saw. */
+export function trackCycle(facts: FactTable, span: CycleSpan, lastDay: Day): CycleState {
   const context = createContext(facts, span);
-  const last = Math.min(day, span.start + getMaxCycleStateDay(context.expectedCycleLength) - 1);
-  const evidence = listEvidence(facts, { first: span.start, last });
-  const advanceCycle = (previous: InitialCycleState | CycleState, next: DayEvidence) =>
-    getCachedState(previous, [next.night, next.testResult], () =>
-      trackMorning(context, previous, next),
-    );
-  const replayFrom = (initialState: InitialCycleState) =>
-    evidence.slice(1).reduce(advanceCycle, advanceCycle(initialState, evidence[0]));
-
-  // A cached initial state keeps every morning after it in memory, so a new night costs one step.
-  const owner = getCacheOwner(facts, span.start);
-  const inputs = listCycleInputs(context);
-  if (span.end === null)
-    return replayFrom(getCachedInitialState(owner, inputs, () => createInitialState(context)));
-
-  // A closed cycle gains no nights, so only its last morning is kept.
-  const evidenceInputs = evidence.flatMap(({ night, testResult }) => [night, testResult]);
-  return getCachedState(owner, [...inputs, last, ...evidenceInputs], () =>
-    replayFrom(createInitialState(context)),
+  const range = { first: span.start, last: Math.min(lastDay, getLastTrackedDay(context)) };
+  const allNights = listUsableNights(facts, range);
+  const allTests = listFacts(facts, 'ovulationTest', range);
+  const initialState = getCachedInitialState(context.model, listCycleInputs(context), () =>
+    createInitialState(context),
   );
+
+  function getState(day: Day): CycleState {
+    const nights = allNights.filter((night) => night.day <= day);
+    const tests = allTests.filter((test) => getFactDay(test) <= day);
+    return getCachedState(initialState, [day, ...nights, ...tests], () =>
+      trackMorning(context, day > span.start ? getState(day - 1) : initialState, {
+        night: nights.findLast((night) => night.day === day),
+        testResult: tests.findLast((test) => getFactDay(test) === day)?.value,
+      }),
+    );
+  }
+  return getState(range.last);
 }

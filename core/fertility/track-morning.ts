@@ -13,7 +13,7 @@ import { getBaselineRange, getCycleBaseline } from '../nights/baseline';
 import type { Night } from '../nights/nights';
 import type { Day } from '../time/day';
 import { advanceProgress, type CycleProgress } from './cycle-progress';
-import { createMorning, type Morning } from './morning';
+import { createMorning, type Reference } from './morning';
 import { areNightsSteady } from './steadiness';
 
 export interface CycleContext {
@@ -53,14 +53,15 @@ function getReference(
   previous: InitialCycleState | CycleState,
   day: Day,
   deviceId: string | undefined,
-): Pick<Morning, 'baseline' | 'isSteady'> {
+): Reference {
   const yesterday = previous.progress?.morning;
   const isBaselineFinal = yesterday && yesterday.day > getBaselineRange(span).last;
   if (isBaselineFinal && deviceId === previous.deviceId)
     return { baseline: yesterday.baseline, isSteady: yesterday.isSteady };
 
   const baseline = deviceId ? getCycleBaseline(facts, span, { day, deviceId }) : null;
-  if (!baseline) return { baseline: null, isSteady: false };
+  // A new bracelet has no baseline yet, which must not move the dates that the old one gave.
+  if (!baseline) return { baseline: null, isSteady: yesterday?.isSteady ?? false };
   const earlierNights = previousBaselineNights.filter((night) => night.deviceId === deviceId);
   return {
     baseline: baseline.means,
@@ -77,13 +78,14 @@ export function trackMorning(
   const forecast = getMorningForecast(forecaster);
   const deviceId = evidence.night?.deviceId ?? previous.deviceId;
   const morning = createMorning(previous.progress?.morning, {
-    ...evidence,
+    evidence,
     forecast,
     expectedCycleLength: context.expectedCycleLength,
-    ...getReference(context, previous, forecast.day, deviceId),
+    reference: getReference(context, previous, forecast.day, deviceId),
   });
   let progress = advanceProgress(previous.progress, morning);
   if (morning.isSteady && progress.window.phase === 'confirmed') {
+    // The ranges and the next period must follow the day that the thresholds gave.
     const datedForecast = getMorningForecast(addDatedOvulation(forecaster, progress.ovulationDay));
     progress = advanceProgress(previous.progress, { ...morning, forecast: datedForecast });
   }

@@ -45,7 +45,7 @@ export function advanceWindow(state: WindowState, morning: Morning): WindowState
       return opening ? { phase: 'open', start: opening.day, opening } : state;
     }
     case 'open':
-      return hasWindowEnded(morning, state.opening.day)
+      return hasWindowEnded(morning, state.opening.day, state.opening.day > state.start)
         ? { ...state, phase: 'ended', end: morning.day - 1 }
         : state;
     case 'ended': {

@@ -43,6 +43,16 @@ describe('withdrawal of a confirmation', () => {
     });
   });
 
+  test('a fever of a week is withdrawn after five cool nights', () => {
+    const facts = buildCycle([buildNights(1, 22), buildNights(11, 17, FEVER_NIGHT)]);
+    expect(getOutlook(facts, 22).reason.code).toBe('confirmation_withdrawn');
+  });
+
+  test('a fever followed by missed nights is withdrawn after five cool nights', () => {
+    const nights = [buildNights(1, 10), buildNights(11, 13, FEVER_NIGHT), buildNights(20, 24)];
+    expect(getOutlook(buildCycle(nights), 24).reason.code).toBe('confirmation_withdrawn');
+  });
+
   test('the fall before her period withdraws nothing', () => {
     const facts = buildCycle([buildNights(1, 27), buildNights(15, 24, WARM_NIGHT)]);
     expect(getOutlook(facts, 27).cycle.fertileConfirmed).toBe(true);
@@ -51,11 +61,11 @@ describe('withdrawal of a confirmation', () => {
   test('on noisy nights, a rise that does not last is withdrawn', () => {
     const facts = buildCycle([
       buildNoisyNights(1, 14),
-      buildNoisyNights(15, 18, LUTEAL_NIGHT),
-      buildNights(19, 23),
+      buildNoisyNights(15, 19, LUTEAL_NIGHT),
+      buildNights(20, 24),
     ]);
-    expect(getOutlook(facts, 18).cycle.fertileConfirmed).toBe(true);
-    expect(getOutlook(facts, 23).cycle.fertileConfirmed).toBe(false);
+    expect(getOutlook(facts, 19).cycle.fertileConfirmed).toBe(true);
+    expect(getOutlook(facts, 24).cycle.fertileConfirmed).toBe(false);
   });
 
   test('nights marked as ill never confirm', () => {

@@ -1,9 +1,3 @@
-import { getPartitionKey, type FactTable } from '../facts/fact-table';
-import { toIsoDate, type Day } from '../time/day';
-
-/** Her first 13 cycles all learn from the same first cycle, so they share one owner. */
-const MAX_ENTRIES_PER_OWNER = 16;
-
 type Cache<Value> = (owner: object, inputs: unknown[], computeValue: () => Value) => Value;
 
 function areInputsEqual(left: unknown[], right: unknown[]): boolean {
@@ -14,14 +8,14 @@ function areInputsEqual(left: unknown[], right: unknown[]): boolean {
  * Returns a function that reuses a value while its `inputs` keep their identity. Values are held
  * weakly by their `owner`, so no health data outlives the facts that it came from.
  */
-export function createCache<Value>(): Cache<Value> {
+export function createCache<Value>(maxEntriesPerOwner: number): Cache<Value> {
   const entriesByOwner = new WeakMap<object, { inputs: unknown[]; value: Value }[]>();
   return (owner, inputs, computeValue) => {
     const entries = entriesByOwner.get(owner) ?? [];
     const entry = entries.find((candidate) => areInputsEqual(candidate.inputs, inputs));
     if (entry) return entry.value;
     const value = computeValue();
-    entriesByOwner.set(owner, [{ inputs, value }, ...entries].slice(0, MAX_ENTRIES_PER_OWNER));
+    entriesByOwner.set(owner, [{ inputs, value }, ...entries].slice(0, maxEntriesPerOwner));
     return value;
   };
 }

@@ -54,15 +54,6 @@ export function getExpectedValue(distribution: Distribution): number {
   return sumValues(distribution.map((mass, value) => mass * value));
 }
 
-/** Linear between the whole numbers on each side of `value`. */
-export function interpolateProbability(distribution: Distribution, value: number): number {
-  const lower = Math.floor(value);
-  const upperShare = value - lower;
-  return (
-    (1 - upperShare) * (distribution[lower] ?? 0) + upperShare * (distribution[lower + 1] ?? 0)
-  );
-}
-
 /**
  * The central interval whose probability is nearest to `probability`. A value at its edge belongs
  * to it when most of that value's mass does; rounding outward would make narrow intervals too wide.

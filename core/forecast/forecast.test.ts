@@ -2,16 +2,13 @@ import {
   buildCycle,
   buildNoisyNights,
   FEVER_NIGHT,
-  getDate,
   getDay,
   getOutlook,
-  listCycleDays,
   listFertileCycleDays,
   LUTEAL_NIGHT,
 } from '../../test/support/cycle-builder';
 
 const getRangeLength = ({ range }) => range.last - range.first + 1;
-const buildTest = (cycleDay, value) => ({ kind: 'ovulationTest', id: getDate(cycleDay), value });
 
 describe('the prior', () => {
   const getFirstOutlook = (previousLengths) => getOutlook(buildCycle([], { previousLengths }), 1);
@@ -64,38 +61,6 @@ describe('long irregular cycles', () => {
     expect(getOutlook(buildCycle([buildNoisyNights(1, 38)], options), 38).fertility).toBe(
       'unknown',
     );
-  });
-});
-
-describe('ovulation tests', () => {
-  test('a positive test puts ovulation on the next day and explains Peak', () => {
-    const facts = buildCycle([
-      buildNoisyNights(1, 14),
-      buildNoisyNights(15, 17, { pulseBpm: 60 }),
-      buildTest(17, 'positive'),
-    ]);
-    expect(getOutlook(facts, 17).reason).toEqual({
-      code: 'peak_predicted',
-      ovulation: getDay(18),
-      positiveTestDay: getDay(17),
-    });
-  });
-
-  test('negative tests move ovulation later', () => {
-    const tests = listCycleDays(11, 15).map((day) => buildTest(day, 'negative'));
-    expect(getOutlook(buildCycle(tests), 15).ovulation.day).toBeGreaterThan(
-      getOutlook(buildCycle([]), 15).ovulation.day,
-    );
-  });
-
-  test('a second surge wins when no rise followed the first', () => {
-    const facts = buildCycle([
-      buildNoisyNights(1, 18),
-      buildNoisyNights(19, 21, { pulseBpm: 60 }),
-      buildTest(12, 'positive'),
-      buildTest(21, 'positive'),
-    ]);
-    expect(getOutlook(facts, 21).ovulation.day).toBeGreaterThanOrEqual(getDay(21));
   });
 });
 

@@ -18,6 +18,9 @@ const WIDE_RANGE_DAYS = 14;
 /** A shown day stays within this probability of the median, so that it does not flicker. */
 const MEDIAN_TOLERANCE = 0.04;
 
+/** Ovulation follows a surge within this many days. */
+const MAX_SURGE_LEAD_DAYS = 2;
+
 /** The posterior on one morning. The arrays are indexed by cycle day. */
 export interface Forecast {
   cycleStart: Day;
@@ -27,6 +30,8 @@ export interface Forecast {
   ovulationWithRise: readonly number[];
   /** The first day of the next period. */
   period: Distribution;
+  /** The first positive ovulation test of her latest surge. */
+  surgeDay: Day | null;
 }
 
 function toCycleDay({ cycleStart }: Forecast, day: Day): number {
@@ -67,6 +72,11 @@ export function getOvulatedProbability(forecast: Forecast): number {
 /** The probability of a rise that follows an ovulation on or before `lastDay`. */
 export function getRiseProbability(forecast: Forecast, lastDay: Day): number {
   return getProbabilityBetween(forecast.ovulationWithRise, 0, toCycleDay(forecast, lastDay));
+}
+
+/** The day of a surge whose ovulation may be today or still ahead. */
+export function findRecentSurge({ day, surgeDay }: Forecast): Day | null {
+  return surgeDay !== null && day - surgeDay <= MAX_SURGE_LEAD_DAYS ? surgeDay : null;
 }
 
 export function getOvulationDay(forecast: Forecast, shownDay?: Day): Day {

@@ -9,11 +9,11 @@ import {
 export const MIN_LUTEAL_LENGTH = 4;
 export const MAX_LUTEAL_LENGTH = 22;
 
-/** The published 14.1 days from the LH peak, less the day from that peak to ovulation. */
-export const TYPICAL_LUTEAL_LENGTH = 13.1;
+/** The customary 14 days from the LH peak, less the day from that peak to ovulation. */
+export const TYPICAL_LUTEAL_LENGTH = 13;
 
-/** Student-t scales, in days. Together they give about the published 95% range of 7 to 17. */
-const BETWEEN_WOMEN_SCALE = 1.2;
+/** Student-t scales, in days. Together they put 95% of luteal phases between 9 and 17 days. */
+const BETWEEN_WOMEN_SCALE = 1;
 const WITHIN_WOMAN_SCALE = 1.4;
 
 /** Each day by which her cycles are shorter than 30 days takes this much off the luteal phase. */

@@ -13,13 +13,16 @@ import { addScaledVector, createVector, type Vector } from './vector';
 // Level variances are multiples of her noise covariance, which makes the Kalman gain a scalar.
 
 /** Her follicular level drifts with season and fitness by this variance a day. */
-const LEVEL_DRIFT_PER_DAY = 0.008;
+const LEVEL_DRIFT_PER_DAY = 0.005;
 
 /** The level variance before the first night on a bracelet. */
 const UNKNOWN_LEVEL_VARIANCE = 1000;
 
 /** Consecutive nights are correlated, so each counts as less than one independent observation. */
 const NIGHT_EVIDENCE_WEIGHT = 0.55;
+
+/** A night this far from even the best hypothesis, as in a fever, favours none of them. */
+const OUTLIER_SQUARED_DISTANCE = 25;
 
 /** What the nights so far imply if ovulation falls on one particular day. */
 export interface Hypothesis {
@@ -114,26 +117,30 @@ export function addNight(filter: NightFilter, reading: NightReading): NightFilte
   const nightNoise = getNightNoise(noise, reading.signals);
   const levelVariance = getLevelVariance(filter.model, reading);
   const residualVariance = 1 + levelVariance;
+  const getDistance = (residual: Vector) =>
+    getSquaredDistance(nightNoise, residual) / residualVariance;
+
+  const bestResidual = getResidual(reading, findBestHypothesis(filter), rise);
+  const bestDistance = getDistance(bestResidual);
+  const evidenceWeight = bestDistance > OUTLIER_SQUARED_DISTANCE ? 0 : NIGHT_EVIDENCE_WEIGHT;
 
   function updateHypothesis(hypothesis: Hypothesis): Hypothesis {
     const residual = getResidual(reading, hypothesis, rise);
-    const distance = getSquaredDistance(nightNoise, residual) / residualVariance;
+    const distance = getDistance(residual);
     const gain = levelVariance / (levelVariance + 1 / getNightWeight(nightNoise, distance));
     return {
       ovulationCycleDay: hypothesis.ovulationCycleDay,
       level: addScaledVector(initializeLevel(hypothesis.level, reading.signals), residual, gain),
       logLikelihood:
-        hypothesis.logLikelihood + NIGHT_EVIDENCE_WEIGHT * getLogLikelihood(nightNoise, distance),
+        hypothesis.logLikelihood + evidenceWeight * getLogLikelihood(nightNoise, distance),
     };
   }
 
-  const residual = getResidual(reading, findBestHypothesis(filter), rise);
-  const distance = getSquaredDistance(nightNoise, residual) / residualVariance;
-  const weight = getNightWeight(nightNoise, distance) / residualVariance;
+  const noiseWeight = getNightWeight(nightNoise, bestDistance) / residualVariance;
   return {
     model: {
       rise,
-      noise: updateNoise(noise, residual, weight),
+      noise: updateNoise(noise, bestResidual, noiseWeight),
       levelVariance: levelVariance / residualVariance,
       lastReading: reading,
     },

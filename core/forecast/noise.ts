@@ -10,10 +10,7 @@ import {
 } from './vector';
 
 /** Nights follow a Student-t distribution, so one fever or late drink cannot decide a cycle. */
-const DEGREES_OF_FREEDOM = 4;
-
-/** A night this far from every hypothesis, as in a fever, favours none of them. */
-const OUTLIER_SQUARED_DISTANCE = 20;
+const DEGREES_OF_FREEDOM = 6;
 
 /** The night-to-night standard deviation of each signal that is independent of the others. */
 const TYPICAL_INDEPENDENT_NOISE: Vector = [0.25, 2, 0.1, 0.45];
@@ -22,7 +19,7 @@ const TYPICAL_INDEPENDENT_NOISE: Vector = [0.25, 2, 0.1, 0.45];
 const TYPICAL_SHARED_NOISE: Vector = [0.05, 1.8, -0.07, 0.22];
 
 /** The typical noise counts as this many of her own nights. */
-const PRIOR_NIGHT_COUNT = 8;
+const PRIOR_NIGHT_COUNT = 20;
 
 /** Her night-to-night noise. Keeping the covariance inverted avoids any matrix inversion. */
 export interface NoiseModel {
@@ -76,8 +73,9 @@ export function getSquaredDistance({ precision }: NightNoise, residual: Vector):
 }
 
 export function getLogLikelihood({ signalCount }: NightNoise, squaredDistance: number): number {
-  const distance = Math.min(squaredDistance, OUTLIER_SQUARED_DISTANCE);
-  return (-(DEGREES_OF_FREEDOM + signalCount) / 2) * Math.log1p(distance / DEGREES_OF_FREEDOM);
+  return (
+    (-(DEGREES_OF_FREEDOM + signalCount) / 2) * Math.log1p(squaredDistance / DEGREES_OF_FREEDOM)
+  );
 }
 
 /** About 1 for an ordinary night and near 0 for an outlier. */

@@ -6,10 +6,10 @@ import {
 } from '../cycles/cycle-length';
 import { getCycleDay } from '../cycles/cycle-spans';
 import { getFactDay } from '../facts/fact';
-import { listFacts, listPartitionKeys, type FactTable } from '../facts/fact-table';
+import { getPartitionKey, listFacts, listPartitionKeys, type FactTable } from '../facts/fact-table';
 import { listUsableNights } from '../nights/nights';
-import type { Day } from '../time/day';
-import { createCache, getCacheOwner } from './cache';
+import { toIsoDate, type Day } from '../time/day';
+import { createCache } from './cache';
 import { getQuantile, normalizeWeights, sumValues, type Distribution } from './distribution';
 import { createDayLikelihood } from './likelihood';
 import {
@@ -27,9 +27,6 @@ import { RISE_PRIOR, updateRiseEstimate, type RiseEstimate } from './rise-estima
 import { createVector, type Vector } from './vector';
 
 export const LEARNED_CYCLE_COUNT = 12;
-
-/** The signals fall back over the last nights before a period, which the rise does not describe. */
-const PREMENSTRUAL_NIGHT_COUNT = 2;
 
 /** What her recent cycles show, each part shrunk toward the values of a typical woman. */
 export interface PersonalModel {
@@ -54,10 +51,7 @@ function createInitialModel(initialCycleLength: number): PersonalModel {
 }
 
 function listReadings(facts: FactTable, { start, end }: ClosedCycleSpan): NightReading[] {
-  const range = {
-    first: start + FIRST_READING_CYCLE_DAY - 1,
-    last: end - PREMENSTRUAL_NIGHT_COUNT,
-  };
+  const range = { first: start + FIRST_READING_CYCLE_DAY - 1, last: end };
   return listUsableNights(facts, range).map((night) => createNightReading(night, start));
 }
 
@@ -108,7 +102,13 @@ function learnCycle(facts: FactTable, model: PersonalModel, span: ClosedCycleSpa
 
 const MAX_MONTH_LENGTH = 31;
 
-const getCachedModel = createCache<PersonalModel>();
+// The models of her first 13 cycles all begin with the same cycle, so they share one owner.
+const getCachedModel = createCache<PersonalModel>(LEARNED_CYCLE_COUNT + 1);
+
+/** The flow entries of the month in which a cycle began. Unlike `facts`, a new night keeps them. */
+function getCacheOwner(facts: FactTable, cycleStart: Day): object {
+  return facts.flow?.[getPartitionKey(toIsoDate(cycleStart))] ?? facts;
+}
 
 /** Learns from the last 12 counted cycles before `day`, so its cost does not grow with history. */
 export function learnPersonalModel(facts: FactTable, day: Day): PersonalModel {

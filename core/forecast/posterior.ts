@@ -1,14 +1,23 @@
 import { normalizeWeights, sumValues } from './distribution';
 import type { Forecast } from './forecast';
-import { getLastOvulationCycleDay, type Forecaster } from './forecaster';
+import type { Forecaster } from './forecaster';
 import { createDayLikelihood } from './likelihood';
 import { MAX_LUTEAL_LENGTH, MIN_LUTEAL_LENGTH } from './luteal-length';
+import { findLatestSurge } from './ovulation-test';
 
 /**
  * The probability that no logged period follows an ovulation: she conceived, or did not log it.
  * Without it, a late period would drag a well-seen ovulation later day by day.
  */
 const NO_PERIOD_PROBABILITY = 0.005;
+
+/** Ovulation is considered up to this share of her cycle length past today and past her due day. */
+const LOOKAHEAD_SHARE = 0.6;
+
+function getLastOvulationCycleDay({ cycleDay, expectedCycleLength }: Forecaster): number {
+  const lookaheadDays = Math.round(LOOKAHEAD_SHARE * expectedCycleLength);
+  return Math.max(cycleDay, expectedCycleLength) + lookaheadDays;
+}
 
 /** Bayes' rule over each pair of ovulation day and luteal length whose sum is within the bounds. */
 function computePosterior(
@@ -17,14 +26,15 @@ function computePosterior(
   maxCycleLength: number,
 ): Forecast {
   const { cycleStart } = forecaster;
-  const prior = forecaster.prior.slice(0, getLastOvulationCycleDay(forecaster) + 1);
+  const lastCycleDay = getLastOvulationCycleDay(forecaster);
   const getLikelihood = createDayLikelihood(forecaster.filter, forecaster.tests);
   const noPeriodProbability = maxCycleLength === Infinity ? NO_PERIOD_PROBABILITY : 0;
   const ovulation: number[] = [];
   const ovulationWithRise: number[] = [];
-  const period = new Array<number>(prior.length + MAX_LUTEAL_LENGTH + 1).fill(0);
+  const period = new Array<number>(lastCycleDay + MAX_LUTEAL_LENGTH + 2).fill(0);
 
-  prior.forEach((lutealWeights, cycleDay) => {
+  for (let cycleDay = 0; cycleDay <= lastCycleDay; cycleDay++) {
+    const lutealWeights = forecaster.prior(cycleDay);
     const { total: likelihood, riseShare } = getLikelihood(cycleDay);
     const maxLength = Math.min(maxCycleLength - cycleDay, MAX_LUTEAL_LENGTH);
     let dayWeight = 0;
@@ -40,15 +50,17 @@ function computePosterior(
     }
     ovulation.push(dayWeight);
     ovulationWithRise.push(dayWeight * riseShare);
-  });
+  }
 
   const totalWeight = sumValues(ovulation);
+  const surgeCycleDay = findLatestSurge(forecaster.tests);
   return {
     cycleStart,
     day: cycleStart + forecaster.cycleDay - 1,
     ovulation: ovulation.map((weight) => weight / totalWeight),
     ovulationWithRise: ovulationWithRise.map((weight) => weight / totalWeight),
     period: normalizeWeights(period),
+    surgeDay: surgeCycleDay === null ? null : cycleStart + surgeCycleDay - 1,
   };
 }
 

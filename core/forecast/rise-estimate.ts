@@ -8,13 +8,6 @@ import { createVector, SIGNAL_INDICES, type SignalIndex, type Vector } from './v
 /** The variance of her rise from cycle to cycle, as a share of its variance between women. */
 const CYCLE_VARIANCE_SHARE = 0.5;
 
-/**
- * A cycle that seems to have no rise still counts this much for every signal but temperature.
- * Otherwise a woman in whom only temperature rises could never be learned.
- */
-const MIN_CYCLE_WEIGHT = 0.5;
-const TEMPERATURE_SIGNAL: SignalIndex = 0;
-
 /** A slope and its error need at least this many nights. */
 const MIN_NIGHT_COUNT = 6;
 
@@ -93,11 +86,7 @@ export function updateRiseEstimate(estimate: RiseEstimate, cycle: ClosedCycleFit
     const fit = fitRise(nights, signal);
     if (!fit) return { mean, variance };
     const fitVariance = fit.variance + CYCLE_VARIANCE_SHARE * RISE_PRIOR.variance[signal];
-    const weight =
-      signal === TEMPERATURE_SIGNAL
-        ? cycle.riseProbability
-        : Math.max(cycle.riseProbability, MIN_CYCLE_WEIGHT);
-    const gain = (weight * variance) / (variance + fitVariance);
+    const gain = (cycle.riseProbability * variance) / (variance + fitVariance);
     return { mean: mean + gain * (fit.mean - mean), variance: (1 - gain) * variance };
   });
   return {

@@ -1,59 +1,47 @@
-import {
-  createDistribution,
-  getExpectedValue,
-  getStudentWeight,
-  interpolateProbability,
-  sumValues,
-  type Distribution,
-} from './distribution';
+import { getExpectedValue, getStudentWeight, sumValues, type Distribution } from './distribution';
 
 export const MIN_OVULATION_CYCLE_DAY = 6;
 
 // The follicular phase varies in proportion to its length, so these scales are log ratios.
 
-const REGULAR_SCALE = 0.105;
-const IRREGULAR_SCALE = 0.25;
+const REGULAR_SCALE = 0.1;
+const IRREGULAR_SCALE = 0.21;
 
 /** Long cycles vary more: between these lengths the prior scale moves from regular to irregular. */
 const MAX_REGULAR_CYCLE_LENGTH = 30;
 const MIN_IRREGULAR_CYCLE_LENGTH = 50;
 
-/** The prior scale counts as this many of her own cycles. */
-const PRIOR_SCALE_WEIGHT = 4;
+/** Her own scale as a multiple of the prior scale, with the assumed share of women who have each. */
+const SCALE_CANDIDATES = [
+  { multiple: 0.8, share: 0.45 },
+  { multiple: 1.1, share: 0.4 },
+  { multiple: 1.6, share: 0.1 },
+  { multiple: 2.5, share: 0.05 },
+];
 
 /** The length expected before her first learned cycle counts as this many cycles. */
 const INITIAL_LENGTH_WEIGHT = 2;
 
-/** The commonest length, and the number of her own cycles that it counts as. */
+/** The commonest length. Unless her cycles are long or irregular, it counts as one of her own. */
 const TYPICAL_CYCLE_LENGTH = 28;
-const TYPICAL_LENGTH_WEIGHT = 0.7;
 
-/** Each cycle counts this much of the one after it, because her usual length drifts. */
-const RECENCY_DECAY = 0.9;
-
-/** A deviation is capped at this many scales, so that one odd cycle does not reshape the prior. */
+/** A deviation is capped at this many scales, so that one odd cycle barely moves the centre. */
 const MAX_DEVIATION_SCALES = 2.5;
 
-const FIT_ITERATION_COUNT = 4;
-
-/** The share of the variance in her cycle length that comes from the follicular phase. */
-const FOLLICULAR_VARIANCE_SHARE = 0.7;
-
 /** Within one woman, a day more of luteal phase goes with this much less of follicular phase. */
-const PHASE_COMPENSATION = 0.6;
+const PHASE_COMPENSATION = 0.55;
 
 interface CycleLengthHistory {
   /** The length that was expected of the first of `cycleLengths`, such as the one she typed. */
   initialCycleLength: number;
-  /** Her recent cycles, oldest first. */
   cycleLengths: number[];
   expectedCycleLength: number;
   /** She described her cycles as longer or irregular. */
   isIrregular: boolean;
 }
 
-/** A weight for each ovulation cycle day (outer index) and luteal length (inner index). */
-export type TimingPrior = readonly (readonly number[])[];
+/** Returns the joint weight of one ovulation day with each luteal length, which is the index. */
+export type TimingPrior = (ovulationCycleDay: number) => readonly number[];
 
 function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
@@ -66,59 +54,67 @@ function getIrregularity({ isIrregular, expectedCycleLength }: CycleLengthHistor
   return clampValue(excessLength / (MIN_IRREGULAR_CYCLE_LENGTH - MAX_REGULAR_CYCLE_LENGTH), 0, 1);
 }
 
-/** Estimates the centre and scale of her log follicular length, with outliers winsorized. */
+/** The posterior mean of her scale, given how far each of her cycles fell from their median. */
+function estimateScale(deviations: number[], irregularity: number): number {
+  const priorScale = REGULAR_SCALE + irregularity * (IRREGULAR_SCALE - REGULAR_SCALE);
+  let weightedSum = 0;
+  let totalWeight = 0;
+  for (const { multiple, share } of SCALE_CANDIDATES) {
+    const scale = multiple * priorScale;
+    // The extra factor of `scale` gives back the degree of freedom that the median took.
+    let weight = share * scale;
+    for (const deviation of deviations) weight *= getStudentWeight(deviation, scale) / scale;
+    weightedSum += weight * scale;
+    totalWeight += weight;
+  }
+  return weightedSum / totalWeight;
+}
+
+/** Estimates the centre and scale of her log follicular length. */
 function fitFollicularLength(history: CycleLengthHistory, meanLutealLength: number) {
   const toLogLength = (cycleLength: number) =>
     Math.log(Math.max(cycleLength - meanLutealLength, MIN_OVULATION_CYCLE_DAY));
-  const cycleCount = history.cycleLengths.length;
+  const median = toLogLength(history.expectedCycleLength);
+  const getDeviation = (cycleLength: number) => toLogLength(cycleLength) - median;
+  const { initialCycleLength, cycleLengths } = history;
   const irregularity = getIrregularity(history);
-  const priorScale = REGULAR_SCALE + irregularity * (IRREGULAR_SCALE - REGULAR_SCALE);
-  const ownSamples = [history.initialCycleLength, ...history.cycleLengths].map((length, index) => ({
-    value: toLogLength(length),
-    weight: (index === 0 ? INITIAL_LENGTH_WEIGHT : 1) * RECENCY_DECAY ** (cycleCount - index),
-  }));
-  const samples = [
-    ...ownSamples,
-    {
-      value: toLogLength(TYPICAL_CYCLE_LENGTH),
-      weight: TYPICAL_LENGTH_WEIGHT * (1 - irregularity),
-    },
-  ];
-  const totalWeight = sumValues(samples.map(({ weight }) => weight));
+  const scale = estimateScale(
+    [initialCycleLength, ...cycleLengths].map(getDeviation),
+    irregularity,
+  );
 
-  let center = toLogLength(history.expectedCycleLength);
-  let scale = priorScale;
-  for (let iteration = 0; iteration < FIT_ITERATION_COUNT; iteration++) {
-    const limit = MAX_DEVIATION_SCALES * scale;
-    const getDeviation = (value: number) => clampValue(value - center, -limit, limit);
-    const sumOfSquares = sumValues(ownSamples.map(({ value }) => getDeviation(value) ** 2));
-    center +=
-      sumValues(samples.map(({ value, weight }) => weight * getDeviation(value))) / totalWeight;
-    const scatter = PRIOR_SCALE_WEIGHT * priorScale ** 2 + FOLLICULAR_VARIANCE_SHARE * sumOfSquares;
-    scale = Math.sqrt(scatter / (PRIOR_SCALE_WEIGHT + cycleCount));
-  }
-  // The centre is itself uncertain while there are few cycles.
-  return { center, scale: scale * Math.sqrt(1 + 1 / (1 + cycleCount)) };
+  const samples = [
+    ...cycleLengths.map((length) => ({ length, weight: 1 })),
+    { length: initialCycleLength, weight: INITIAL_LENGTH_WEIGHT },
+    { length: TYPICAL_CYCLE_LENGTH, weight: 1 - irregularity },
+  ];
+  const limit = MAX_DEVIATION_SCALES * scale;
+  const weightedSum = sumValues(
+    samples.map(({ length, weight }) => weight * clampValue(getDeviation(length), -limit, limit)),
+  );
+  const totalWeight = sumValues(samples.map(({ weight }) => weight));
+  return {
+    center: median + weightedSum / totalWeight,
+    // The centre is itself uncertain while there are few cycles.
+    scale: scale * Math.sqrt(1 + 1 / totalWeight),
+  };
 }
 
 /** The timing of one cycle, judged from her earlier cycles alone. */
 export function createTimingPrior(
   history: CycleLengthHistory,
   lutealLength: Distribution,
-  maxCycleDay: number,
 ): TimingPrior {
   const meanLutealLength = getExpectedValue(lutealLength);
   const { center, scale } = fitFollicularLength(history, meanLutealLength);
-  const follicularLength = createDistribution(
-    1,
-    maxCycleDay + lutealLength.length,
-    (length) => getStudentWeight(Math.log(length) - center, scale) / length,
-  );
-  return Array.from({ length: maxCycleDay + 1 }, (_, cycleDay) => {
-    if (cycleDay < MIN_OVULATION_CYCLE_DAY) return [];
-    return lutealLength.map((probability, length) => {
-      const shift = PHASE_COMPENSATION * (length - meanLutealLength);
-      return probability * interpolateProbability(follicularLength, cycleDay + shift);
+  const computeWeights = (cycleDay: number) =>
+    lutealLength.map((probability, length) => {
+      const follicularLength = cycleDay + PHASE_COMPENSATION * (length - meanLutealLength);
+      if (cycleDay < MIN_OVULATION_CYCLE_DAY || follicularLength < 1) return 0;
+      const density = getStudentWeight(Math.log(follicularLength) - center, scale);
+      return (probability * density) / follicularLength;
     });
-  });
+  // Every morning of the cycle reads the same days again.
+  const weightsByDay: number[][] = [];
+  return (cycleDay) => (weightsByDay[cycleDay] ??= computeWeights(cycleDay));
 }

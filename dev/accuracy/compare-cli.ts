@@ -9,11 +9,14 @@ const WOMEN_PER_GROUP = 30;
 /** The run fails if Morrow has this many more wrong days a cycle than the calendar in any group. */
 const MAX_EXTRA_WRONG_DAYS = 0.3;
 
-function createRow(getValue: (method: Method) => number | null) {
+function createRow<Column extends string>(
+  columns: readonly Column[],
+  getValue: (column: Column) => number | null,
+) {
   return Object.fromEntries(
-    METHODS.flatMap((method) => {
-      const value = getValue(method);
-      return value === null ? [] : [[method, roundDecimal(value, 3)]];
+    columns.flatMap((column) => {
+      const value = getValue(column);
+      return value === null ? [] : [[column, roundDecimal(value, 3)]];
     }),
   );
 }
@@ -29,16 +32,23 @@ for (const name of ['wrongDays', 'sensitivity'] as const) {
   console.log(`\n${name} by group`);
   const rows = results.map(({ group, figures }) => [
     group.name,
-    createRow((method) => getMeanFigure(figures[method], name)),
+    createRow(METHODS, (method) => getMeanFigure(figures[method], name)),
   ]);
   console.table(Object.fromEntries(rows));
 }
+
+console.log("\nCoverage of Morrow's 80% ranges by group");
+const coverageRows = results.map(({ group, figures }) => [
+  group.name,
+  createRow(['ovulationCoverage', 'periodCoverage'], (name) => getMeanFigure(figures.Morrow, name)),
+]);
+console.table(Object.fromEntries(coverageRows));
 
 console.log('\nAll groups');
 const listAllCycles = (method: Method) => results.flatMap(({ figures }) => figures[method]);
 const overallRows = FIGURE_NAMES.map((name) => [
   name,
-  createRow((method) => getMeanFigure(listAllCycles(method), name)),
+  createRow(METHODS, (method) => getMeanFigure(listAllCycles(method), name)),
 ]);
 console.table(Object.fromEntries(overallRows));
 

@@ -15,6 +15,7 @@ export const FIGURE_NAMES = [
   'daysShown',
   'sensitivity',
   'peakHit',
+  'peakDays',
   'confirmed',
   'confirmedTooEarly',
   'confirmedWithoutRise',
@@ -63,6 +64,7 @@ export function scoreCycle(truth: TrueCycle, verdict: CycleVerdict): Figures {
     daysShown: shownLeads.length,
     sensitivity: hitCount / TRUE_WINDOW_LENGTH,
     peakHit: Number(peakLeads.some((lead) => lead >= 0 && lead <= 2)),
+    peakDays: peakLeads.length,
     confirmed: Number(verdict.isConfirmed),
     confirmedTooEarly: Number(
       listLeadDays(({ isConfirmed }) => isConfirmed).some((lead) => lead >= 0),

@@ -65,6 +65,10 @@ describe('replayHistory', () => {
     ]);
   });
 
+  test('gives the same mornings whatever comes later', () => {
+    expect(replayLine({ to: '2026-03-16' }).mornings).toEqual(replayLine().mornings.slice(0, 16));
+  });
+
   test('gives no status or period during a pregnancy', () => {
     const { mornings } = replayLine({ pregnancies: [{ lastPeriodDate: '2026-03-01' }] });
     expect(mornings.at(-1)).toMatchObject({ fertility: null, nextPeriod: null });

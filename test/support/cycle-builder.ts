@@ -45,6 +45,10 @@ export function buildNoisyNights(firstCycleDay, lastCycleDay, overrides = {}) {
   });
 }
 
+export function buildOvulationTest(cycleDay, value = 'positive') {
+  return { kind: 'ovulationTest', id: getDate(cycleDay), value };
+}
+
 /** A cycle with `edits` in it, after closed cycles of `previousLengths` that have no nights. */
 export function buildCycle(
   edits,

@@ -23,6 +23,7 @@ export const STATUS_QUALIFIERS: Record<FertilityReason['code'], string> = {
   opened_by_signals: 'Seen in your nights',
   opened_by_calendar: 'From your cycle length',
   opened_by_forecast: 'From your forecast',
+  opened_by_test: 'From your ovulation test',
   peak_predicted: 'Predicted',
   rise_started: 'Temperature rising',
   nights_missing: 'Wear bracelet to confirm',
@@ -31,6 +32,7 @@ export const STATUS_QUALIFIERS: Record<FertilityReason['code'], string> = {
   ended_unconfirmed: 'Not confirmed',
   no_rise_yet: 'No temperature rise yet',
   period_due_unconfirmed: 'Not confirmed',
+  no_period_after_rise: 'No period logged yet',
   period_long_overdue: 'No recent period logged',
 };
 
@@ -77,6 +79,8 @@ export function describeReason(reason: FertilityReason, today: Day): string {
       return `With cycles of about ${reason.cycleLength} days, these are likely to be your fertile days.`;
     case 'opened_by_forecast':
       return 'Your recent nights and your usual cycle suggest that ovulation is near.';
+    case 'opened_by_test':
+      return `Your ovulation test was positive ${formatRelativeDay(reason.positiveTestDay, today)}, and ovulation usually follows in about a day.`;
     case 'peak_predicted': {
       const evidence =
         reason.positiveTestDay === null ? 'your nights and cycles' : 'your positive test';
@@ -96,6 +100,8 @@ export function describeReason(reason: FertilityReason, today: Day): string {
       return 'Your nights show no clear sign either way, so ovulation may still be ahead.';
     case 'period_due_unconfirmed':
       return 'There are too few nights this cycle to tell whether your window has closed.';
+    case 'no_period_after_rise':
+      return 'No period has been logged since your temperature rose, so Morrow can’t tell where you are in your cycle.';
     case 'period_long_overdue':
       return 'Your last logged period is too long ago to forecast from.';
   }
