@@ -78,7 +78,8 @@ export function listFacts<Kind extends FactKind>(
   kind: Kind,
   range?: DayRange,
 ): LiveFact<Kind>[] {
-  const partitions: Record<string, Partition<Kind>> = table[kind] ?? {};
+  const partitions: Record<string, Partition<Kind>> | undefined = table[kind];
+  if (!partitions) return [];
   const facts = range
     ? listFactsInRange(partitions, range)
     : Object.values(partitions).flatMap((partition) => Object.values(partition));

@@ -21,8 +21,9 @@ function compareRecords(left: NightRecord, right: NightRecord): number {
 
 // Memoized so that a Night keeps its identity, which the forecast's caches are keyed on.
 const createNight = weakMapMemoize((record: NightRecord, exclusion: Night['exclusion']): Night => ({
-  ...record,
   day: toDay(record.nightDate),
+  // V8 reads an object more slowly when its literal begins with a spread.
+  ...record,
   quality: record.validHours >= MIN_VALID_HOURS ? 'valid' : 'insufficient',
   exclusion,
 }));
