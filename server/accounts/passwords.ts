@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import { Mutex } from 'async-mutex';
 import type { PoolClient } from 'pg';
 import type { Context } from '../context';
 import { ApiError } from '../http/api-error';
@@ -9,6 +10,9 @@ import { revokeSessions } from './sessions';
 
 /** Argon2id, the library's default algorithm, with 19 MiB and 2 passes. */
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+/** One hash at a time, so that a burst of sign-ins takes 19 MiB and one thread, not four of each. */
+const hashMutex = new Mutex();
 
 interface VerifiedAccount {
   accountId: string;
@@ -28,7 +32,11 @@ function normalizePassword(password: string): string {
 }
 
 export function hashPassword(password: string): Promise<string> {
-  return hash(normalizePassword(password), ARGON2_OPTIONS);
+  return hashMutex.runExclusive(() => hash(normalizePassword(password), ARGON2_OPTIONS));
+}
+
+function matchesHash(password: string, passwordHash: string): Promise<boolean> {
+  return hashMutex.runExclusive(() => verify(passwordHash, normalizePassword(password)));
 }
 
 function createRefusal(): ApiError {
@@ -53,7 +61,7 @@ export async function verifyPassword(
     await hashPassword(password);
     throw createRefusal();
   }
-  if (!(await verify(account.passwordHash, normalizePassword(password)))) throw createRefusal();
+  if (!(await matchesHash(password, account.passwordHash))) throw createRefusal();
   await rateLimiters.passwordByEmail.delete(emailHash);
   return account;
 }

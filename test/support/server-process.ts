@@ -2,12 +2,14 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import packageJson from '../../package.json';
 
-/** Runs the production entry point. Rejects with its standard error if it exits before listening. */
+/** Runs the command of `npm start`. Rejects with its standard error if it exits before listening. */
 export async function spawnServerProcess(environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+  const child = spawn(packageJson.scripts.start, {
+    shell: true,
     cwd: path.join(__dirname, '../..'),
-    env: { ...environment, LOG_LEVEL: 'info' },
+    env: { ...environment, LOG_LEVEL: 'info', PATH: process.env.PATH },
   });
   const exit = once(child, 'close');
   let standardError = '';
