@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 /** Android's double-tap timeout. */
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 
-const AcceptPressContext = createContext(() => true);
+const AcceptPressContext = createContext<() => boolean>(() => true);
 const IsBlockingContext = createContext(false);
 
 /** The callback returns false for the second press of a double tap. */
