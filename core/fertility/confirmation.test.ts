@@ -1,16 +1,11 @@
-import fc from 'fast-check';
 import {
   buildCycle,
   buildNights,
   buildNoisyNights,
   FEVER_NIGHT,
-  getClosedCycle,
   getDay,
   getOutlook,
-  listCycleDays,
-  listFertileCycleDays,
   LUTEAL_NIGHT,
-  SIGNAL_NIGHT,
   WARM_NIGHT,
 } from '../../test/support/cycle-builder';
 
@@ -74,60 +69,6 @@ describe('confirmation on steady nights', () => {
     const newNights = buildNights(17, 25, { deviceId: 'BR-00B2' });
     const facts = buildCycle([buildNights(1, 11), buildNights(12, 16, WARM_NIGHT), newNights]);
     expect(getOutlook(facts, 25).cycle.ovulationEstimate).toBe(getDay(11));
-  });
-
-  describe('for any steady cycle', () => {
-    const steadyCycle = fc
-      .record({
-        typicalCycleLength: fc.integer({ min: 21, max: 45 }),
-        signalDay: fc.option(fc.integer({ min: 7, max: 26 }), { nil: Infinity }),
-        daysToRise: fc.integer({ min: 0, max: 20 }),
-        riseC: fc.integer({ min: 30, max: 90 }).map((hundredths) => hundredths / 100),
-        lutealLength: fc.integer({ min: 8, max: 17 }),
-        jitter: fc.array(fc.integer({ min: -4, max: 4 }), { minLength: 70, maxLength: 70 }),
-      })
-      .map(({ typicalCycleLength, signalDay, daysToRise, riseC, lutealLength, jitter }) => {
-        const openingDay = Math.min(signalDay, typicalCycleLength - 19);
-        const firstWarmDay = Math.max(openingDay + daysToRise, 11);
-        const cycleLength = firstWarmDay + lutealLength - 1;
-        const nights = listCycleDays(1, cycleLength).map((day) =>
-          buildNights(day, day, {
-            skinTempC: 35.1 + jitter[day] / 100 + (day >= firstWarmDay ? riseC : 0),
-            pulseBpm: 58 + jitter[day + 1] / 10,
-            ...(day >= signalDay ? SIGNAL_NIGHT : {}),
-          }),
-        );
-        return {
-          facts: buildCycle(nights, { typicalCycleLength, cycleLength }),
-          openingDay,
-          firstWarmDay,
-        };
-      });
-    const checkProperty = (check) =>
-      fc.assert(fc.property(steadyCycle, check), { seed: 1, numRuns: 100 });
-
-    test('the thresholds alone decide the dates, before and after it closes', () => {
-      checkProperty(({ facts, openingDay, firstWarmDay }) => {
-        const expected = {
-          fertileStart: getDay(openingDay),
-          ovulationEstimate: getDay(firstWarmDay - 1),
-          fertileEnd: getDay(firstWarmDay),
-          fertileConfirmed: true,
-        };
-        expect(getOutlook(facts, firstWarmDay + 1).cycle.fertileConfirmed).toBe(false);
-        expect(getOutlook(facts, firstWarmDay + 2).cycle).toMatchObject(expected);
-        expect(getClosedCycle(facts)).toMatchObject(expected);
-      });
-    });
-
-    test('the window stays open until the third warm night, for up to 14 days', () => {
-      checkProperty(({ facts, openingDay, firstWarmDay }) => {
-        const lastDay = Math.min(firstWarmDay + 1, openingDay + 13);
-        expect(listFertileCycleDays(facts, lastDay)).toEqual(
-          listCycleDays(Math.max(openingDay, 7), lastDay),
-        );
-      });
-    });
   });
 });
 

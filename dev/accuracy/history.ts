@@ -13,6 +13,13 @@ const historyNightSchema = z
   .transform((night): unknown => ({ deviceId: DEFAULT_SERIAL, ...night }))
   .pipe(nightRecordSchema);
 
+const pregnancySchema = z
+  .object({ lastPeriodDate: isoDateSchema, endedAt: isoDateSchema.nullish() })
+  .refine(({ lastPeriodDate, endedAt }) => !endedAt || lastPeriodDate <= endedAt, {
+    path: ['endedAt'],
+    error: 'must not be before "lastPeriodDate"',
+  });
+
 const historySchema = z
   .object({
     id: z.union([z.string(), z.number()], 'must be a string or a number'),
@@ -23,9 +30,7 @@ const historySchema = z
     to: isoDateSchema,
     periodLogs: z.array(z.object({ date: isoDateSchema, flow: z.enum(FLOWS) })),
     nights: z.array(historyNightSchema),
-    pregnancies: z
-      .array(z.object({ lastPeriodDate: isoDateSchema, endedAt: isoDateSchema.nullish() }))
-      .nullish(),
+    pregnancies: z.array(pregnancySchema).nullish(),
   })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before "from"' });
 

@@ -79,6 +79,10 @@ describe('parseHistory', () => {
   test.each([
     [{ from: '2026-02-30' }, 'from: must be a calendar date'],
     [{ to: '2026-01-01' }, 'to: must not be before "from"'],
+    [
+      { pregnancies: [{ lastPeriodDate: '2026-03-01', endedAt: '2026-02-01' }] },
+      'pregnancies[0].endedAt: must not be before',
+    ],
     [{ nights: [{ nightDate: '2026-03-02' }] }, 'nights[0].validHours:'],
     [{ periodLogs: [{ date: '2026-03-01', flow: 'some' }] }, 'periodLogs[0].flow:'],
   ])('names the invalid field of %j', (overrides, message) => {
