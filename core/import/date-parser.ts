@@ -1,4 +1,3 @@
-import { weakMapMemoize } from 'reselect';
 import type { IsoDate } from '../time/day';
 import { isBlankCell } from './cell-values';
 import {
@@ -10,8 +9,6 @@ import {
 } from './dates';
 import { ImportError } from './import-error';
 import { abbreviateText } from './text';
-
-const MAX_CACHED_DATE_COUNT = 20_000;
 
 export type DateParser = (text: string) => IsoDate | null;
 
@@ -58,9 +55,12 @@ function findAmbiguousIndex(interpretations: Interpretation[], dateTexts: string
   );
 }
 
-/** Reads all of `texts` in the one order that fits them, or else in `answer`. */
-function resolveNumericDates(texts: string[], answer?: DateOrder): (IsoDate | null)[] {
-  const dateTexts = texts.map(normalizeDateText);
+/**
+ * Reads the dates in the one order that fits them all, or else in `answer`. `spellings` maps each
+ * normalised date to its text in the file.
+ */
+function resolveNumericDates(spellings: Map<string, string>, answer?: DateOrder) {
+  const dateTexts = [...spellings.keys()].filter(needsDateOrder);
   const candidates = listCandidateOrders(dateTexts).map((order) => ({
     order,
     dates: dateTexts.map((text) => parseOrderedDate(text, order)),
@@ -75,13 +75,35 @@ function resolveNumericDates(texts: string[], answer?: DateOrder): (IsoDate | nu
   const ambiguousIndex = findAmbiguousIndex(choices, dateTexts);
   const isSettled = complete.length > 0 && ambiguousIndex === -1;
   const chosen = isSettled ? complete[0] : choices.find(({ order }) => order === answer);
-  if (chosen) return chosen.dates;
+  if (chosen) return new Map(dateTexts.map((text, index) => [text, chosen.dates[index] ?? null]));
 
   const exampleIndex = ambiguousIndex === -1 ? isReadable.indexOf(true) : ambiguousIndex;
   throw new AmbiguousDatesError({
-    example: abbreviateText(texts[exampleIndex] ?? ''),
+    example: abbreviateText(spellings.get(dateTexts[exampleIndex] ?? '') ?? ''),
     choices: choices.map(({ order, dates }) => ({ order, date: dates[exampleIndex] ?? null })),
   });
+}
+
+/** Parses each date once, although the timestamps of one day differ as text. */
+function parseDates(texts: string[], answer?: DateOrder): [text: string, date: IsoDate | null][] {
+  const pairs = texts.map((text) => [normalizeDateText(text), text] as const);
+  const spellings = new Map(pairs);
+  const dates = resolveNumericDates(spellings, answer);
+  for (const dateText of spellings.keys()) {
+    if (!dates.has(dateText)) dates.set(dateText, parseUnambiguousDate(dateText));
+  }
+  return pairs.map(([dateText, text]) => [text, dates.get(dateText) ?? null]);
+}
+
+function groupBySeparator(texts: string[]): string[][] {
+  const groups = new Map<string | undefined, string[]>();
+  for (const text of texts) {
+    const separator = /\d(\D)/.exec(text)?.[1];
+    const group = groups.get(separator) ?? [];
+    group.push(text);
+    groups.set(separator, group);
+  }
+  return [...groups.values()];
 }
 
 /**
@@ -91,26 +113,9 @@ function resolveNumericDates(texts: string[], answer?: DateOrder): (IsoDate | nu
  */
 export function createDateParser(texts: string[], answer?: DateOrder): DateParser {
   const distinctTexts = [...new Set(texts)].filter((text) => !isBlankCell(text));
-  // Timestamps of one day differ as text, and are equal once normalised.
-  const parseCachedDate = weakMapMemoize(parseUnambiguousDate, { maxSize: MAX_CACHED_DATE_COUNT });
-  const dates = new Map<string, IsoDate | null>();
-  const textsBySeparator = new Map<string | undefined, string[]>();
-  for (const text of distinctTexts) {
-    const dateText = normalizeDateText(text);
-    if (needsDateOrder(dateText)) {
-      const separator = /\d(\D)/.exec(text)?.[1];
-      const group = textsBySeparator.get(separator) ?? [];
-      group.push(text);
-      textsBySeparator.set(separator, group);
-    } else {
-      dates.set(text, parseCachedDate(dateText));
-    }
-  }
-  for (const group of textsBySeparator.values()) {
-    const groupDates = resolveNumericDates(group, answer);
-    group.forEach((text, index) => dates.set(text, groupDates[index] ?? null));
-  }
-
+  const dates = new Map(
+    groupBySeparator(distinctTexts).flatMap((group) => parseDates(group, answer)),
+  );
   const [firstText] = distinctTexts;
   if (firstText !== undefined && [...dates.values()].every((date) => date === null)) {
     throw new ImportError('unreadable_dates', `“${abbreviateText(firstText)}”`);

@@ -28,8 +28,8 @@ function parseFlowWords(text: string): Observation[] {
   const phrase = text.replace(WORD_ANNOTATION, '');
   const flow = FLOW_WORDS.get(normalizeName(phrase));
   if (flow) return [flow];
-  const flows = phrase.split(/[/–-]| to /).map((word) => FLOW_WORDS.get(normalizeName(word)));
-  return flows.every((part) => part !== undefined) ? flows : [];
+  const flows = phrase.split(/[/–-]| to /, 3).map((word) => FLOW_WORDS.get(normalizeName(word)));
+  return flows.length === 2 && flows.every((part) => part !== undefined) ? flows : [];
 }
 
 /** Reads the key in a heading such as "Flow (1=spotting, 2=light)". */
