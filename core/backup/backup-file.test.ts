@@ -32,6 +32,7 @@ test('a file of a later version is refused', () => {
 test.each([
   ['an invalid value', buildFlowEdit('2026-03-02', 'torrential')],
   ['an unknown kind', { kind: 'weight', id: '2026-03-02', value: 60 }],
+  ['an id that cannot be stored', { kind: 'dismissal', id: '__proto__', value: true }],
   ['a deletion', { kind: 'flow', id: '2026-03-02', value: null }],
 ])('%s is skipped and the rest is read', (_, record) => {
   const validRecord = buildFlowEdit('2026-03-01');

@@ -24,10 +24,13 @@ const anyKindSchema = z.discriminatedUnion(
   kindSchemas as [KindSchema, ...KindSchema[]],
 ) as z.ZodType<Fact>;
 
-export const factSchema = anyKindSchema.refine(
-  (fact) => fact.kind !== 'night' || fact.value === null || fact.id === getNightId(fact.value),
-  { path: ['id'], error: 'must equal value.nightDate/value.deviceId' },
-);
+export const factSchema = anyKindSchema
+  .refine(
+    (fact) => fact.kind !== 'night' || fact.value === null || fact.id === getNightId(fact.value),
+    { path: ['id'], error: 'must equal value.nightDate/value.deviceId' },
+  )
+  // Ids are object keys in a FactTable, where this one would set the prototype instead.
+  .refine((fact) => fact.id !== '__proto__', { path: ['id'], error: 'must not be __proto__' });
 
 /** The phone, the importer and the server all refuse an edit for which this is true. */
 export function isFutureObservation(edit: FactEdit, today: Day): boolean {
