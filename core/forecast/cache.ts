@@ -19,8 +19,3 @@ export function createCache<Value>(maxEntriesPerOwner: number): Cache<Value> {
     return value;
   };
 }
-
-/** The flow entries of the month in which a cycle began. Unlike `facts`, a new night keeps them. */
-export function getCacheOwner(facts: FactTable, cycleStart: Day): object {
-  return facts.flow?.[getPartitionKey(toIsoDate(cycleStart))] ?? facts;
-}
