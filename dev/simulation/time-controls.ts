@@ -1,5 +1,6 @@
 import { selectFacts } from '../../app/state/selectors';
 import { syncWithServer } from '../../app/state/sync/sync-account';
+import { listReminders } from '../../core/reminders/list-reminders';
 import { listDays, type Day } from '../../core/time/day';
 import { getInstantAt, getLocalDay, type Instant, type TimeOfDay } from '../../core/time/zone';
 import { getBodyState } from './body-state';
@@ -12,10 +13,14 @@ export function getToday({ ports: { clock } }: Simulation): Day {
 
 /** Moves the server's clock and the phone's together. */
 export async function moveToInstant(simulation: Simulation, instant: Instant): Promise<void> {
-  const { store, accounts, state } = simulation;
-  const offsetMs = instant - Date.now();
+  const { store, accounts, state, ports } = simulation;
   // An upload in flight would have finished long before the new time.
   await store.dispatch(syncWithServer());
+  // The server drops a reminder that is long overdue, so its clock stops at each one on the way.
+  for (const { sendAt } of listReminders(selectFacts(store.getState()), ports.clock.now())) {
+    if (sendAt < instant) await accounts.setClockOffset?.(sendAt - Date.now());
+  }
+  const offsetMs = instant - Date.now();
   await accounts.setClockOffset?.(offsetMs);
   state.clock.set({ ...state.clock.get(), offsetMs });
 }

@@ -71,3 +71,11 @@ test('outdated firmware blocks the sync until it is updated', async ({ phone }) 
 
   await expect(phone.getText('1 night synced')).toBeVisible();
 });
+
+test('nine nights without a sync bring three reminders and an overflow warning', async ({
+  phone,
+}) => {
+  await phone.sleepNights(9);
+
+  await expect(phone.pushes).toHaveText([/keep every night/, ...Array(3).fill(/Time to sync/)]);
+});
