@@ -1,6 +1,12 @@
-import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildNightEdit,
+  buildNightEdits,
+  buildPregnancyEdit,
+  toDayRange,
+} from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
-import { buildNightEdits, buildPregnancyEdit, toDayRange } from '../../test/support/rule-builders';
 import { createSettingEdit } from '../facts/settings';
 import { toDay, toIsoDate } from '../time/day';
 import { getLastCalendarMonth, listCalendarDays } from './calendar-days';

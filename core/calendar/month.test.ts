@@ -1,4 +1,4 @@
-import { toDayRange } from '../../test/support/rule-builders';
+import { toDayRange } from '../../test/support/fact-builders';
 import { toDay } from '../time/day';
 import { getMonth, getMonthRange, listWeeks } from './month';
 

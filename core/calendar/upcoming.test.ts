@@ -1,6 +1,9 @@
-import { buildFactTable } from '../../test/support/fact-builders';
+import {
+  buildFactTable,
+  buildNightEdits,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
-import { buildNightEdits, buildPregnancyEdit } from '../../test/support/rule-builders';
 import { toDay } from '../time/day';
 import { listUpcomingEvents } from './upcoming';
 

@@ -1,4 +1,4 @@
-import { toDayRange } from '../../test/support/rule-builders';
+import { toDayRange } from '../../test/support/fact-builders';
 import { toIsoDate } from '../time/day';
 import { getYDomain, listDateTicks, listRoundTicks } from './axes';
 

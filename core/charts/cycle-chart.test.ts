@@ -1,6 +1,10 @@
-import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildNightEdit,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
-import { buildPregnancyEdit } from '../../test/support/rule-builders';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { createSettingEdit } from '../facts/settings';
 import { toDay } from '../time/day';

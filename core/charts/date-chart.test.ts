@@ -1,6 +1,10 @@
-import { buildFactTable, buildNightEdit } from '../../test/support/fact-builders';
+import {
+  buildFactTable,
+  buildNightEdit,
+  buildNightEdits,
+  toDayRange,
+} from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
-import { buildNightEdits, toDayRange } from '../../test/support/rule-builders';
 import { toDay } from '../time/day';
 import { buildDateChart, hasEnoughNights, listHalfYears } from './date-chart';
 

@@ -1,5 +1,4 @@
-import { buildFactTable, buildNightEdit } from '../../test/support/fact-builders';
-import { toDayRange } from '../../test/support/rule-builders';
+import { buildFactTable, buildNightEdit, toDayRange } from '../../test/support/fact-builders';
 import { buildNightlySeries } from './nightly-series';
 
 const RANGE = toDayRange('2026-03-10', '2026-03-12');

@@ -1,9 +1,9 @@
-import { buildFactTable } from '../../test/support/fact-builders';
 import {
   buildCycleEdits,
   buildCycleSettingsEdit,
+  buildFactTable,
   buildPregnancyEdit,
-} from '../../test/support/rule-builders';
+} from '../../test/support/fact-builders';
 import { toDay, toIsoDate } from '../time/day';
 import { createCycleExclusionEdits, createCycleSettingsEdits } from './cycle-edits';
 import { getExpectedCycleLength } from './cycle-length';

@@ -1,10 +1,12 @@
-import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
 import {
   buildCycleEdits,
+  buildFactTable,
+  buildFlowEdit,
   buildFlowEdits,
+  buildNightEdit,
   buildPregnancyEdit,
   listCycleStartDates,
-} from '../../test/support/rule-builders';
+} from '../../test/support/fact-builders';
 import { toDay, toIsoDate } from '../time/day';
 import { getOpenCycleSpan, listCycleSpans } from './cycle-spans';
 

@@ -8,8 +8,7 @@ import {
   LUTEAL_NIGHT,
   WARM_NIGHT,
 } from '../../test/support/cycle-builder';
-import { buildFactTable } from '../../test/support/fact-builders';
-import { buildPregnancyEdit } from '../../test/support/rule-builders';
+import { buildFactTable, buildPregnancyEdit } from '../../test/support/fact-builders';
 
 describe('a closed cycle', () => {
   test('without nights has an unconfirmed estimate, counted back from its end', () => {

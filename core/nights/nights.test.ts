@@ -1,5 +1,9 @@
-import { buildFactTable, buildNightEdit } from '../../test/support/fact-builders';
-import { buildNightEdits, toDayRange } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildNightEdit,
+  buildNightEdits,
+  toDayRange,
+} from '../../test/support/fact-builders';
 import { listDays, toDay } from '../time/day';
 import { getNight, listNights, listUsableNights } from './nights';
 

@@ -1,5 +1,8 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
-import { buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { EMPTY_FACT_TABLE } from '../facts/fact-table';
 import { createSettingEdit } from '../facts/settings';
 import { createGoalEdits } from '../status/goal-edits';

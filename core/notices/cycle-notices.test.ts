@@ -1,10 +1,11 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
 import {
   buildCycleEdits,
   buildCycleSettingsEdit,
+  buildFactTable,
+  buildFlowEdit,
   buildFlowEdits,
   buildPregnancyEdit,
-} from '../../test/support/rule-builders';
+} from '../../test/support/fact-builders';
 import { createCycleExclusionEdits } from '../cycles/cycle-edits';
 import { createSettingEdit } from '../facts/settings';
 import { toDay, toIsoDate } from '../time/day';

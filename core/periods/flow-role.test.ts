@@ -1,5 +1,9 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
-import { buildFlowEdits, buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildFlowEdits,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { toDay } from '../time/day';
 import { getFlowRole } from './flow-role';
 

@@ -1,10 +1,11 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
 import {
   buildCycleEdits,
+  buildFactTable,
+  buildFlowEdit,
   buildPregnancyEdit,
   listCycleStartDates,
   toDayRange,
-} from '../../test/support/rule-builders';
+} from '../../test/support/fact-builders';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { listFacts } from '../facts/fact-table';
 import { createSettingEdit } from '../facts/settings';

@@ -1,10 +1,11 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
 import {
+  buildFactTable,
+  buildFlowEdit,
   buildFlowEdits,
   buildPregnancyEdit,
   listCycleStartDates,
   toDayRange,
-} from '../../test/support/rule-builders';
+} from '../../test/support/fact-builders';
 import { getCycleDay, getOpenCycleSpan } from '../cycles/cycle-spans';
 import { isFutureObservation } from '../facts/fact-schema';
 import { EMPTY_FACT_TABLE, listFacts } from '../facts/fact-table';

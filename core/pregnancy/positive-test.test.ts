@@ -1,5 +1,4 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
-import { buildCycleEdits } from '../../test/support/rule-builders';
+import { buildCycleEdits, buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
 import { predictTimeline } from '../calendar/timeline';
 import { listUpcomingEvents } from '../calendar/upcoming';
 import { createSettingEdit, DEFAULT_SETTINGS } from '../facts/settings';

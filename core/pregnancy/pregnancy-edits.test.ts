@@ -1,5 +1,8 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
-import { buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { getSetting } from '../facts/settings';
 import { toDay } from '../time/day';

@@ -1,5 +1,4 @@
-import { buildFactTable } from '../../test/support/fact-builders';
-import { buildPregnancyEdit } from '../../test/support/rule-builders';
+import { buildFactTable, buildPregnancyEdit } from '../../test/support/fact-builders';
 import { listPregnancies } from './pregnancy';
 import { getPregnancyProgress } from './pregnancy-progress';
 

@@ -1,5 +1,11 @@
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
-import { buildNightEdits, buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildDeviceEdit,
+  buildFactTable,
+  buildFlowEdit,
+  buildNightEdits,
+  buildPregnancyEdit,
+  buildRemindersEdit,
+} from '../../test/support/fact-builders';
 import { createSettingEdit } from '../facts/settings';
 import { createRejectPeriodEdits } from '../periods/confirmation-edits';
 import { derivePeriodConfirmation } from '../periods/period-confirmation';
@@ -10,24 +16,7 @@ const LAST_SYNC = '2026-10-23T07:00:00Z';
 
 // The period is due on 29 October.
 const PERIOD = buildFlowEdit('2026-10-01');
-
-function buildDeviceEdit(lastSyncTimestamp = LAST_SYNC) {
-  const lastSyncAt = Date.parse(lastSyncTimestamp);
-  return {
-    kind: 'device',
-    id: 'BR-00A1',
-    value: { firmware: '2.0.0', batteryPct: 80, pairedAt: 0, lastSyncAt },
-  };
-}
-
-function buildRemindersEdit(overrides = {}) {
-  return createSettingEdit('reminders', {
-    notificationsOn: true,
-    reminderTime: '09:00',
-    showDetails: false,
-    ...overrides,
-  });
-}
+const DEVICE = buildDeviceEdit({ lastSyncAt: Date.parse(LAST_SYNC) });
 
 function listLondonReminders(edits, afterTimestamp = LAST_SYNC) {
   const facts = buildFactTable([
@@ -44,14 +33,14 @@ function listUtcTimes(reminders) {
 
 describe('timing', () => {
   test('09:00 in London is 08:00 UTC before the clocks change and 09:00 UTC after', () => {
-    expect(listUtcTimes(listLondonReminders([buildDeviceEdit()])).slice(0, 2)).toEqual([
+    expect(listUtcTimes(listLondonReminders([DEVICE])).slice(0, 2)).toEqual([
       '2026-10-24T08:00',
       '2026-10-25T09:00',
     ]);
   });
 
   test('after a missed 18:00 reminder, the next is still at 18:00', () => {
-    const edits = [buildDeviceEdit(), buildRemindersEdit({ reminderTime: '18:00' })];
+    const edits = [DEVICE, buildRemindersEdit({ reminderTime: '18:00' })];
     expect(listUtcTimes(listLondonReminders(edits, '2026-10-25T19:00:00Z'))[0]).toBe(
       '2026-10-26T18:00',
     );
@@ -61,7 +50,10 @@ describe('timing', () => {
     ['skips', '2026-03-28T07:00:00Z', '2026-03-29'],
     ['repeats', '2026-10-24T07:00:00Z', '2026-10-25'],
   ])('a time that the clock change %s is sent once', (_description, lastSync, changeDate) => {
-    const edits = [buildDeviceEdit(lastSync), buildRemindersEdit({ reminderTime: '01:30' })];
+    const edits = [
+      buildDeviceEdit({ lastSyncAt: Date.parse(lastSync) }),
+      buildRemindersEdit({ reminderTime: '01:30' }),
+    ];
     const times = listUtcTimes(listLondonReminders(edits, lastSync));
     expect(times.filter((time) => time.startsWith(changeDate))).toHaveLength(1);
   });
@@ -76,7 +68,7 @@ describe('timing', () => {
 
 describe('sync reminders', () => {
   test('come on 3 days, and then twice before the bracelet overflows', () => {
-    const reminders = listLondonReminders([buildDeviceEdit()]);
+    const reminders = listLondonReminders([DEVICE]);
     expect(reminders.map(({ sendAt, title }) => [new Date(sendAt).getUTCDate(), title])).toEqual([
       [24, 'Time to sync'],
       [25, 'Time to sync'],
@@ -88,19 +80,19 @@ describe('sync reminders', () => {
 
   test('skip a day on which she has already synced', () => {
     const lastSync = '2026-10-24T06:00:00Z';
-    expect(listUtcTimes(listLondonReminders([buildDeviceEdit(lastSync)], lastSync))[0]).toBe(
-      '2026-10-25T09:00',
-    );
+    expect(
+      listUtcTimes(
+        listLondonReminders([buildDeviceEdit({ lastSyncAt: Date.parse(lastSync) })], lastSync),
+      )[0],
+    ).toBe('2026-10-25T09:00');
   });
 
   test('need a paired bracelet', () => {
-    expect(listLondonReminders([{ ...buildDeviceEdit(), value: null }])).toEqual([]);
+    expect(listLondonReminders([{ ...DEVICE, value: null }])).toEqual([]);
   });
 
   test('continue in pregnancy', () => {
-    expect(listLondonReminders([buildDeviceEdit(), buildPregnancyEdit('2026-08-01')])).toHaveLength(
-      5,
-    );
+    expect(listLondonReminders([DEVICE, buildPregnancyEdit('2026-08-01')])).toHaveLength(5);
   });
 });
 
@@ -143,7 +135,10 @@ describe('the period reminder', () => {
   });
 
   test('replaces the sync reminder of its day', () => {
-    const reminders = listLondonReminders([PERIOD, buildDeviceEdit('2026-10-28T07:00:00Z')]);
+    const reminders = listLondonReminders([
+      PERIOD,
+      buildDeviceEdit({ lastSyncAt: Date.parse('2026-10-28T07:00:00Z') }),
+    ]);
     const sameDay = reminders.filter(({ sendAt }) => sendAt === Date.parse('2026-10-29T09:00:00Z'));
     expect(sameDay).toMatchObject([{ data: { type: 'period_confirm' } }]);
   });
@@ -160,12 +155,12 @@ test.each([
   ['with notifications off', buildRemindersEdit({ notificationsOn: false })],
   ['during a break', createSettingEdit('goal', 'paused')],
 ])('nothing is sent %s', (_description, edit) => {
-  expect(listLondonReminders([PERIOD, buildDeviceEdit(), edit])).toEqual([]);
+  expect(listLondonReminders([PERIOD, DEVICE, edit])).toEqual([]);
 });
 
 describe('text', () => {
   test('mentions no health topic by default', () => {
-    const reminders = listLondonReminders([PERIOD, buildDeviceEdit()]);
+    const reminders = listLondonReminders([PERIOD, DEVICE]);
     expect(reminders).toHaveLength(6);
     expect(reminders.map(({ title, body }) => title + body).join()).not.toMatch(
       /period|fertil|pregnan|cycle|ovulat/i,

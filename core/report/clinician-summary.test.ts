@@ -1,5 +1,8 @@
-import { buildFactTable } from '../../test/support/fact-builders';
-import { buildCycleEdits, buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildCycleEdits,
+  buildFactTable,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { getCycleLength } from '../cycles/cycle-length';
 import { createSettingEdit } from '../facts/settings';
 import { toDay } from '../time/day';

@@ -1,13 +1,13 @@
 import { parse } from 'csv-parse/sync';
-import { buildNightEdit } from '../../test/support/fact-builders';
-import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
 import {
   buildConfirmedStartEdit,
+  buildNightEdit,
+  buildNightEdits,
   buildNoteEdit,
-  buildReportContext,
-} from '../../test/support/report-builders';
+} from '../../test/support/fact-builders';
+import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
+import { buildReportContext } from '../../test/support/report-builders';
 import { readCsv } from '../../test/support/report-readers';
-import { buildNightEdits } from '../../test/support/rule-builders';
 import { createSettingEdit } from '../facts/settings';
 import { createCycleCsv } from './cycle-csv';
 

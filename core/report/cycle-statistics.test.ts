@@ -1,7 +1,10 @@
-import { buildFlowEdit } from '../../test/support/fact-builders';
+import {
+  buildConfirmedStartEdit,
+  buildCycleEdits,
+  buildFlowEdit,
+} from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
-import { buildConfirmedStartEdit, buildReportContext } from '../../test/support/report-builders';
-import { buildCycleEdits } from '../../test/support/rule-builders';
+import { buildReportContext } from '../../test/support/report-builders';
 import { createCycleExclusionEdits } from '../cycles/cycle-edits';
 import { toDay } from '../time/day';
 import { computeCycleStatistics } from './cycle-statistics';

@@ -1,7 +1,11 @@
-import { buildFlowEdit } from '../../test/support/fact-builders';
+import {
+  buildConfirmedStartEdit,
+  buildCycleEdits,
+  buildFlowEdit,
+  buildNightEdits,
+} from '../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
-import { buildConfirmedStartEdit, buildReportContext } from '../../test/support/report-builders';
-import { buildCycleEdits, buildNightEdits } from '../../test/support/rule-builders';
+import { buildReportContext } from '../../test/support/report-builders';
 import { toDay } from '../time/day';
 import { listBeads } from './cycle-beads';
 import { formatPeriodLength } from './cycle-figures';

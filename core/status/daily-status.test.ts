@@ -1,5 +1,9 @@
-import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
-import { buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildNightEdit,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { listFacts } from '../facts/fact-table';
 import { createSettingEdit } from '../facts/settings';

@@ -1,5 +1,10 @@
-import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
-import { buildNightEdits, buildPregnancyEdit } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildNightEdit,
+  buildNightEdits,
+  buildPregnancyEdit,
+} from '../../test/support/fact-builders';
 import { createSettingEdit } from '../facts/settings';
 import { toDay } from '../time/day';
 import { summarizeNight } from './night-summary';

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { SEED, selectSize } from '../../test/faults/fault-scale';
-import { buildFactTable, buildFlowEdit } from '../../test/support/fact-builders';
 import {
+  buildFactTable,
+  buildFlowEdit,
   buildFlowEdits,
   buildNightEdits,
   buildPregnancyEdit,
-} from '../../test/support/rule-builders';
+} from '../../test/support/fact-builders';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { getFactDay } from '../facts/fact';
 import { FLOWS, PREGNANCY_OUTCOMES } from '../facts/fact-kinds';

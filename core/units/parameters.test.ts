@@ -1,5 +1,9 @@
-import { buildFactTable, buildFlowEdit, buildNightEdit } from '../../test/support/fact-builders';
-import { buildNightEdits } from '../../test/support/rule-builders';
+import {
+  buildFactTable,
+  buildFlowEdit,
+  buildNightEdit,
+  buildNightEdits,
+} from '../../test/support/fact-builders';
 import { summarizeNight } from '../status/night-summary';
 import { toDay } from '../time/day';
 import { PARAMETER_IDS, PARAMETERS } from './parameters';

@@ -1,11 +1,12 @@
 import { Pool } from 'pg';
-import { buildFlowEdit, buildNight, buildNightEdit } from '../../test/support/fact-builders';
-import { startTestServer } from '../../test/support/server';
 import {
+  buildFlowEdit,
+  buildNight,
+  buildNightEdit,
   buildRemindersEdit,
-  signInInstallation,
-  signUpInstallation,
-} from '../../test/support/server-accounts';
+} from '../../test/support/fact-builders';
+import { startTestServer } from '../../test/support/server';
+import { signInInstallation, signUpInstallation } from '../../test/support/server-accounts';
 import { enqueueDueJobs } from '../jobs/enqueue-jobs';
 
 let server;

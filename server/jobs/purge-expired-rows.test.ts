@@ -1,7 +1,7 @@
 import { MS_PER_DAY } from '../../core/time/day';
-import { buildFlowEdit } from '../../test/support/fact-builders';
+import { buildFlowEdit, buildRemindersEdit } from '../../test/support/fact-builders';
 import { startTestServer } from '../../test/support/server';
-import { buildRemindersEdit, signUpInstallation } from '../../test/support/server-accounts';
+import { signUpInstallation } from '../../test/support/server-accounts';
 
 const START_TIME = '2026-05-10T08:00Z';
 

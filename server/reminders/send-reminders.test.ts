@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createSettingEdit } from '../../core/facts/settings';
-import { buildFlowEdit } from '../../test/support/fact-builders';
-import { startTestServer } from '../../test/support/server';
 import {
-  buildBraceletSyncEdit,
+  buildDeviceEdit,
+  buildFlowEdit,
   buildRemindersEdit,
-  signInInstallation,
-  signUpInstallation,
-} from '../../test/support/server-accounts';
+} from '../../test/support/fact-builders';
+import { startTestServer } from '../../test/support/server';
+import { signInInstallation, signUpInstallation } from '../../test/support/server-accounts';
 
 const START_TIME = '2026-10-23T07:00Z';
 /** 09:00 in London, on the last day of summer time. */
@@ -44,7 +43,7 @@ beforeEach(async () => {
   await phone.uploadEdits([
     createSettingEdit('timeZone', 'Europe/London'),
     buildRemindersEdit(),
-    buildBraceletSyncEdit(Date.parse(START_TIME)),
+    buildDeviceEdit({ lastSyncAt: Date.parse(START_TIME) }),
   ]);
 });
 

@@ -1,6 +1,11 @@
-import { buildFlowEdit, buildNight, buildNightEdit } from '../support/fact-builders';
+import {
+  buildFlowEdit,
+  buildNight,
+  buildNightEdit,
+  buildRemindersEdit,
+} from '../support/fact-builders';
 import { startTestServer, TEST_PASSWORD } from '../support/server';
-import { buildRemindersEdit, signUpInstallation } from '../support/server-accounts';
+import { signUpInstallation } from '../support/server-accounts';
 
 const MARKED_TEXT = 'MARKEDTEXT';
 const MARKED_PULSE = 61.234567;

@@ -1,12 +1,8 @@
 import { createSettingEdit } from '../../core/facts/settings';
 import { toDay, toIsoDate } from '../../core/time/day';
-import { buildFlowEdit } from '../support/fact-builders';
+import { buildDeviceEdit, buildFlowEdit, buildRemindersEdit } from '../support/fact-builders';
 import { startTestServer } from '../support/server';
-import {
-  buildBraceletSyncEdit,
-  buildRemindersEdit,
-  signUpInstallation,
-} from '../support/server-accounts';
+import { signUpInstallation } from '../support/server-accounts';
 import { selectSize } from './fault-scale';
 
 // Each time is 07:30 UTC in the zone's standard time, so that four runs a day cover every zone.
@@ -54,7 +50,7 @@ async function createUser(zone) {
   await phone.uploadEdits([
     createSettingEdit('timeZone', zone),
     buildRemindersEdit({ reminderTime: REMINDER_TIMES[zone] }),
-    buildBraceletSyncEdit(server.clock.now()),
+    buildDeviceEdit({ lastSyncAt: server.clock.now() }),
     buildFlowEdit(getDate(FIRST_PERIOD_INDEX - CYCLE_LENGTH)),
   ]);
   return {
@@ -72,7 +68,8 @@ const isPeriodDay = (dayIndex) =>
 /** What she does after the day's reminder. Syncing every third day leaves one due every day. */
 function listEdits({ getDate, listPushes }, dayIndex) {
   const edits = [];
-  if (dayIndex % 3 === 2) edits.push(buildBraceletSyncEdit(listPushes().at(-1)?.sentAt ?? null));
+  if (dayIndex % 3 === 2)
+    edits.push(buildDeviceEdit({ lastSyncAt: listPushes().at(-1)?.sentAt ?? null }));
   if (isPeriodDay(dayIndex)) edits.push(buildFlowEdit(getDate(dayIndex)));
   if (dayIndex === PREGNANCY.startIndex || dayIndex === PREGNANCY.endIndex) {
     const lastPeriodDate = getDate(FIRST_PERIOD_INDEX);

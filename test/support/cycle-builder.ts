@@ -2,8 +2,14 @@ import { findCycleSpan } from '../../core/cycles/cycle-spans';
 import { deriveCycle } from '../../core/fertility/derive-cycle';
 import { deriveOutlook } from '../../core/fertility/derive-outlook';
 import { listDays, toDay, toIsoDate } from '../../core/time/day';
-import { buildFactTable, buildFlowEdit, buildNight, buildNightEdit } from './fact-builders';
-import { buildCycleEdits, buildCycleSettingsEdit } from './rule-builders';
+import {
+  buildCycleEdits,
+  buildCycleSettingsEdit,
+  buildFactTable,
+  buildFlowEdit,
+  buildNight,
+  buildNightEdit,
+} from './fact-builders';
 
 const CYCLE_START_DATE = '2026-03-01';
 

@@ -1,5 +1,5 @@
 import { toDay, toIsoDate } from '../../core/time/day';
-import { buildFlowEdits, buildNightEdits } from './rule-builders';
+import { buildFlowEdits, buildNightEdits } from './fact-builders';
 
 const LUTEAL_LENGTH = 14;
 const LUTEAL_NIGHT = { skinTempC: 35.5, pulseBpm: 61 };

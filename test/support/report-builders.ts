@@ -18,11 +18,3 @@ export function buildReportContext(edits, todayDate, options = {}) {
     cycles: listCycleSpans(facts).map((span) => summarizeCycle(facts, span, today)),
   };
 }
-
-export function buildNoteEdit(date, text, idSuffix = 'a') {
-  return { kind: 'note', id: `${date}/${idSuffix}`, value: text };
-}
-
-export function buildConfirmedStartEdit(date) {
-  return { kind: 'flow', id: date, value: { flow: 'medium', source: 'confirmation' } };
-}

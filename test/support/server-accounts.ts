@@ -1,5 +1,4 @@
 import { MAX_UPLOAD_BATCH_SIZE } from '../../core/api/limits';
-import { createSettingEdit } from '../../core/facts/settings';
 import { TEST_PASSWORD } from './server';
 
 /** A signed-in installation that calls the API directly, refreshing its tokens when they expire. */
@@ -55,18 +54,4 @@ export async function signInInstallation(server, email) {
     body: { email, password: TEST_PASSWORD },
   });
   return createInstallation(server, body);
-}
-
-export function buildRemindersEdit(overrides = {}) {
-  return createSettingEdit('reminders', {
-    notificationsOn: true,
-    reminderTime: '09:00',
-    showDetails: false,
-    ...overrides,
-  });
-}
-
-export function buildBraceletSyncEdit(lastSyncAt) {
-  const value = { firmware: '2.4.0', batteryPct: 80, pairedAt: 0, lastSyncAt };
-  return { kind: 'device', id: 'BR-00A1', value };
 }

@@ -1,16 +1,11 @@
-import { buildFactTable } from '../../../test/support/fact-builders';
+import { buildDeviceEdit, buildFactTable } from '../../../test/support/fact-builders';
 import { getPairedDevice, isFirmwareOutdated } from './paired-device';
-
-function buildDeviceEdit(serial, overrides) {
-  const value = { firmware: '2.4.1', batteryPct: 80, pairedAt: 1, lastSyncAt: null, ...overrides };
-  return { kind: 'device', id: serial, value };
-}
 
 it.each([
   [14, true],
   [15, false],
 ])('at %i%% battery, isBatteryLow is %s', (batteryPct, expected) => {
-  const facts = buildFactTable([buildDeviceEdit('BR-00A1', { batteryPct })]);
+  const facts = buildFactTable([buildDeviceEdit({ batteryPct })]);
   expect(getPairedDevice(facts).isBatteryLow).toBe(expected);
 });
 
@@ -27,8 +22,8 @@ it.each([
 
 it('selects the later of two pairings', () => {
   const facts = buildFactTable([
-    buildDeviceEdit('BR-00A1', { pairedAt: 1 }),
-    buildDeviceEdit('BR-00B2', { pairedAt: 2 }),
+    buildDeviceEdit({ pairedAt: 1 }),
+    buildDeviceEdit({ pairedAt: 2 }, 'BR-00B2'),
   ]);
   expect(getPairedDevice(facts).serial).toBe('BR-00B2');
 });

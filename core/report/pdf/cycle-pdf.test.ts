@@ -1,13 +1,14 @@
 import fc from 'fast-check';
-import { buildFlowEdit, buildNightEdit } from '../../../test/support/fact-builders';
-import { buildOvulatoryCycleEdits } from '../../../test/support/ovulatory-cycles';
 import {
   buildConfirmedStartEdit,
+  buildFlowEdit,
+  buildNightEdit,
+  buildNightEdits,
   buildNoteEdit,
-  buildReportContext,
-} from '../../../test/support/report-builders';
+} from '../../../test/support/fact-builders';
+import { buildOvulatoryCycleEdits } from '../../../test/support/ovulatory-cycles';
+import { buildReportContext } from '../../../test/support/report-builders';
 import { readPdf } from '../../../test/support/report-readers';
-import { buildNightEdits } from '../../../test/support/rule-builders';
 import { createSettingEdit } from '../../facts/settings';
 import { MEDICAL_NOTE } from '../../medical-note';
 import { createCyclePdf } from './cycle-pdf';

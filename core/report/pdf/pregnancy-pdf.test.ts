@@ -1,7 +1,11 @@
-import { buildFlowEdit } from '../../../test/support/fact-builders';
-import { buildNoteEdit, buildReportContext } from '../../../test/support/report-builders';
+import {
+  buildFlowEdit,
+  buildNightEdits,
+  buildNoteEdit,
+  buildPregnancyEdit,
+} from '../../../test/support/fact-builders';
+import { buildReportContext } from '../../../test/support/report-builders';
 import { readPdf } from '../../../test/support/report-readers';
-import { buildNightEdits, buildPregnancyEdit } from '../../../test/support/rule-builders';
 import { listPregnancies } from '../../pregnancy/pregnancy';
 import { createPregnancyPdf } from './pregnancy-pdf';
 

@@ -1,8 +1,12 @@
-import { buildFlowEdit } from '../../../test/support/fact-builders';
+import {
+  buildCycleEdits,
+  buildFlowEdit,
+  buildNightEdits,
+  buildNoteEdit,
+} from '../../../test/support/fact-builders';
 import { buildOvulatoryCycleEdits } from '../../../test/support/ovulatory-cycles';
-import { buildNoteEdit, buildReportContext } from '../../../test/support/report-builders';
+import { buildReportContext } from '../../../test/support/report-builders';
 import { readPdf } from '../../../test/support/report-readers';
-import { buildCycleEdits, buildNightEdits } from '../../../test/support/rule-builders';
 import { createCycleExclusionEdits } from '../../cycles/cycle-edits';
 import { toDay } from '../../time/day';
 import { listCycleSelections } from '../clinician-summary';
