@@ -109,7 +109,7 @@ test('no acknowledged write is lost when the database connections are cut', asyn
 });
 
 test('the server drains its job queue and exits cleanly after connections are cut during jobs', async () => {
-  for (let cutIndex = 0; cutIndex < selectSize(2, 8); cutIndex++) {
+  for (let cutIndex = 0; cutIndex < selectSize(2, 10); cutIndex++) {
     await addJobs(500);
     await waitUntil('jobs are running', async () => (await countWaitingJobs()) < 300);
     await cutConnections();
