@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import type { DatePickerProps, NativeViews, TimePickerProps } from '../../app/ports/native-views';
-import type { Day, DayRange } from '../../core/time/day';
+import { clampValue } from '../../core/math/clamp';
+import type { Day } from '../../core/time/day';
 import { getInstantAt, getLocalDay, type TimeOfDay } from '../../core/time/zone';
 import type { SystemPicker } from './system-picker';
 
 /** Any day works for a time picker, which shows no date. */
 const TIME_PICKER_DAY: Day = 1;
-
-function clampDay(day: Day, { first, last }: DayRange): Day {
-  return Math.min(Math.max(day, first), last);
-}
 
 /** Converts between the app's days and times, which have no zone, and the picker's instants. */
 export function createPickers(
@@ -19,6 +16,7 @@ export function createPickers(
   function DatePicker({ value, range, onConfirm, ...props }: DatePickerProps) {
     // Not UTC: Android reads the limits in the device's zone, whatever `timeZoneName` is.
     const [timeZone] = useState(getTimeZone);
+    const clampDay = (day: Day) => clampValue(day, range.first, range.last);
     const toDate = (day: Day, time: TimeOfDay) => new Date(getInstantAt(day, time, timeZone));
     return (
       <Picker
@@ -27,11 +25,11 @@ export function createPickers(
           mode: 'date',
           timeZoneName: timeZone,
           // The picker keeps this time of day, and no clock change moves noon to another date.
-          value: toDate(clampDay(value, range), '12:00'),
+          value: toDate(clampDay(value), '12:00'),
           minimumDate: toDate(range.first, '00:00'),
           maximumDate: toDate(range.last, '23:59'),
         }}
-        onConfirm={(date) => onConfirm(clampDay(getLocalDay(date.getTime(), timeZone), range))}
+        onConfirm={(date) => onConfirm(clampDay(getLocalDay(date.getTime(), timeZone)))}
       />
     );
   }

@@ -9,8 +9,8 @@ import {
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
 import { createSettingEdit } from '../facts/settings';
 import { toDay, toIsoDate } from '../time/day';
+import { getMonth } from '../time/month';
 import { getLastCalendarMonth, listCalendarDays } from './calendar-days';
-import { getMonth } from './month';
 
 // One closed cycle, 1-28 March, with ovulation on the 14th. The open cycle starts on the 29th.
 const MARCH_CYCLE = buildOvulatoryCycleEdits('2026-03-01', [28]);

@@ -6,9 +6,9 @@ import { getActivePregnancy, type Pregnancy } from '../pregnancy/pregnancy';
 import { getPregnancyProgress } from '../pregnancy/pregnancy-progress';
 import { isPaused } from '../status/daily-status';
 import { isInRange, listDays, type Day, type DayRange } from '../time/day';
+import { getMonth, getMonthRange, type Month } from '../time/month';
 import { getDayLog, type DayLog } from './day-log';
 import { findFirstNightDay } from './first-night';
-import { getMonth, getMonthRange, type Month } from './month';
 import {
   getRangeTimeline,
   mergeTimelines,

@@ -1,4 +1,4 @@
-import type { Flow } from '../cycles/bleeds';
+import { getFlow, type Flow } from '../cycles/flow';
 import type { FactEdit, FactValue } from '../facts/fact';
 import { SYMPTOMS } from '../facts/fact-kinds';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
@@ -24,7 +24,7 @@ export interface DayLog extends LoggedChoices {
 export function getDayLog(facts: FactTable, day: Day): DayLog {
   const id = toIsoDate(day);
   return {
-    flow: getValue(facts, 'flow', id)?.flow ?? null,
+    flow: getFlow(facts, day),
     ...getLoggedChoices(facts, id),
     symptoms: getValue(facts, 'symptoms', id) ?? [],
     notes: listFacts(facts, 'note', { first: day, last: day }).map((note) => ({

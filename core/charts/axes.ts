@@ -1,10 +1,9 @@
-import { getMonth, getMonthRange } from '../calendar/month';
-import { listDays, type Day, type DayRange } from '../time/day';
+import { getRangeLength, listDays, type Day, type DayRange } from '../time/day';
+import { getMonth, getMonthRange } from '../time/month';
 import type { ParameterId } from '../units/parameters';
 import type { TemperatureUnit } from '../units/temperature';
 import { listDefinedValues, type ChartData, type XRange } from './chart-data';
 import { getNoticeableChange } from './noticeable-change';
-import { countPoints } from './viewport';
 
 /** Keeps a nearly flat series from being magnified into apparent swings. */
 const MIN_SPAN_IN_NOTICEABLE_CHANGES = 5;
@@ -35,7 +34,7 @@ export function getYDomain(
 
 /** Returns at most `maxCount` round numbers inside `range`. */
 export function listRoundTicks(range: XRange, maxCount: number): number[] {
-  const minStep = Math.ceil(countPoints(range) / maxCount);
+  const minStep = Math.ceil(getRangeLength(range) / maxCount);
   const step = TICK_STEPS.find((candidate) => candidate >= minStep) ?? minStep;
   return listDays(range).filter((x) => x % step === 0);
 }

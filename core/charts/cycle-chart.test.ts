@@ -8,7 +8,7 @@ import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { createSettingEdit } from '../facts/settings';
 import { toDay } from '../time/day';
-import { PARAMETER_IDS } from '../units/parameters';
+import { PARAMETERS } from '../units/parameters';
 import { hasEnoughValues } from './chart-data';
 import { buildCycleChart, buildOverlayChart, listComparisonSpans } from './cycle-chart';
 
@@ -37,7 +37,7 @@ describe('buildCycleChart', () => {
     expect(chart.baseline).toBeCloseTo(95.18);
   });
 
-  test.each(PARAMETER_IDS)('plots %s', (parameter) => {
+  test.each(Object.keys(PARAMETERS))('plots %s', (parameter) => {
     expect(hasEnoughValues(buildFirstChart(MARCH_CYCLE, parameter))).toBe(true);
   });
 

@@ -22,6 +22,14 @@ export function getValuesByDay(
   return valuesByDay;
 }
 
+export function listParameterValues(
+  facts: FactTable,
+  parameter: ParameterId,
+  range: DayRange,
+): number[] {
+  return [...getValuesByDay(facts, parameter, range).values()];
+}
+
 /** The trend includes the nights before `range`, and has a gap wherever the nightly line has one. */
 export function buildNightlySeries(
   facts: FactTable,

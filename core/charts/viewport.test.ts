@@ -1,4 +1,5 @@
-import { countPoints, MIN_VISIBLE_POINTS, panViewport, zoomViewport } from './viewport';
+import { getRangeLength } from '../time/day';
+import { MIN_VISIBLE_POINTS, panViewport, zoomViewport } from './viewport';
 
 const BOUNDS = { first: 1, last: 28 };
 
@@ -11,7 +12,7 @@ test('zooming in on a point near the end stays inside the bounds', () => {
 });
 
 test('zooming in stops at the minimum', () => {
-  expect(countPoints(zoomViewport(BOUNDS, BOUNDS, 100))).toBe(MIN_VISIBLE_POINTS);
+  expect(getRangeLength(zoomViewport(BOUNDS, BOUNDS, 100))).toBe(MIN_VISIBLE_POINTS);
 });
 
 test('zooming out stops at the bounds', () => {

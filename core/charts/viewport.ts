@@ -1,14 +1,11 @@
+import { clampValue } from '../math/clamp';
+import { getRangeLength } from '../time/day';
 import type { XRange } from './chart-data';
 
 export const MIN_VISIBLE_POINTS = 7;
 
-export function countPoints({ first, last }: XRange): number {
-  return last - first + 1;
-}
-
-function placeViewport(first: number, pointCount: number, bounds: XRange): XRange {
-  const maxFirst = bounds.last - pointCount + 1;
-  const clampedFirst = Math.max(bounds.first, Math.min(Math.round(first), maxFirst));
+function clampViewport(first: number, pointCount: number, bounds: XRange): XRange {
+  const clampedFirst = clampValue(Math.round(first), bounds.first, bounds.last - pointCount + 1);
   return { first: clampedFirst, last: clampedFirst + pointCount - 1 };
 }
 
@@ -19,11 +16,11 @@ export function zoomViewport(
   factor: number,
   center = (viewport.first + viewport.last) / 2,
 ): XRange {
-  const scaledCount = Math.max(MIN_VISIBLE_POINTS, Math.ceil(countPoints(viewport) / factor));
-  const pointCount = Math.min(scaledCount, countPoints(bounds));
-  return placeViewport(center - (pointCount - 1) / 2, pointCount, bounds);
+  const scaledCount = Math.max(MIN_VISIBLE_POINTS, Math.ceil(getRangeLength(viewport) / factor));
+  const pointCount = Math.min(scaledCount, getRangeLength(bounds));
+  return clampViewport(center - (pointCount - 1) / 2, pointCount, bounds);
 }
 
 export function panViewport(viewport: XRange, bounds: XRange, offset: number): XRange {
-  return placeViewport(viewport.first + offset, countPoints(viewport), bounds);
+  return clampViewport(viewport.first + offset, getRangeLength(viewport), bounds);
 }

@@ -1,22 +1,17 @@
-import { getFactDay, type FactValue } from '../facts/fact';
+import { getFactDay } from '../facts/fact';
 import { listFacts, type FactTable } from '../facts/fact-table';
 import type { Day, DayRange } from '../time/day';
+import { isPeriodFlow } from './flow';
 
 /** One day without flow does not end a bleed; two do. */
 const MAX_DAYS_BETWEEN_FLOWS = 2;
 const BLEED_SEARCH_DAYS = 120;
-
-export type Flow = FactValue<'flow'>['flow'];
 
 /** A run of days with light, medium or heavy flow, or with spotting that she marked as a period. */
 export interface Bleed extends DayRange {
   /** The days that she marked as the start of a period. */
   markedPeriodDays: Day[];
   isMarkedNotPeriod: boolean;
-}
-
-export function isPeriodFlow(flow: Flow | undefined): boolean {
-  return flow === 'light' || flow === 'medium' || flow === 'heavy';
 }
 
 /** Returns the bleeds oldest first, cut off at the ends of `range`. */

@@ -1,6 +1,6 @@
 import { getValue, type FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
-import { getMedian } from '../nights/statistics';
+import { getMedian } from '../math/statistics';
 import { toIsoDate, type Day } from '../time/day';
 import type { CycleSpan } from './cycle';
 import { listCycleSpans, MIN_CYCLE_LENGTH } from './cycle-spans';

@@ -1,5 +1,6 @@
-import { MS_PER_DAY, toIsoDate, type Day, type DayRange } from '../time/day';
-import type { Fact, FactKind, FactValue } from './fact';
+import { toIsoDate, type DayRange } from '../time/day';
+import { getMonth, toIsoMonth } from '../time/month';
+import type { Fact, FactEdit, FactKind, FactValue } from './fact';
 
 /** The facts of one kind whose ids share a prefix (for dated kinds, a month), by id. */
 export type Partition<Kind extends FactKind> = Readonly<Record<string, Fact<Kind>>>;
@@ -21,18 +22,11 @@ export function getPartitionKey(id: string): string {
   return id.slice(0, 'YYYY-MM'.length);
 }
 
-function getMonthIndex(day: Day): number {
-  const date = new Date(day * MS_PER_DAY);
-  return date.getUTCFullYear() * 12 + date.getUTCMonth();
-}
-
 /** Returns the key of each month that `range` touches, in order. */
 export function listPartitionKeys(range: DayRange): string[] {
   const keys: string[] = [];
-  const lastIndex = getMonthIndex(range.last);
-  for (let index = getMonthIndex(range.first); index <= lastIndex; index++) {
-    keys.push(`${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`);
-  }
+  const lastMonth = getMonth(range.last);
+  for (let month = getMonth(range.first); month <= lastMonth; month++) keys.push(toIsoMonth(month));
   return keys;
 }
 
@@ -52,6 +46,12 @@ export function putFacts(table: FactTable, facts: readonly Fact[]): FactTable {
     partition[fact.id] = fact;
   }
   return next as FactTable;
+}
+
+/** Applies `edits` without stamping them, so that the rules can run before a save. */
+export function previewEdits(table: FactTable, edits: readonly FactEdit[]): FactTable {
+  const facts = edits.map((edit) => ({ ...edit, stamp: 0 }));
+  return putFacts(table, facts);
 }
 
 /** Returns the stored version of a key, which may be a tombstone. */

@@ -1,5 +1,6 @@
+import { getPercentChange } from '../math/statistics';
 import type { Measurement, Measurements } from '../nights/night-record';
-import { getPercentChange, isAtLeast } from '../nights/thresholds';
+import { isAtLeast } from '../nights/thresholds';
 import type { SignalChange } from './outlook';
 
 export interface Threshold {

@@ -1,6 +1,6 @@
+import { getMean } from '../math/statistics';
 import type { Measurements } from '../nights/night-record';
 import { listMeasuredValues, type Night } from '../nights/nights';
-import { getMean } from '../nights/statistics';
 import {
   listOpeningSignals,
   meetsThreshold,

@@ -1,3 +1,4 @@
+import { clampValue } from '../math/clamp';
 import { getExpectedValue, getStudentWeight, sumValues, type Distribution } from './distribution';
 
 export const MIN_OVULATION_CYCLE_DAY = 6;
@@ -42,10 +43,6 @@ interface CycleLengthHistory {
 
 /** Returns the joint weight of one ovulation day with each luteal length, which is the index. */
 export type TimingPrior = (ovulationCycleDay: number) => readonly number[];
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** From 0 for cycles of an ordinary length to 1 for long ones or ones that she calls irregular. */
 function getIrregularity({ isIrregular, expectedCycleLength }: CycleLengthHistory): number {

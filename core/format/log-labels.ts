@@ -1,4 +1,4 @@
-import type { Flow } from '../cycles/bleeds';
+import type { Flow } from '../cycles/flow';
 import type { FactValue } from '../facts/fact';
 
 export const FLOW_LABELS: Record<Flow, string> = {

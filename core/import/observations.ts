@@ -1,4 +1,4 @@
-import type { Flow } from '../cycles/bleeds';
+import type { Flow } from '../cycles/flow';
 import type { FactKind, FactValue } from '../facts/fact';
 
 /** A fact without its date. */

@@ -1,6 +1,7 @@
 import stringify from 'fast-json-stable-stringify';
-import { findBleed, isPeriodFlow } from '../cycles/bleeds';
+import { findBleed } from '../cycles/bleeds';
 import { listCycleSpans, MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
+import { isFlowIntensityAssumed, isPeriodFlow } from '../cycles/flow';
 import { getFactDay, type FactEdit } from '../facts/fact';
 import { getFact, getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { listPregnancies } from '../pregnancy/pregnancy';
@@ -25,7 +26,7 @@ function isSetupAnswer(facts: FactTable, { kind, id, value }: FactEdit): boolean
   const stored = getFact(facts, kind, id);
   if (stored?.importId && stored.value !== null) return false;
   if (kind === 'flow') {
-    return getValue(facts, kind, id)?.source === 'confirmation' && isPeriodFlow(value?.flow);
+    return value !== null && isPeriodFlow(value.flow) && isFlowIntensityAssumed(facts, toDay(id));
   }
   if (kind === 'pregnancy') {
     return getValue(facts, kind, id)?.endedAt === null && value?.endedAt === null;

@@ -1,9 +1,9 @@
-import { getValuesByDay } from '../charts/nightly-series';
+import { listParameterValues } from '../charts/nightly-series';
 import { listRecentCycles, type ClosedCycleSpan } from '../cycles/cycle-length';
 import { getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { deriveCycle } from '../fertility/derive-cycle';
-import { getMedian } from '../nights/statistics';
+import { getMedian } from '../math/statistics';
 import { deriveTrackingState } from '../status/daily-status';
 import type { Day } from '../time/day';
 import type { ParameterId } from '../units/parameters';
@@ -68,9 +68,7 @@ function findOvulationTiming(cycles: ConfirmedCycle[]): Insight | null {
 
 function findUsualRange(facts: FactTable, parameter: ParameterId, today: Day): Insight | null {
   const range = { first: today - USUAL_RANGE_DAY_COUNT + 1, last: today };
-  const values = [...getValuesByDay(facts, parameter, range).values()].sort(
-    (left, right) => left - right,
-  );
+  const values = listParameterValues(facts, parameter, range).sort((left, right) => left - right);
   if (values.length < MIN_USUAL_RANGE_NIGHT_COUNT) return null;
 
   const tailCount = Math.floor(values.length * USUAL_RANGE_TAIL);

@@ -1,8 +1,8 @@
+import { listParameterValues } from '../charts/nightly-series';
 import { getNoticeableChange } from '../charts/noticeable-change';
-import { getValuesByDay } from '../charts/nightly-series';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
-import { getMean } from '../nights/statistics';
+import { getMean } from '../math/statistics';
 import { isAtLeast } from '../nights/thresholds';
 import type { DayRange } from '../time/day';
 import type { ParameterId } from '../units/parameters';
@@ -26,7 +26,7 @@ interface Estimate {
 }
 
 function estimateMean(facts: FactTable, parameter: ParameterId, range: DayRange): Estimate | null {
-  const values = [...getValuesByDay(facts, parameter, range).values()];
+  const values = listParameterValues(facts, parameter, range);
   const mean = getMean(values);
   if (mean === null || values.length < MIN_PHASE_NIGHT_COUNT) return null;
   const sumOfSquares = values.reduce((sum, value) => sum + (value - mean) ** 2, 0);

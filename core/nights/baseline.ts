@@ -1,10 +1,10 @@
 import type { CycleSpan } from '../cycles/cycle';
 import { findCycleSpan } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
+import { getMean } from '../math/statistics';
 import type { Day, DayRange } from '../time/day';
 import { MEASUREMENTS, type Measurements } from './night-record';
 import { listMeasuredValues, listUsableNights, type Night } from './nights';
-import { getMean } from './statistics';
 
 export const MIN_BASELINE_NIGHT_COUNT = 3;
 const FIRST_BASELINE_CYCLE_DAY = 4;

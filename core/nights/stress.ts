@@ -1,4 +1,5 @@
-import { getPercentChange, isAtLeast, isAtMost } from './thresholds';
+import { getPercentChange } from '../math/statistics';
+import { isAtLeast, isAtMost } from './thresholds';
 
 export type StressLevel = 'low' | 'medium' | 'high';
 

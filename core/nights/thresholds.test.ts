@@ -1,4 +1,5 @@
-import { getPercentChange, isAtLeast, isAtMost, roundDecimal } from './thresholds';
+import { getPercentChange } from '../math/statistics';
+import { isAtLeast, isAtMost, roundDecimal } from './thresholds';
 
 test('at every baseline, a rise of 0.2 °C reaches the threshold and 0.19 does not', () => {
   for (let hundredths = 3000; hundredths <= 3900; hundredths++) {

@@ -10,11 +10,6 @@ export function isAtMost(value: number, threshold: number): boolean {
   return value <= threshold + TOLERANCE;
 }
 
-/** Negative when `value` is below `baseline`. */
-export function getPercentChange(value: number, baseline: number): number {
-  return ((value - baseline) / baseline) * 100;
-}
-
 /** Rounds half away from zero as decimal arithmetic would, and never returns negative zero. */
 export function roundDecimal(value: number, decimals: number): number {
   const scale = 10 ** decimals;

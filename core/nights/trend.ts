@@ -1,5 +1,5 @@
+import { getMean } from '../math/statistics';
 import { listDays, type Day } from '../time/day';
-import { getMean } from './statistics';
 
 export const TREND_DAY_COUNT = 7;
 

@@ -5,8 +5,8 @@ import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { getProfile, getSetting } from '../facts/settings';
 import type { Outlook } from '../fertility/outlook';
 import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
-import { countWholeMonths } from '../time/count-months';
 import { toDay, toIsoDate, type Day } from '../time/day';
+import { countWholeMonths, countWholeYears } from '../time/month';
 import { SOURCES, type Notice } from './notice';
 
 /** A test can stay positive for weeks after a pregnancy has ended. */
@@ -75,7 +75,7 @@ export function findTryingDurationNotice(facts: FactTable, today: Day): Notice |
   const start = findTryingStart(facts, today);
   if (!profile || start === null) return null;
 
-  const ageYears = countWholeMonths(toDay(profile.dateOfBirth), today) / 12;
+  const ageYears = countWholeYears(toDay(profile.dateOfBirth), today);
   const thresholdMonths = ageYears >= 35 ? TRYING_MONTHS_FROM_AGE_35 : TRYING_MONTHS;
   const monthCount = countWholeMonths(start, today);
   if (monthCount < thresholdMonths) return null;

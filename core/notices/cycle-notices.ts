@@ -10,9 +10,9 @@ import { listCycleSpans } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import type { Outlook } from '../fertility/outlook';
-import { getMedian } from '../nights/statistics';
+import { getMedian } from '../math/statistics';
 import { listRejections } from '../periods/period-confirmation';
-import { toIsoDate, type Day } from '../time/day';
+import { getRangeLength, toIsoDate, type Day } from '../time/day';
 import { isDismissed } from './dismissal';
 import { SOURCES, type Notice } from './notice';
 
@@ -88,7 +88,7 @@ export function findLongBleedNotice(
   today: Day,
 ): Notice | null {
   const bleed = listBleeds(facts, { first: cycle.start, last: today }).findLast(
-    ({ first, last }) => last - first + 1 > MAX_USUAL_BLEED_DAYS,
+    (candidate) => getRangeLength(candidate) > MAX_USUAL_BLEED_DAYS,
   );
   if (!bleed) return null;
   const { first, last } = bleed;
@@ -97,7 +97,7 @@ export function findLongBleedNotice(
     id: `long_bleed/${toIsoDate(first)}`,
     source: SOURCES.figo,
     bleed: { first, last },
-    dayCount: last - first + 1,
+    dayCount: getRangeLength(bleed),
   };
 }
 

@@ -1,7 +1,8 @@
-import { getOpenCycleSpan, listCycleSpans, MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
 import { findBleed } from '../cycles/bleeds';
+import { getOpenCycleSpan, listCycleSpans, MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
+import { getFlow, isBleeding, isFlowIntensityAssumed } from '../cycles/flow';
 import type { FactEdit } from '../facts/fact';
-import { getValue, type FactTable } from '../facts/fact-table';
+import type { FactTable } from '../facts/fact-table';
 import { listPregnancies } from '../pregnancy/pregnancy';
 import { isRecoveryDay } from '../pregnancy/recovery';
 import { toIsoDate, type Day } from '../time/day';
@@ -31,8 +32,7 @@ export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): Fa
 
   const id = toIsoDate(periodStart);
   const override: FactEdit = { kind: 'periodOverride', id, value: 'period' };
-  const loggedFlow = getValue(facts, 'flow', id)?.flow ?? 'none';
-  if (loggedFlow !== 'none') return [override];
+  if (isBleeding(getFlow(facts, periodStart))) return [override];
 
   const flow = createPeriodStartEdit(periodStart);
   // Flow that joins a bleed, or follows a pregnancy closely, would not start a cycle by itself.
@@ -45,8 +45,8 @@ export function createConfirmPeriodEdits(facts: FactTable, periodStart: Day): Fa
 export function createUndoConfirmationEdits(facts: FactTable, periodStart: Day): FactEdit[] {
   const id = toIsoDate(periodStart);
   const edits = createOverrideDeletions(facts, { first: periodStart, last: periodStart });
-  const isFromConfirmation = getValue(facts, 'flow', id)?.source === 'confirmation';
-  return isFromConfirmation ? [...edits, { kind: 'flow', id, value: null }] : edits;
+  if (isFlowIntensityAssumed(facts, periodStart)) edits.push({ kind: 'flow', id, value: null });
+  return edits;
 }
 
 function createRejectionEdit(today: Day, delayDays: number): FactEdit {

@@ -1,9 +1,10 @@
-import { findBleed, isPeriodFlow } from '../cycles/bleeds';
+import { findBleed } from '../cycles/bleeds';
 import { findCycleSpan } from '../cycles/cycle-spans';
-import { getValue, type FactTable } from '../facts/fact-table';
+import { getFlow, isBleeding, isPeriodFlow } from '../cycles/flow';
+import type { FactTable } from '../facts/fact-table';
 import { findPregnancyOnDay, listPregnancies } from '../pregnancy/pregnancy';
 import { isRecoveryDay } from '../pregnancy/recovery';
-import { toIsoDate, type Day } from '../time/day';
+import type { Day } from '../time/day';
 
 /** How the rules read a day's bleeding. Every role after `period` says why it is not a period. */
 export type FlowRole =
@@ -17,8 +18,8 @@ export type FlowRole =
 
 /** Null when no bleeding is logged on `day`. */
 export function getFlowRole(facts: FactTable, day: Day): FlowRole | null {
-  const flow = getValue(facts, 'flow', toIsoDate(day))?.flow ?? 'none';
-  if (flow === 'none') return null;
+  const flow = getFlow(facts, day);
+  if (!isBleeding(flow)) return null;
 
   const span = findCycleSpan(facts, day);
   if (span?.start === day) return 'period_start';
@@ -30,4 +31,9 @@ export function getFlowRole(facts: FactTable, day: Day): FlowRole | null {
   if (bleed.isMarkedNotPeriod) return 'marked_not_period';
   const followsPregnancy = !span || isRecoveryDay(listPregnancies(facts), day);
   return followsPregnancy ? 'after_pregnancy' : 'too_soon';
+}
+
+export function isPeriodDay(facts: FactTable, day: Day): boolean {
+  const role = getFlowRole(facts, day);
+  return role === 'period_start' || role === 'period';
 }

@@ -1,10 +1,11 @@
 import type { CycleSpan } from '../cycles/cycle';
 import { findCycleSpan, MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
-import { getValue, listFacts, type FactTable, type LiveFact } from '../facts/fact-table';
+import { isFlowIntensityAssumed } from '../cycles/flow';
+import { listFacts, type FactTable, type LiveFact } from '../facts/fact-table';
 import { hasPositivePregnancyTest } from '../pregnancy/positive-test';
 import { createOpaqueId } from '../reminders/opaque-id';
 import { deriveTrackingState } from '../status/daily-status';
-import { toDay, toIsoDate, type Day } from '../time/day';
+import { toDay, type Day } from '../time/day';
 
 const EXPIRY_DAYS = 5;
 
@@ -61,8 +62,7 @@ export function derivePeriodPrompt(facts: FactTable, today: Day): PeriodPrompt |
 
 function findConfirmedPeriod(facts: FactTable, periodStart: Day): PeriodConfirmation | null {
   const previousSpan = findCycleSpan(facts, periodStart - 1);
-  const source = getValue(facts, 'flow', toIsoDate(periodStart))?.source;
-  if (!previousSpan || source !== 'confirmation') return null;
+  if (!previousSpan || !isFlowIntensityAssumed(facts, periodStart)) return null;
   const rejections = listRejections(facts, previousSpan, periodStart + MIN_CYCLE_LENGTH - 1);
   const id = createConfirmationId(facts, previousSpan.start, rejections.length);
   return { state: 'confirmed', id, periodStart };

@@ -23,7 +23,8 @@ function setOverride(facts, date, override) {
 }
 
 function logPeriod(facts, firstDate, lastDate) {
-  return buildFactTable(createPeriodRangeEdits(facts, toDayRange(firstDate, lastDate)), facts);
+  const edits = createPeriodRangeEdits(facts, toDayRange(firstDate, lastDate), 'medium');
+  return buildFactTable(edits, facts);
 }
 
 describe('editing flow', () => {

@@ -1,5 +1,6 @@
-import { findBleed, isPeriodFlow, listBleeds, type Flow } from '../cycles/bleeds';
+import { findBleed, listBleeds } from '../cycles/bleeds';
 import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
+import { getFlow, isBleeding, isPeriodFlow, type Flow } from '../cycles/flow';
 import type { FactEdit, FactValue } from '../facts/fact';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { findPregnancyOnDay, listPregnancies } from '../pregnancy/pregnancy';
@@ -28,7 +29,7 @@ function createOverrideEdit(day: Day, override: PeriodOverride | null): FactEdit
 export function createFlowEdits(facts: FactTable, day: Day, flow: Flow | null): FactEdit[] {
   const edits = [createFlowEdit(day, flow)];
   const override = getValue(facts, 'periodOverride', toIsoDate(day));
-  if (override === null || (flow !== null && flow !== 'none')) return edits;
+  if (override === null || isBleeding(flow)) return edits;
 
   // An override describes the whole bleed, so it moves to the bleed's next day if there is one.
   const [remainder] = listBleeds(facts, {
@@ -40,14 +41,10 @@ export function createFlowEdits(facts: FactTable, day: Day, flow: Flow | null): 
 }
 
 /** Logs a whole period. A day that already has light, medium or heavy flow keeps it. */
-export function createPeriodRangeEdits(
-  facts: FactTable,
-  range: DayRange,
-  flow: Flow = 'medium',
-): FactEdit[] {
+export function createPeriodRangeEdits(facts: FactTable, range: DayRange, flow: Flow): FactEdit[] {
   const days = listDays(range);
   const flowEdits = days
-    .filter((day) => !isPeriodFlow(getValue(facts, 'flow', toIsoDate(day))?.flow))
+    .filter((day) => !isPeriodFlow(getFlow(facts, day)))
     .map((day) => createFlowEdit(day, flow));
   // Logging a period is her statement that this bleed is one.
   const needsOverride =

@@ -1,4 +1,4 @@
-import type { Day } from '../time/day';
+import type { Day, DayRange } from '../time/day';
 import type { Pregnancy } from './pregnancy';
 
 export const PREGNANCY_LENGTH_DAYS = 280;
@@ -37,4 +37,24 @@ export function getPregnancyProgress(pregnancy: Pregnancy, today: Day): Pregnanc
     daysUntilDue: pregnancy.dueDay - today,
     isPastLastWeek: weeks >= MAX_PREGNANCY_WEEK,
   };
+}
+
+export function getWeekDays(gestationStart: Day, week: number): DayRange {
+  const first = gestationStart + (week - 1) * 7;
+  return { first, last: first + 6 };
+}
+
+export interface PregnancyWeek {
+  week: number;
+  days: DayRange;
+}
+
+/** The last week runs to `lastDay`, so week 42 also holds the days after it. */
+export function listPregnancyWeeks(pregnancy: Pregnancy, lastDay: Day): PregnancyWeek[] {
+  const { gestationStart, week: lastWeek } = getPregnancyProgress(pregnancy, lastDay);
+  return Array.from({ length: lastWeek }, (_, index) => {
+    const week = index + 1;
+    const { first, last } = getWeekDays(gestationStart, week);
+    return { week, days: { first, last: week === lastWeek ? lastDay : last } };
+  });
 }

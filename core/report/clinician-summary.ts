@@ -6,8 +6,8 @@ import { formatDay } from '../format/dates';
 import { formatGestationalAge } from '../format/pregnancy';
 import type { Pregnancy } from '../pregnancy/pregnancy';
 import { getPregnancyProgress } from '../pregnancy/pregnancy-progress';
-import { countWholeMonths } from '../time/count-months';
 import { toDay, type Day, type DayRange } from '../time/day';
+import { countWholeYears } from '../time/month';
 import { getNightCountFigure } from './cycle-figures';
 import type { Figure } from './figure';
 
@@ -61,7 +61,7 @@ export function describeAge(facts: FactTable, today: Day): string | null {
   const profile = getProfile(facts);
   if (!profile) return null;
   const birthDay = toDay(profile.dateOfBirth);
-  return `Born ${formatDay(birthDay, 'withYear')} (age ${Math.floor(countWholeMonths(birthDay, today) / 12)})`;
+  return `Born ${formatDay(birthDay, 'withYear')} (age ${countWholeYears(birthDay, today)})`;
 }
 
 export function describeLastPeriod(facts: FactTable): string | null {

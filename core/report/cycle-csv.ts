@@ -7,14 +7,15 @@ import { capitalizeText } from '../format/text';
 import { roundDecimal } from '../nights/thresholds';
 import { summarizeNight, type NightSummary } from '../status/night-summary';
 import { listDays, toIsoDate } from '../time/day';
-import { MEASURED_PARAMETER_IDS, PARAMETERS, type ParameterId } from '../units/parameters';
+import {
+  getTemperatureDeviation,
+  MEASURED_PARAMETER_IDS,
+  PARAMETERS,
+  type ParameterId,
+} from '../units/parameters';
 import type { TemperatureUnit } from '../units/temperature';
 import type { CycleSummary } from './cycle-summary';
-import {
-  describeUncountedNight,
-  formatParameterTitle,
-  getTemperatureDeviation,
-} from './night-table';
+import { describeUncountedNight, formatParameterTitle } from './night-table';
 import { listLogEntries, listLogFields, LOG_FIELD_LABELS, type ReportOptions } from './report-log';
 
 const DECIMALS = 2;

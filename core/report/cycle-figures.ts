@@ -1,13 +1,12 @@
 import type { Ovulation } from '../calendar/timeline';
 import type { CycleSpan } from '../cycles/cycle';
-import { isCountedCycle } from '../cycles/cycle-length';
-import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
-import { getCycleDay } from '../cycles/cycle-spans';
+import { getCycleLength, isClosedCycle, isCountedCycle } from '../cycles/cycle-length';
+import { MIN_CYCLE_LENGTH, getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { formatDay, formatDayRange } from '../format/dates';
 import { formatCount, formatNumberRange } from '../format/text';
 import { listUsableNights, MIN_VALID_HOURS } from '../nights/nights';
-import type { DayRange } from '../time/day';
+import { getRangeLength, type DayRange } from '../time/day';
 import type { CycleSummary } from './cycle-summary';
 import { MISSING_VALUE, type Figure } from './figure';
 
@@ -22,16 +21,16 @@ export function formatConfirmation({ isConfirmed }: Ovulation): string {
 /** Why a cycle does not enter the averages, or null if it does. */
 export function describeUncountedCycle(span: CycleSpan): string | null {
   if (span.isPregnancy) return 'Pregnancy, not in averages';
-  if (span.end === null) return 'Current cycle';
+  if (!isClosedCycle(span)) return 'Current cycle';
   if (span.isExcluded) return 'Left out of averages';
-  if (span.end - span.start + 1 < MIN_CYCLE_LENGTH) return 'Very short, not in averages';
+  if (getCycleLength(span) < MIN_CYCLE_LENGTH) return 'Very short, not in averages';
   return isCountedCycle(span) ? null : 'Long gap, not in averages';
 }
 
 export function getNightCountFigure(facts: FactTable, days: DayRange): Figure {
   return {
     label: 'Nights counted',
-    value: `${listUsableNights(facts, days).length} of ${days.last - days.first + 1}`,
+    value: `${listUsableNights(facts, days).length} of ${getRangeLength(days)}`,
     caption: `${MIN_VALID_HOURS} hours or more`,
   };
 }
@@ -47,7 +46,7 @@ function getWindowFigure(cycle: CycleSummary): Figure {
   const dates = cycle.isWindowOpen ? 'Still open' : formatDayRange(window);
   return {
     label,
-    value: formatCount(window.last - window.first + 1, 'day'),
+    value: formatCount(getRangeLength(window), 'day'),
     caption: `Day ${range} · ${dates}`,
   };
 }

@@ -1,6 +1,6 @@
 import { isCountedCycle } from '../cycles/cycle-length';
 import { getCycleDay } from '../cycles/cycle-spans';
-import { getMedian } from '../nights/statistics';
+import { getMedian } from '../math/statistics';
 import type { CycleSummary } from './cycle-summary';
 
 /** In whole days. */

@@ -25,11 +25,6 @@ export interface CycleSummary extends CycleSpan {
   timeline: Timeline;
 }
 
-/** A confirmation stores a default intensity, which she did not choose. */
-export function isFlowIntensityAssumed(facts: FactTable, day: Day): boolean {
-  return getValue(facts, 'flow', toIsoDate(day))?.source === 'confirmation';
-}
-
 function getObservedTimeline(facts: FactTable, span: CycleSpan, today: Day): Timeline {
   const { phases, ovulations } = getCycleTimeline(facts, span, today);
   return {

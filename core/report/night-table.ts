@@ -2,10 +2,14 @@ import { NIGHT_EXCLUSION_LABELS } from '../format/log-labels';
 import { formatParameterNumber } from '../format/parameters';
 import { formatSigned } from '../format/text';
 import type { Night } from '../nights/nights';
-import { roundDecimal } from '../nights/thresholds';
 import type { NightSummary } from '../status/night-summary';
-import { MEASURED_PARAMETER_IDS, PARAMETERS, type ParameterId } from '../units/parameters';
-import { convertTemperatureDeviation, type TemperatureUnit } from '../units/temperature';
+import {
+  getTemperatureDeviation,
+  MEASURED_PARAMETER_IDS,
+  PARAMETERS,
+  type ParameterId,
+} from '../units/parameters';
+import type { TemperatureUnit } from '../units/temperature';
 import { MISSING_VALUE } from './figure';
 
 const SHORT_LABELS: Partial<Record<ParameterId, string>> = {
@@ -37,18 +41,6 @@ export function formatParameterTitle(parameter: ParameterId, unit: TemperatureUn
 
 export function formatParameterCell(parameter: ParameterId, value: number | null): string {
   return value === null ? MISSING_VALUE : formatParameterNumber(parameter, value);
-}
-
-/** In `unit`, rounded for display. */
-export function getTemperatureDeviation(
-  { tempDeviationC }: NightSummary,
-  unit: TemperatureUnit,
-): number | null {
-  if (tempDeviationC === null) return null;
-  return roundDecimal(
-    convertTemperatureDeviation(tempDeviationC, unit),
-    PARAMETERS.temperature.decimals,
-  );
 }
 
 /** Why a night is not counted, or null if it is. */

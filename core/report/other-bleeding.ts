@@ -1,4 +1,5 @@
 import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
+import { isBleeding } from '../cycles/flow';
 import { getFactDay } from '../facts/fact';
 import { listFacts, type FactTable } from '../facts/fact-table';
 import { formatDay } from '../format/dates';
@@ -11,7 +12,7 @@ import type { CycleSummary } from './cycle-summary';
 function describeBleeding(facts: FactTable, ranges: DayRange[], timing: string): string | null {
   const days = ranges
     .flatMap((range) => listFacts(facts, 'flow', range))
-    .filter(({ value }) => value.flow !== 'none')
+    .filter(({ value }) => isBleeding(value.flow))
     .map(getFactDay);
   const latestDay = days.at(-1);
   if (latestDay === undefined) return null;

@@ -21,10 +21,21 @@ export function toIsoDate(day: Day): IsoDate {
   return new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-export function listDays({ first, last }: DayRange): Day[] {
-  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
+export function getRangeLength({ first, last }: DayRange): number {
+  return last - first + 1;
+}
+
+export function listDays(range: DayRange): Day[] {
+  return Array.from({ length: getRangeLength(range) }, (_, offset) => range.first + offset);
 }
 
 export function isInRange(day: Day, { first, last }: DayRange): boolean {
   return day >= first && day <= last;
+}
+
+/** Null when `sortedDates` is empty. */
+export function getCoveringRange(sortedDates: readonly IsoDate[]): DayRange | null {
+  const firstDate = sortedDates.at(0);
+  const lastDate = sortedDates.at(-1);
+  return firstDate && lastDate ? { first: toDay(firstDate), last: toDay(lastDate) } : null;
 }

@@ -6,7 +6,7 @@ import {
 } from '../../test/support/fact-builders';
 import { summarizeNight } from '../status/night-summary';
 import { toDay } from '../time/day';
-import { PARAMETER_IDS, PARAMETERS } from './parameters';
+import { PARAMETERS } from './parameters';
 import { convertTemperatureDeviation } from './temperature';
 
 const facts = buildFactTable([
@@ -22,7 +22,7 @@ const facts = buildFactTable([
 const summary = summarizeNight(facts, toDay('2026-03-15'));
 
 test('each parameter reads its own value, and an absent one is null', () => {
-  const entries = PARAMETER_IDS.map((id) => [id, PARAMETERS[id].getValue(summary, 'C')]);
+  const entries = Object.keys(PARAMETERS).map((id) => [id, PARAMETERS[id].getValue(summary, 'C')]);
   expect(Object.fromEntries(entries)).toEqual({
     temperature: 35,
     pulse: 58,

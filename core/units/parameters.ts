@@ -1,6 +1,11 @@
 import type { Measurement, Measurements } from '../nights/night-record';
+import { roundDecimal } from '../nights/thresholds';
 import type { NightSummary } from '../status/night-summary';
-import { convertTemperature, type TemperatureUnit } from './temperature';
+import {
+  convertTemperature,
+  convertTemperatureDeviation,
+  type TemperatureUnit,
+} from './temperature';
 
 /** The nine parameters that the bracelet measures, in display order. */
 export const MEASURED_PARAMETER_IDS = [
@@ -15,9 +20,7 @@ export const MEASURED_PARAMETER_IDS = [
   'bioImpedance',
 ] as const;
 
-export const PARAMETER_IDS = [...MEASURED_PARAMETER_IDS, 'sleepQuality', 'stress'] as const;
-
-export type ParameterId = (typeof PARAMETER_IDS)[number];
+export type ParameterId = (typeof MEASURED_PARAMETER_IDS)[number] | 'sleepQuality' | 'stress';
 
 /** Values are in the display unit, not rounded, and null where absent. */
 interface Parameter {
@@ -114,3 +117,15 @@ export const PARAMETERS: Record<ParameterId, Parameter> = {
     getBaseline: () => null,
   },
 };
+
+/** In `unit`, rounded for display. */
+export function getTemperatureDeviation(
+  { tempDeviationC }: NightSummary,
+  unit: TemperatureUnit,
+): number | null {
+  if (tempDeviationC === null) return null;
+  return roundDecimal(
+    convertTemperatureDeviation(tempDeviationC, unit),
+    PARAMETERS.temperature.decimals,
+  );
+}

@@ -1,5 +1,5 @@
 import { FERTILE_DAYS_BEFORE_OVULATION } from '../../core/forecast/forecast';
-import { getMean } from '../../core/nights/statistics';
+import { getMean } from '../../core/math/statistics';
 import { isInRange, type Day, type DayRange } from '../../core/time/day';
 import type { TrueCycle } from './simulate-woman';
 import type { CycleVerdict, MorningVerdict } from './verdict';

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { getMonth } from '../../../core/calendar/month';
-import { isReadAsPeriod } from '../../../core/calendar/period-preview';
-import { isPeriodFlow, type Flow } from '../../../core/cycles/bleeds';
+import { isPeriodFlow, type Flow } from '../../../core/cycles/flow';
 import { FLOWS } from '../../../core/facts/fact-kinds';
+import { previewEdits } from '../../../core/facts/fact-table';
 import { getSetting } from '../../../core/facts/settings';
 import { formatDayRange } from '../../../core/format/dates';
 import { FLOW_LABELS } from '../../../core/format/log-labels';
+import { isPeriodDay } from '../../../core/periods/flow-role';
 import { createPeriodRangeEdits } from '../../../core/periods/period-edits';
-import type { Day, DayRange } from '../../../core/time/day';
+import { getRangeLength, type Day, type DayRange } from '../../../core/time/day';
+import { getMonth } from '../../../core/time/month';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
@@ -44,7 +45,7 @@ export function LogPeriodScreen({ route, navigation }: MainScreenProps<'LogPerio
     const edits = createPeriodRangeEdits(facts, range, flow);
     if (!saveEdits(edits)) return;
     // Day Detail says why a bleed started no cycle, and lets her overrule that.
-    if (isReadAsPeriod(facts, edits, range.first)) navigation.goBack();
+    if (isPeriodDay(previewEdits(facts, edits), range.first)) navigation.goBack();
     else navigation.replace('DayDetail', { day: range.first });
   }
 
@@ -79,7 +80,7 @@ export function LogPeriodScreen({ route, navigation }: MainScreenProps<'LogPerio
           <Stepper
             label={period.last === today ? 'Length so far' : 'Length'}
             unit="day"
-            value={period.last - period.first + 1}
+            value={getRangeLength(period)}
             min={1}
             max={Math.min(MAX_PERIOD_LENGTH, today - period.first + 1)}
             onChange={setLength}

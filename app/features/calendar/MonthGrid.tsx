@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { listMonthDays } from '../../../core/calendar/calendar-days';
-import { listWeeks, type Month } from '../../../core/calendar/month';
 import type { Day, DayRange } from '../../../core/time/day';
+import { listWeeks, type Month } from '../../../core/time/month';
 import { useFacts, useToday } from '../../state/hooks';
 import { WeekRow } from './WeekRow';
 

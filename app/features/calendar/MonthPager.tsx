@@ -1,8 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet } from 'react-native';
-import { getMonth, getMonthRange, listWeeks, type Month } from '../../../core/calendar/month';
 import { formatDay } from '../../../core/format/dates';
 import type { Day, DayRange } from '../../../core/time/day';
+import { getMonth, getMonthRange, listWeeks, type Month } from '../../../core/time/month';
 import { useToday } from '../../state/hooks';
 import { IconButton } from '../../ui/IconButton';
 import { Row, Stack } from '../../ui/layout';

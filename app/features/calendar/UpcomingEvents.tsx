@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Heart from 'lucide-react-native/icons/heart';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { getMonth, type Month } from '../../../core/calendar/month';
 import { listUpcomingEvents, type UpcomingEvent } from '../../../core/calendar/upcoming';
 import { formatDayRange } from '../../../core/format/dates';
 import { MEDICAL_NOTE } from '../../../core/medical-note';
+import { getMonth, type Month } from '../../../core/time/month';
 import { useFacts, useToday } from '../../state/hooks';
 import { ListRow, ListSection } from '../../ui/list';
 

@@ -7,6 +7,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pen from 'lucide-react-native/icons/pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { CalendarDay } from '../../../core/calendar/calendar-days';
+import { isBleeding } from '../../../core/cycles/flow';
 import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 
@@ -20,13 +21,15 @@ interface DayMark {
   appliesTo: (calendarDay: CalendarDay) => boolean;
 }
 
-function hasBleeding({ log }: CalendarDay): boolean {
-  return log.flow !== null && log.flow !== 'none';
-}
-
 /** In order of importance: a cell has room for only the first few that apply. */
 export const DAY_MARKS: DayMark[] = [
-  { label: 'Flow logged', icon: Droplet, color: 'period', isFilled: true, appliesTo: hasBleeding },
+  {
+    label: 'Flow logged',
+    icon: Droplet,
+    color: 'period',
+    isFilled: true,
+    appliesTo: ({ log }) => isBleeding(log.flow),
+  },
   {
     label: 'Flow expected',
     icon: Droplet,

@@ -5,6 +5,7 @@ import { formatCount } from '../../../core/format/text';
 import type { ImportContents } from '../../../core/import/collector';
 import { isNewAccount, planImport } from '../../../core/import/plan-import';
 import { summarizeEdits, type EditSummary } from '../../../core/import/summary';
+import { getRangeLength } from '../../../core/time/day';
 import { useAppDispatch, useFacts } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
@@ -87,7 +88,7 @@ export function PreviewStep({ contents, onSaved, onPickFile }: PreviewStepProps)
             <ListRow
               key={period.first}
               label={formatDayRange(period, 'withYear')}
-              value={formatCount(period.last - period.first + 1, 'day')}
+              value={formatCount(getRangeLength(period), 'day')}
             />
           ))}
         </ListSection>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { formatDay, formatDayRange } from '../../../core/format/dates';
 import { formatList } from '../../../core/format/text';
 import { SKIP_REASONS, type SkippedItem } from '../../../core/import/skipped';
-import { toDay, type IsoDate } from '../../../core/time/day';
+import { getCoveringRange, toDay, type IsoDate } from '../../../core/time/day';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
@@ -14,10 +14,10 @@ const PAGE_ROW_COUNT = 50;
 const MAX_LISTED_DATE_COUNT = 6;
 
 function describeDates(dates: IsoDate[]): string | undefined {
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
-  if (!firstDate || !lastDate) return undefined;
+  const range = getCoveringRange(dates);
+  if (!range) return undefined;
   return dates.length > MAX_LISTED_DATE_COUNT
-    ? formatDayRange({ first: toDay(firstDate), last: toDay(lastDate) }, 'withYear')
+    ? formatDayRange(range, 'withYear')
     : formatList(dates.map((date) => formatDay(toDay(date), 'withYear')));
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MIN_CYCLE_LENGTH } from '../../../core/cycles/cycle-spans';
-import { getFlowRole, type FlowRole } from '../../../core/periods/flow-role';
+import { getFlowRole, isPeriodDay, type FlowRole } from '../../../core/periods/flow-role';
 import { createPeriodOverrideEdits } from '../../../core/periods/period-edits';
 import { getActivePregnancy } from '../../../core/pregnancy/pregnancy';
 import type { Day } from '../../../core/time/day';
@@ -45,7 +45,7 @@ export function FlowRoleNotice({ day }: { day: Day }) {
     );
   }
 
-  const isPeriod = role === 'period_start' || role === 'period';
+  const isPeriod = isPeriodDay(facts, day);
   return (
     <Stack gap="none" align="flex-start">
       <Text aria-live="polite" variant="small" color="textMuted">

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { hasEnoughValues } from '../../../core/charts/chart-data';
+import { buildWeeklyChart } from '../../../core/charts/weekly-chart';
 import { getSetting } from '../../../core/facts/settings';
 import type { Pregnancy } from '../../../core/pregnancy/pregnancy';
-import { createWeeklyChart } from '../../../core/pregnancy/weekly-trend';
 import type { ParameterId } from '../../../core/units/parameters';
 import { useFacts, useToday } from '../../state/hooks';
 import { Card } from '../../ui/Card';
@@ -33,7 +33,7 @@ export function WeeklyTrends({ pregnancy }: { pregnancy: Pregnancy }) {
   const today = useToday();
   const [parameter, setParameter] = useState<ParameterId>('pulse');
   const chart = useMemo(
-    () => createWeeklyChart(facts, pregnancy, parameter, today),
+    () => buildWeeklyChart(facts, pregnancy, parameter, today),
     [facts, pregnancy, parameter, today],
   );
   const notes = [

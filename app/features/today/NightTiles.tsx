@@ -6,22 +6,27 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import { getSetting } from '../../../core/facts/settings';
 import { formatParameterChange, formatParameterValue } from '../../../core/format/parameters';
 import { capitalizeText } from '../../../core/format/text';
+import { MISSING_VALUE } from '../../../core/report/figure';
 import type { NightSummary } from '../../../core/status/night-summary';
-import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
-import { convertTemperatureDeviation, type TemperatureUnit } from '../../../core/units/temperature';
+import {
+  getTemperatureDeviation,
+  PARAMETERS,
+  type ParameterId,
+} from '../../../core/units/parameters';
+import type { TemperatureUnit } from '../../../core/units/temperature';
 import { useFacts } from '../../state/hooks';
 import { Tile, TileGrid } from '../../ui/tiles';
 
-const NOT_MEASURED = { value: '–', caption: 'Not measured' };
+const NOT_MEASURED = { value: MISSING_VALUE, caption: 'Not measured' };
 const NO_BASELINE = 'No baseline yet';
 
 function describeTemperature(summary: NightSummary, unit: TemperatureUnit) {
   const reading = PARAMETERS.temperature.getValue(summary, unit);
   if (reading === null) return NOT_MEASURED;
-  if (summary.tempDeviationC === null) {
+  const deviation = getTemperatureDeviation(summary, unit);
+  if (deviation === null) {
     return { value: formatParameterValue('temperature', reading, unit), caption: NO_BASELINE };
   }
-  const deviation = convertTemperatureDeviation(summary.tempDeviationC, unit);
   return {
     value: formatParameterChange('temperature', deviation, unit),
     caption: summary.isProvisional ? 'Provisional' : 'From your baseline',

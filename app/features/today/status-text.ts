@@ -6,7 +6,7 @@ import type {
 } from '../../../core/fertility/outlook';
 import { formatDay, formatRelativeDay } from '../../../core/format/dates';
 import { formatCount, formatList } from '../../../core/format/text';
-import { getPercentChange } from '../../../core/nights/thresholds';
+import { getPercentChange } from '../../../core/math/statistics';
 import type { Day } from '../../../core/time/day';
 
 export const FERTILITY_LABELS: Record<Fertility, string> = {

@@ -1,3 +1,4 @@
+import { clampValue } from '../../../core/math/clamp';
 import type { Instant } from '../../../core/time/zone';
 import type { AppThunk } from '../app-thunk';
 
@@ -15,5 +16,5 @@ export function measureClockOffsetMs(
   serverTime: Instant,
   { sentAt, receivedAt }: { sentAt: Instant; receivedAt: Instant },
 ): number {
-  return serverTime - Math.min(Math.max(serverTime, sentAt), receivedAt);
+  return serverTime - clampValue(serverTime, sentAt, receivedAt);
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { listRoundTicks } from '../../../core/charts/axes';
 import type { XRange } from '../../../core/charts/chart-data';
+import { clampValue } from '../../../core/math/clamp';
 import { isInRange } from '../../../core/time/day';
 import { FONTS, SPACE } from '../theme';
 import { useColors } from '../use-colors';
@@ -40,7 +41,7 @@ export function ChartBackdrop({
 
   function scaleX(x: number): number {
     const fraction = (x - viewport.first) / (viewport.last - viewport.first);
-    return plot.x + plot.width * Math.min(Math.max(fraction, 0), 1);
+    return plot.x + plot.width * clampValue(fraction, 0, 1);
   }
 
   const bands = chart.bands.filter(

@@ -3,8 +3,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findLatestX, hasEnoughValues } from '../../../core/charts/chart-data';
-import { countPoints, MIN_VISIBLE_POINTS, zoomViewport } from '../../../core/charts/viewport';
-import { isInRange } from '../../../core/time/day';
+import { MIN_VISIBLE_POINTS, zoomViewport } from '../../../core/charts/viewport';
+import { getRangeLength, isInRange } from '../../../core/time/day';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout';
@@ -55,7 +55,7 @@ export function ChartCard({ view, controls, onOpenPoint, children }: ChartCardPr
             label="Zoom in"
             isRepeatable
             isFilled
-            isDisabled={countPoints(viewport) <= MIN_VISIBLE_POINTS}
+            isDisabled={getRangeLength(viewport) <= MIN_VISIBLE_POINTS}
             onPress={() => zoomChart(ZOOM_STEP)}
           />
         </Row>

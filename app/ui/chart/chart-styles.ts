@@ -1,5 +1,5 @@
 import type { ChartBand, ChartData, ChartSeries } from '../../../core/charts/chart-data';
-import { countPoints } from '../../../core/charts/viewport';
+import { getRangeLength } from '../../../core/time/day';
 import type { ColorName } from '../theme';
 
 export interface LineStyle {
@@ -48,7 +48,7 @@ export const BAND_COLORS: Record<ChartBand['kind'], { fill: ColorName; edge: Col
 };
 
 function selectStyles({ xRange, series }: ChartData): StylesByRole {
-  if (countPoints(xRange) <= MAX_SPARSE_POINT_COUNT) return SPARSE_STYLES;
+  if (getRangeLength(xRange) <= MAX_SPARSE_POINT_COUNT) return SPARSE_STYLES;
   return series.some(({ role }) => role === 'comparison') ? DENSE_OVERLAY_STYLES : DENSE_STYLES;
 }
 

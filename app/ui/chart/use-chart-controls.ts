@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { XRange } from '../../../core/charts/chart-data';
-import { countPoints } from '../../../core/charts/viewport';
+import { getRangeLength } from '../../../core/time/day';
 
 interface ChartState {
   viewport: XRange;
@@ -22,7 +22,7 @@ export function useChartControls(xRange: XRange, chartKey = ''): ChartControls {
 
   return {
     ...state,
-    isZoomed: countPoints(state.viewport) < countPoints(xRange),
+    isZoomed: getRangeLength(state.viewport) < getRangeLength(xRange),
     updateState: (change) => setState((previous) => ({ ...previous, ...change })),
   };
 }

@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import type { GestureResponderHandlers } from 'react-native';
 import type { XRange } from '../../../core/charts/chart-data';
-import { countPoints, panViewport } from '../../../core/charts/viewport';
+import { panViewport } from '../../../core/charts/viewport';
+import { getRangeLength } from '../../../core/time/day';
 import type { ChartControls } from './use-chart-controls';
 
 const MIN_DRAG_DISTANCE = 8;
@@ -27,7 +28,7 @@ export function usePanHandlers(
     onResponderGrant: () => true,
     onResponderMove: ({ nativeEvent }) => {
       const { pageX, viewport } = start.current;
-      const offset = ((pageX - nativeEvent.pageX) / plotWidth) * countPoints(viewport);
+      const offset = ((pageX - nativeEvent.pageX) / plotWidth) * getRangeLength(viewport);
       const nextViewport = panViewport(viewport, xRange, offset);
       if (nextViewport.first !== controls.viewport.first)
         controls.updateState({ viewport: nextViewport });

@@ -1,8 +1,8 @@
-import { isPeriodFlow, listBleeds } from '../../cycles/bleeds';
+import { listBleeds } from '../../cycles/bleeds';
+import { isPeriodFlow } from '../../cycles/flow';
 import type { FactEdit } from '../../facts/fact';
-import { listFacts } from '../../facts/fact-table';
+import { EMPTY_FACT_TABLE, listFacts, previewEdits } from '../../facts/fact-table';
 import type { IsoDate } from '../../time/day';
-import { createEditTable } from '../summary';
 
 /**
  * drip excludes single days, while our override covers a whole bleed. Only excluded days at the
@@ -12,7 +12,10 @@ export function createExclusionOverrides(
   edits: FactEdit[],
   excludedDates: Set<IsoDate>,
 ): FactEdit[] {
-  const facts = createEditTable(edits.filter(({ kind }) => kind === 'flow'));
+  const facts = previewEdits(
+    EMPTY_FACT_TABLE,
+    edits.filter(({ kind }) => kind === 'flow'),
+  );
   return listBleeds(facts).flatMap((bleed) => {
     const dates = listFacts(facts, 'flow', bleed)
       .filter(({ value }) => isPeriodFlow(value.flow))

@@ -1,5 +1,5 @@
 import { CHOICE_LABELS } from '../../calendar/log-choices';
-import type { Flow } from '../../cycles/bleeds';
+import type { Flow } from '../../cycles/flow';
 import { CERVICAL_FLUIDS, FLOWS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../facts/fact-kinds';
 import { SYMPTOM_LABELS } from '../../format/log-labels';
 import { ASSUMED_FLOW_LABEL } from '../../report/report-log';

@@ -1,5 +1,5 @@
 import { CYCLE_LENGTH_LIMITS } from '../../facts/fact-kinds';
-import { getMedian } from '../../nights/statistics';
+import { getMedian } from '../../math/statistics';
 import type { IsoDate } from '../../time/day';
 import { isBlankCell, parseBoolean, parseLevel } from '../cell-values';
 import type { Collector } from '../collector';

@@ -1,7 +1,6 @@
 import { listRoundTicks } from '../../charts/axes';
 import type { ChartData, ChartSeries } from '../../charts/chart-data';
-import { countPoints } from '../../charts/viewport';
-import { listDays } from '../../time/day';
+import { getRangeLength, listDays } from '../../time/day';
 import { drawAnnotations, MARK_ROW_HEIGHT } from './marks';
 import type { Box, Paint, PdfPage } from './pdf-page';
 import { COLORS, TEXT_STYLES } from './pdf-style';
@@ -46,7 +45,8 @@ function createPlot(box: Box, { chart, yDomain: [min, max] }: ChartPanel): Plot 
     y,
     width,
     height,
-    getX: (point) => x + ((point - chart.xRange.first + 0.5) / countPoints(chart.xRange)) * width,
+    getX: (point) =>
+      x + ((point - chart.xRange.first + 0.5) / getRangeLength(chart.xRange)) * width,
     getY: (value) => y + markHeight + ((max - value) / (max - min)) * (height - markHeight),
   };
 }

@@ -1,15 +1,17 @@
 import { getPrimaryValue, hasEnoughValues, type ChartData } from '../../charts/chart-data';
+import { buildWeeklyChart } from '../../charts/weekly-chart';
+import type { FactTable } from '../../facts/fact-table';
 import { getSetting } from '../../facts/settings';
 import { formatDayRange } from '../../format/dates';
 import { formatParameterNumber } from '../../format/parameters';
 import { formatGestationalAge } from '../../format/pregnancy';
+import { listUsableNights } from '../../nights/nights';
 import type { Pregnancy } from '../../pregnancy/pregnancy';
-import { getPregnancyProgress } from '../../pregnancy/pregnancy-progress';
 import {
-  createWeeklyChart,
+  getPregnancyProgress,
   listPregnancyWeeks,
   type PregnancyWeek,
-} from '../../pregnancy/weekly-trend';
+} from '../../pregnancy/pregnancy-progress';
 import type { Day } from '../../time/day';
 import type { ParameterId } from '../../units/parameters';
 import type { TemperatureUnit } from '../../units/temperature';
@@ -70,6 +72,7 @@ function writeCharts(flow: PdfFlow, charts: WeeklyChart[], unit: TemperatureUnit
 }
 
 function listWeekColumns(
+  facts: FactTable,
   pregnancy: Pregnancy,
   charts: WeeklyChart[],
   unit: TemperatureUnit,
@@ -78,7 +81,11 @@ function listWeekColumns(
     { label: 'Week', width: 24, formatCell: ({ week }) => String(week) },
     { label: 'From', width: 46, formatCell: ({ days }) => formatGestation(pregnancy, days.first) },
     { label: 'Dates', width: 80, formatCell: ({ days }) => formatDayRange(days) },
-    { label: 'Nights', isNumeric: true, formatCell: ({ summaries }) => String(summaries.length) },
+    {
+      label: 'Nights',
+      isNumeric: true,
+      formatCell: ({ days }) => String(listUsableNights(facts, days).length),
+    },
     ...charts.map(({ parameter, chart }): TableColumn<PregnancyWeek> => ({
       ...getParameterHeading(parameter, unit),
       isNumeric: true,
@@ -93,7 +100,7 @@ export function createPregnancyPdf(context: PdfContext, pregnancy: Pregnancy): P
   const days = getPregnancyDays(pregnancy, today);
   const charts = REPORTED_PARAMETERS.map((parameter) => ({
     parameter,
-    chart: createWeeklyChart(facts, pregnancy, parameter, days.last),
+    chart: buildWeeklyChart(facts, pregnancy, parameter, days.last),
   }));
   const header = {
     title: 'Pregnancy summary',
@@ -107,8 +114,8 @@ export function createPregnancyPdf(context: PdfContext, pregnancy: Pregnancy): P
     flow.writeHeading('Week by week');
     writeTable(
       flow,
-      listWeekColumns(pregnancy, charts, unit),
-      listPregnancyWeeks(facts, pregnancy, days.last),
+      listWeekColumns(facts, pregnancy, charts, unit),
+      listPregnancyWeeks(pregnancy, days.last),
     );
     writeLogSection(flow, context, [days], {
       label: 'Gestation',

@@ -10,3 +10,8 @@ export function getMedian(values: readonly number[]): number | null {
   const middle = (sorted.length - 1) / 2;
   return getMean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
 }
+
+/** Negative when `value` is below `baseline`. */
+export function getPercentChange(value: number, baseline: number): number {
+  return ((value - baseline) / baseline) * 100;
+}

@@ -1,9 +1,12 @@
 import { buildFactTable, buildNightEdit } from '../../test/support/fact-builders';
 import { createSettingEdit } from '../facts/settings';
+import { getActivePregnancy } from '../pregnancy/pregnancy';
+import {
+  createRedatePregnancyEdits,
+  createStartPregnancyEdits,
+} from '../pregnancy/pregnancy-edits';
 import { toDay, toIsoDate } from '../time/day';
-import { getActivePregnancy } from './pregnancy';
-import { createRedatePregnancyEdits, createStartPregnancyEdits } from './pregnancy-edits';
-import { createWeeklyChart } from './weekly-trend';
+import { buildWeeklyChart } from './weekly-chart';
 
 const START = toDay('2026-01-05');
 const PREGNANT = buildFactTable(createStartPregnancyEdits({ lastPeriodDay: START }));
@@ -15,7 +18,7 @@ function buildNightAt(offset, overrides) {
 function createChart(edits, elapsedDays, parameter = 'pulse') {
   const facts = buildFactTable(edits, PREGNANT);
   const today = START + elapsedDays;
-  return createWeeklyChart(facts, getActivePregnancy(facts, today), parameter, today);
+  return buildWeeklyChart(facts, getActivePregnancy(facts, today), parameter, today);
 }
 
 test('each week is the mean of its nights, and a week without nights is a gap', () => {

@@ -1,5 +1,5 @@
 import { toDayRange } from '../../test/support/fact-builders';
-import { toDay } from '../time/day';
+import { toDay } from './day';
 import { getMonth, getMonthRange, listWeeks } from './month';
 
 test('February of a leap year has 29 days', () => {
