@@ -1,13 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getActivePregnancy } from '../../core/pregnancy/pregnancy';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { ChartsScreen } from '../features/charts/ChartsScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
 import { PregnancyScreen } from '../features/pregnancy/PregnancyScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TodayScreen } from '../features/today/TodayScreen';
-import { useAppSelector } from '../state/hooks';
-import { selectFacts, selectToday } from '../state/selectors';
+import { usePregnancy } from '../state/hooks';
 import type { TabRoutes } from './routes';
 import { useReminderTaps } from './use-reminder-taps';
 import { useTabOptions } from './use-tab-options';
@@ -17,9 +15,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator() {
   useReminderTaps();
   const getTabOptions = useTabOptions();
-  const isPregnant = useAppSelector(
-    (state) => getActivePregnancy(selectFacts(state), selectToday(state)) !== null,
-  );
+  const isPregnant = usePregnancy() !== null;
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tab.Screen name="Today" component={TodayScreen} />

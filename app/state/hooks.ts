@@ -1,7 +1,12 @@
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { FactEdit } from '../../core/facts/fact';
 import type { FactTable } from '../../core/facts/fact-table';
+import { getActivePregnancy } from '../../core/pregnancy/pregnancy';
+import {
+  getPregnancyProgress,
+  type PregnancyProgress,
+} from '../../core/pregnancy/pregnancy-progress';
 import type { Day } from '../../core/time/day';
 import { saveEdits } from './facts/save-edits';
 import type { RootState } from './root-reducer';
@@ -23,4 +28,14 @@ export function useToday(): Day {
 export function useSaveEdits(): (edits: readonly FactEdit[]) => boolean {
   const dispatch = useAppDispatch();
   return useCallback((edits) => dispatch(saveEdits(edits)), [dispatch]);
+}
+
+/** Can become null under an open screen, when another phone ends the pregnancy. */
+export function usePregnancy(): PregnancyProgress | null {
+  const facts = useFacts();
+  const today = useToday();
+  return useMemo(() => {
+    const pregnancy = getActivePregnancy(facts, today);
+    return pregnancy && getPregnancyProgress(pregnancy, today);
+  }, [facts, today]);
 }

@@ -1,14 +1,13 @@
 import { lruMemoize } from 'reselect';
 import { findCycleSpan, getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
-import { listNights } from '../nights/nights';
+import { findFirstNightDay, listNights } from '../nights/nights';
 import { getActivePregnancy, type Pregnancy } from '../pregnancy/pregnancy';
 import { getPregnancyProgress } from '../pregnancy/pregnancy-progress';
-import { isPaused } from '../status/daily-status';
+import { isPaused } from '../status/goal';
 import { isInRange, listDays, type Day, type DayRange } from '../time/day';
 import { getMonth, getMonthRange, type Month } from '../time/month';
 import { getDayLog, type DayLog } from './day-log';
-import { findFirstNightDay } from './first-night';
 import {
   getRangeTimeline,
   mergeTimelines,

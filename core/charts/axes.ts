@@ -1,9 +1,9 @@
 import { getRangeLength, listDays, type Day, type DayRange } from '../time/day';
 import { getMonth, getMonthRange } from '../time/month';
+import { getNoticeableChange } from '../units/noticeable-change';
 import type { ParameterId } from '../units/parameters';
 import type { TemperatureUnit } from '../units/temperature';
 import { listDefinedValues, type ChartData, type XRange } from './chart-data';
-import { getNoticeableChange } from './noticeable-change';
 
 /** Keeps a nearly flat series from being magnified into apparent swings. */
 const MIN_SPAN_IN_NOTICEABLE_CHANGES = 5;

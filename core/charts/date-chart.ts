@@ -1,7 +1,6 @@
-import { findFirstNightDay } from '../calendar/first-night';
 import { getRangeTimeline } from '../calendar/timeline';
 import type { FactTable } from '../facts/fact-table';
-import { listUsableNights } from '../nights/nights';
+import { findFirstNightDay, listUsableNights } from '../nights/nights';
 import type { Day, DayRange } from '../time/day';
 import type { ParameterId } from '../units/parameters';
 import { buildAnnotations } from './annotations';

@@ -1,8 +1,8 @@
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
+import { listNightSummaries } from '../nights/night-summary';
 import { isUsableNight } from '../nights/nights';
 import { getTrendValue, TREND_DAY_COUNT } from '../nights/trend';
-import { listNightSummaries } from '../status/night-summary';
 import { listDays, type Day, type DayRange } from '../time/day';
 import { PARAMETERS, type ParameterId } from '../units/parameters';
 import type { ChartSeries } from './chart-data';

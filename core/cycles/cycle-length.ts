@@ -1,3 +1,4 @@
+import { CYCLE_LENGTH_LIMITS } from '../facts/fact-kinds';
 import { getValue, type FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { getMedian } from '../math/statistics';
@@ -9,6 +10,8 @@ export const RECENT_CYCLE_COUNT = 6;
 
 /** A longer span is treated as a gap in logging, such as months away from the app. */
 export const MAX_COUNTED_CYCLE_LENGTH = 99;
+
+const MAX_REGULAR_CYCLE_LENGTH = 45;
 
 export type ClosedCycleSpan = CycleSpan & { end: Day };
 
@@ -51,4 +54,8 @@ export function getExpectedCycleLength(facts: FactTable, span: Pick<CycleSpan, '
     getValue(facts, 'cycleLengthSnapshot', toIsoDate(span.start)) ??
     getSetting(facts, 'cycleSettings').typicalCycleLength
   );
+}
+
+export function getMaxTypicalCycleLength(isIrregular: boolean): number {
+  return isIrregular ? CYCLE_LENGTH_LIMITS.max : MAX_REGULAR_CYCLE_LENGTH;
 }

@@ -1,8 +1,12 @@
 import { weakMapMemoize } from 'reselect';
 import { getFactDay } from '../facts/fact';
 import { listFacts, type FactTable } from '../facts/fact-table';
-import { isPregnancyActive, listPregnancies, type Pregnancy } from '../pregnancy/pregnancy';
-import { isRecoveryDay } from '../pregnancy/recovery';
+import {
+  isPregnancyActive,
+  isRecoveryDay,
+  listPregnancies,
+  type Pregnancy,
+} from '../pregnancy/pregnancy';
 import type { Day, DayRange } from '../time/day';
 import { listBleeds, type Bleed } from './bleeds';
 import type { CycleSpan } from './cycle';

@@ -26,7 +26,7 @@ export function getProfile(facts: FactTable): FactValue<'profile'> | null {
   return getValue(facts, 'profile', SINGLETON_ID);
 }
 
-export function createSettingEdit<Kind extends SettingKind | 'profile'>(
+export function createSettingEdit<Kind extends SettingKind | 'profile' | 'tryingSince'>(
   kind: Kind,
   value: FactValue<Kind>,
 ): FactEdit<Kind> {

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import type { SleepWindow } from '../nights/sleep-window';
 import { MS_PER_DAY, type Day, type DayRange } from '../time/day';
 import { getLocalDay, type Instant } from '../time/zone';
 
@@ -55,4 +56,8 @@ export function formatRelativeDay(day: Day, today: Day): string {
 export function formatRelativeInstant(instant: Instant, timeZone: string, today: Day): string {
   const time = DateTime.fromMillis(instant, { zone: timeZone, locale: LOCALE }).toFormat('HH:mm');
   return `${formatRelativeDay(getLocalDay(instant, timeZone), today)} at ${time}`;
+}
+
+export function formatSleepWindow({ start, end }: SleepWindow): string {
+  return start === end ? 'Any time of day' : `${start}–${end}`;
 }

@@ -1,5 +1,5 @@
 import type { FactEdit, FactKind } from '../facts/fact';
-import { DATED_KIND_LABELS } from '../format/fact-labels';
+import { DATED_KIND_LABELS } from '../format/labels';
 import type { IsoDate } from '../time/day';
 
 /** The kinds that a backup restores only with `restoresSettings`. */

@@ -1,5 +1,7 @@
+import { z } from 'zod';
+import type { Collector } from './collector';
 import { ImportError } from './import-error';
-import { MAX_JSON_DEPTH, MAX_VALUE_COUNT } from './limits';
+import { MAX_JSON_DEPTH, MAX_RECORD_COUNT, MAX_VALUE_COUNT } from './limits';
 
 /** A bracket alone is not enough, because a spreadsheet's title may start with one. */
 export function isJsonText(text: string): boolean {
@@ -27,4 +29,21 @@ export function parseJson(text: string): unknown {
   } catch {
     throw new ImportError('invalid_json');
   }
+}
+
+/** Returns the records that match `schema`, and reports each other one under `label`. */
+export function parseRecords<Output>(
+  records: unknown[],
+  schema: z.ZodType<Output>,
+  label: string,
+  collector: Collector,
+): Output[] {
+  if (records.length > MAX_RECORD_COUNT) throw new ImportError('too_many_entries');
+  const parsedRecords: Output[] = [];
+  for (const record of records) {
+    const result = schema.safeParse(record);
+    if (result.success) parsedRecords.push(result.data);
+    else collector.skipItem('unreadable_value', label);
+  }
+  return parsedRecords;
 }

@@ -7,7 +7,6 @@ import { getMedian } from '../math/statistics';
 import { deriveTrackingState } from '../status/daily-status';
 import type { Day } from '../time/day';
 import type { ParameterId } from '../units/parameters';
-import type { Insight } from './insight';
 import { measurePhaseChange, MIN_INSIGHT_CYCLE_COUNT } from './phase-change';
 
 const USUAL_RANGE_DAY_COUNT = 90;
@@ -18,6 +17,20 @@ const USUAL_RANGE_TAIL = 0.1;
 
 /** For the other parameters, a difference during the period only mirrors the one after ovulation. */
 const PERIOD_PARAMETERS: ParameterId[] = ['sleep', 'sleepQuality', 'movement'];
+
+/** A finding in her own nights, with its evidence. Values are in display units. */
+export type Insight =
+  /** `change` is null when it is too small or too inconsistent to report. */
+  | { code: 'after_ovulation'; change: number | null; cycleCount: number }
+  | { code: 'during_period'; change: number; cycleCount: number }
+  | {
+      code: 'ovulation_timing';
+      earliestCycleDay: number;
+      latestCycleDay: number;
+      lutealLength: number;
+      cycleCount: number;
+    }
+  | { code: 'usual_range'; low: number; high: number; nightCount: number };
 
 type ConfirmedCycle = ClosedCycleSpan & { ovulation: Day };
 

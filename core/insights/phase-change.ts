@@ -1,10 +1,10 @@
 import { listParameterValues } from '../charts/nightly-series';
-import { getNoticeableChange } from '../charts/noticeable-change';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { getMean } from '../math/statistics';
 import { isAtLeast } from '../nights/thresholds';
 import type { DayRange } from '../time/day';
+import { getNoticeableChange } from '../units/noticeable-change';
 import type { ParameterId } from '../units/parameters';
 
 export const MIN_INSIGHT_CYCLE_COUNT = 2;

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from 'reselect';
-import type { FactValue } from '../facts/fact';
+import { getFactDay, type FactValue } from '../facts/fact';
 import { listPartitionKeys, type FactTable, type Partition } from '../facts/fact-table';
 import { isInRange, toDay, type Day, type DayRange } from '../time/day';
 import type { Measurement, NightRecord } from './night-record';
@@ -66,4 +66,13 @@ export function listUsableNights(facts: FactTable, range: DayRange): Night[] {
 /** Skips the nights on which `measurement` is absent. */
 export function listMeasuredValues(nights: readonly Night[], measurement: Measurement): number[] {
   return nights.map((night) => night[measurement]).filter((value) => value !== undefined);
+}
+
+/** Reads only the earliest month that has a night. Null before the first sync. */
+export function findFirstNightDay(facts: FactTable): Day | null {
+  for (const month of Object.keys(facts.night ?? {}).sort()) {
+    const nights = Object.values(facts.night?.[month] ?? {}).filter(({ value }) => value !== null);
+    if (nights.length > 0) return Math.min(...nights.map(getFactDay));
+  }
+  return null;
 }

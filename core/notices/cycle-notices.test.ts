@@ -10,7 +10,7 @@ import { createCycleExclusionEdits } from '../cycles/cycle-edits';
 import { createSettingEdit } from '../facts/settings';
 import { toDay, toIsoDate } from '../time/day';
 import { findUnloggedPeriodQuestion } from './cycle-notices';
-import { createDismissalEdits } from './dismissal';
+import { createDismissalEdits } from './notice';
 import { listNotices } from './notices';
 
 const CYCLE_START = '2026-06-01';

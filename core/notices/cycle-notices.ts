@@ -13,12 +13,11 @@ import type { Outlook } from '../fertility/outlook';
 import { getMedian } from '../math/statistics';
 import { listRejections } from '../periods/period-confirmation';
 import { getRangeLength, toIsoDate, type Day } from '../time/day';
-import { isDismissed } from './dismissal';
-import { SOURCES, type Notice } from './notice';
+import { isDismissed, SOURCES, type Notice } from './notice';
 
-const USUAL_CYCLE_LENGTH = { min: 24, max: 38 };
+export const USUAL_CYCLE_LENGTH = { min: 24, max: 38 };
 const MIN_UNUSUAL_CYCLE_COUNT = 3;
-const MAX_USUAL_BLEED_DAYS = 8;
+export const MAX_USUAL_BLEED_DAYS = 8;
 const NO_RECENT_PERIOD_DAYS = 90;
 const UNANSWERED_OVERDUE_DAYS = 14;
 

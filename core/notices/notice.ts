@@ -1,3 +1,5 @@
+import type { FactEdit } from '../facts/fact';
+import { getValue, type FactTable } from '../facts/fact-table';
 import type { SleepWindow } from '../nights/sleep-window';
 import type { Day, DayRange } from '../time/day';
 
@@ -26,3 +28,11 @@ export type Notice = {
   | { code: 'trying_duration'; monthCount: number; thresholdMonths: number }
   | { code: 'sleep_window'; nightCount: number; suggestedWindow: SleepWindow }
 );
+
+export function isDismissed(facts: FactTable, notice: Notice): boolean {
+  return getValue(facts, 'dismissal', notice.id) !== null;
+}
+
+export function createDismissalEdits(notice: Notice): FactEdit[] {
+  return [{ kind: 'dismissal', id: notice.id, value: true }];
+}

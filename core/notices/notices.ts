@@ -12,8 +12,7 @@ import {
   findLongBleedNotice,
   listUnloggedPeriodNotices,
 } from './cycle-notices';
-import { isDismissed } from './dismissal';
-import type { Notice } from './notice';
+import { isDismissed, type Notice } from './notice';
 import { findSleepWindowNotice } from './sleep-window-notice';
 
 function listModeNotices(facts: FactTable, today: Day): (Notice | null)[] {

@@ -2,7 +2,7 @@ import { buildFactTable, buildNightEdit } from '../../test/support/fact-builders
 import { factSchema } from '../facts/fact-schema';
 import { createSettingEdit } from '../facts/settings';
 import { toDay } from '../time/day';
-import { createDismissalEdits } from './dismissal';
+import { createDismissalEdits } from './notice';
 import { listNotices } from './notices';
 
 const TODAY = toDay('2026-03-14');

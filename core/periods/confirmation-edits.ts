@@ -3,8 +3,7 @@ import { getOpenCycleSpan, listCycleSpans, MIN_CYCLE_LENGTH } from '../cycles/cy
 import { getFlow, isBleeding, isFlowIntensityAssumed } from '../cycles/flow';
 import type { FactEdit } from '../facts/fact';
 import type { FactTable } from '../facts/fact-table';
-import { listPregnancies } from '../pregnancy/pregnancy';
-import { isRecoveryDay } from '../pregnancy/recovery';
+import { isRecoveryDay, listPregnancies } from '../pregnancy/pregnancy';
 import { toIsoDate, type Day } from '../time/day';
 import { listRejections } from './period-confirmation';
 import { createOverrideDeletions } from './period-edits';

@@ -2,8 +2,7 @@ import { findBleed } from '../cycles/bleeds';
 import { findCycleSpan } from '../cycles/cycle-spans';
 import { getFlow, isBleeding, isPeriodFlow } from '../cycles/flow';
 import type { FactTable } from '../facts/fact-table';
-import { findPregnancyOnDay, listPregnancies } from '../pregnancy/pregnancy';
-import { isRecoveryDay } from '../pregnancy/recovery';
+import { findPregnancyOnDay, isRecoveryDay, listPregnancies } from '../pregnancy/pregnancy';
 import type { Day } from '../time/day';
 
 /** How the rules read a day's bleeding. Every role after `period` says why it is not a period. */

@@ -3,8 +3,7 @@ import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
 import { getFlow, isBleeding, isPeriodFlow, type Flow } from '../cycles/flow';
 import type { FactEdit, FactValue } from '../facts/fact';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
-import { findPregnancyOnDay, listPregnancies } from '../pregnancy/pregnancy';
-import { isRecoveryDay } from '../pregnancy/recovery';
+import { findPregnancyOnDay, isRecoveryDay, listPregnancies } from '../pregnancy/pregnancy';
 import { isInRange, listDays, toIsoDate, type Day, type DayRange } from '../time/day';
 
 type PeriodOverride = FactValue<'periodOverride'>;

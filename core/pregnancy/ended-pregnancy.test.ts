@@ -1,12 +1,12 @@
 import { buildFactTable } from '../../test/support/fact-builders';
 import { toDay } from '../time/day';
-import {
-  createResumePregnancyEdits,
-  findOverlappingPregnancy,
-  isInAftercare,
-} from './ended-pregnancy';
+import { findOverlappingPregnancy, isInAftercare } from './ended-pregnancy';
 import { getActivePregnancy } from './pregnancy';
-import { createEndPregnancyEdits, createStartPregnancyEdits } from './pregnancy-edits';
+import {
+  createEndPregnancyEdits,
+  createResumePregnancyEdits,
+  createStartPregnancyEdits,
+} from './pregnancy-edits';
 
 const START = toDay('2026-01-05');
 const END = START + 70;
@@ -38,7 +38,7 @@ test('a conception soon after the end does not overlap', () => {
 });
 
 test('resuming restores the pregnancy as it was', () => {
-  const edits = createResumePregnancyEdits(ENDED, findOverlappingPregnancy(ENDED, START));
+  const edits = createResumePregnancyEdits(findOverlappingPregnancy(ENDED, START));
   expect(getActivePregnancy(buildFactTable(edits, ENDED), END)).toEqual(
     getActivePregnancy(PREGNANT, END),
   );

@@ -1,5 +1,4 @@
-import type { FactEdit } from '../facts/fact';
-import { getValue, type FactTable } from '../facts/fact-table';
+import type { FactTable } from '../facts/fact-table';
 import type { Day } from '../time/day';
 import { getActivePregnancy, listPregnancies, type Pregnancy } from './pregnancy';
 
@@ -27,12 +26,4 @@ export function findOverlappingPregnancy(
 ): EndedPregnancy | null {
   const ended = getLastEndedPregnancy(facts);
   return ended && lastPeriodDay + CONCEPTION_OFFSET_DAYS < ended.endDay ? ended : null;
-}
-
-/** For a pregnancy that was ended by mistake. */
-export function createResumePregnancyEdits(facts: FactTable, { id }: Pregnancy): FactEdit[] {
-  const value = getValue(facts, 'pregnancy', id);
-  return value
-    ? [{ kind: 'pregnancy', id, value: { ...value, endedAt: null, outcome: null } }]
-    : [];
 }

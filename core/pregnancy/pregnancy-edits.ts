@@ -1,3 +1,4 @@
+import { getOpenCycleSpan } from '../cycles/cycle-spans';
 import type { FactEdit, FactValue } from '../facts/fact';
 import type { FactTable } from '../facts/fact-table';
 import { createSettingEdit } from '../facts/settings';
@@ -18,6 +19,12 @@ export function resolveDating(
 ): Pick<Pregnancy, 'lastPeriodDay' | 'dueDay'> {
   const dueDay = 'dueDay' in dating ? dating.dueDay : dating.lastPeriodDay + PREGNANCY_LENGTH_DAYS;
   return { lastPeriodDay: dueDay - PREGNANCY_LENGTH_DAYS, dueDay };
+}
+
+/** Dates a pregnancy from the open cycle, unless that began over PREGNANCY_LENGTH_DAYS ago. */
+export function suggestDating(facts: FactTable, today: Day): PregnancyDating | null {
+  const span = getOpenCycleSpan(facts, today);
+  return span && today - span.start <= PREGNANCY_LENGTH_DAYS ? { lastPeriodDay: span.start } : null;
 }
 
 function createPregnancyEdit({ id, lastPeriodDay, dueDay, endDay, outcome }: Pregnancy): FactEdit {
@@ -60,6 +67,11 @@ export function createEndPregnancyEdits(
     createPregnancyEdit({ ...pregnancy, endDay, outcome }),
   );
   return [...endings, createSettingEdit('goal', goal)];
+}
+
+/** For a pregnancy that was ended by mistake. */
+export function createResumePregnancyEdits(pregnancy: Pregnancy): FactEdit[] {
+  return [createPregnancyEdit({ ...pregnancy, endDay: null, outcome: null })];
 }
 
 /** For a pregnancy entered by mistake: the cycles return to what they were before it. */

@@ -2,6 +2,9 @@ import type { FactValue } from '../facts/fact';
 import { listFacts, type FactTable } from '../facts/fact-table';
 import { toDay, type Day } from '../time/day';
 
+const RECOVERY_DAYS = 14;
+const RECOVERY_DAYS_AFTER_BIRTH = 42;
+
 export type PregnancyOutcome = NonNullable<FactValue<'pregnancy'>['outcome']>;
 
 export interface Pregnancy {
@@ -41,4 +44,12 @@ export function findPregnancyOnDay(facts: FactTable, day: Day): Pregnancy | null
 export function getActivePregnancy(facts: FactTable, today: Day): Pregnancy | null {
   const pregnancy = findPregnancyOnDay(facts, today);
   return pregnancy?.endDay === null ? pregnancy : null;
+}
+
+/** Whether bleeding on `day` is more likely to follow from a pregnancy than to be a period. */
+export function isRecoveryDay(pregnancies: readonly Pregnancy[], day: Day): boolean {
+  return pregnancies.some(({ endDay, outcome }) => {
+    if (endDay === null || day < endDay) return false;
+    return day - endDay <= (outcome === 'birth' ? RECOVERY_DAYS_AFTER_BIRTH : RECOVERY_DAYS);
+  });
 }

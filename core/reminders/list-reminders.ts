@@ -1,7 +1,7 @@
 import { listFacts, type FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { derivePeriodPrompt } from '../periods/period-confirmation';
-import { isPaused } from '../status/daily-status';
+import { isPaused } from '../status/goal';
 import type { Day } from '../time/day';
 import { getInstantAt, getLocalDay, type Instant } from '../time/zone';
 import { createOpaqueId } from './opaque-id';

@@ -4,8 +4,8 @@ import { getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { capitalizeText } from '../format/text';
+import { summarizeNight, type NightSummary } from '../nights/night-summary';
 import { roundDecimal } from '../nights/thresholds';
-import { summarizeNight, type NightSummary } from '../status/night-summary';
 import { listDays, toIsoDate } from '../time/day';
 import {
   getTemperatureDeviation,

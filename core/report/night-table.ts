@@ -1,8 +1,8 @@
-import { NIGHT_EXCLUSION_LABELS } from '../format/log-labels';
+import { NIGHT_EXCLUSION_LABELS } from '../format/labels';
 import { formatParameterNumber } from '../format/parameters';
 import { formatSigned } from '../format/text';
+import type { NightSummary } from '../nights/night-summary';
 import type { Night } from '../nights/nights';
-import type { NightSummary } from '../status/night-summary';
 import {
   getTemperatureDeviation,
   MEASURED_PARAMETER_IDS,

@@ -2,7 +2,7 @@ import { getDayLog } from '../calendar/day-log';
 import { CHOICE_KINDS, CHOICE_TITLES, getChoiceLabel } from '../calendar/log-choices';
 import { isFlowIntensityAssumed } from '../cycles/flow';
 import type { FactTable } from '../facts/fact-table';
-import { FLOW_LABELS, SYMPTOM_LABELS } from '../format/log-labels';
+import { FLOW_LABELS, SYMPTOM_LABELS } from '../format/labels';
 import type { Day } from '../time/day';
 
 export interface ReportOptions {

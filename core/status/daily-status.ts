@@ -1,12 +1,12 @@
 import type { FactTable } from '../facts/fact-table';
-import { getSetting } from '../facts/settings';
 import { deriveOutlook } from '../fertility/derive-outlook';
 import type { Outlook } from '../fertility/outlook';
+import { summarizeNight, type NightSummary } from '../nights/night-summary';
 import { hasPositivePregnancyTest } from '../pregnancy/positive-test';
 import { getActivePregnancy } from '../pregnancy/pregnancy';
 import { getPregnancyProgress, type PregnancyProgress } from '../pregnancy/pregnancy-progress';
 import type { Day } from '../time/day';
-import { summarizeNight, type NightSummary } from './night-summary';
+import { isPaused } from './goal';
 
 export type TrackingState =
   | { mode: 'cycle'; outlook: Outlook }
@@ -19,11 +19,6 @@ export type DailyStatus = TrackingState & {
   /** The night that ended on `day`, or null if there is none. It is never an older night. */
   lastNight: NightSummary | null;
 };
-
-/** An active pregnancy takes precedence over the stored goal. */
-export function isPaused(facts: FactTable, today: Day): boolean {
-  return getSetting(facts, 'goal') === 'paused' && getActivePregnancy(facts, today) === null;
-}
 
 export function deriveTrackingState(facts: FactTable, today: Day): TrackingState {
   const pregnancy = getActivePregnancy(facts, today);

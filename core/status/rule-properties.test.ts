@@ -13,7 +13,7 @@ import { FLOWS, PREGNANCY_OUTCOMES } from '../facts/fact-kinds';
 import { factSchema } from '../facts/fact-schema';
 import { getValue, listAllFacts } from '../facts/fact-table';
 import { createSettingEdit } from '../facts/settings';
-import { createDismissalEdits } from '../notices/dismissal';
+import { createDismissalEdits } from '../notices/notice';
 import { listNotices } from '../notices/notices';
 import {
   createConfirmPeriodEdits,

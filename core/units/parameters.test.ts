@@ -4,7 +4,7 @@ import {
   buildNightEdit,
   buildNightEdits,
 } from '../../test/support/fact-builders';
-import { summarizeNight } from '../status/night-summary';
+import { summarizeNight } from '../nights/night-summary';
 import { toDay } from '../time/day';
 import { PARAMETERS } from './parameters';
 import { convertTemperatureDeviation } from './temperature';

@@ -1,6 +1,6 @@
 import type { Measurement, Measurements } from '../nights/night-record';
+import type { NightSummary } from '../nights/night-summary';
 import { roundDecimal } from '../nights/thresholds';
-import type { NightSummary } from '../status/night-summary';
 import {
   convertTemperature,
   convertTemperatureDeviation,

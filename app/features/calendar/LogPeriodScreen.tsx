@@ -4,7 +4,7 @@ import { FLOWS } from '../../../core/facts/fact-kinds';
 import { previewEdits } from '../../../core/facts/fact-table';
 import { getSetting } from '../../../core/facts/settings';
 import { formatDayRange } from '../../../core/format/dates';
-import { FLOW_LABELS } from '../../../core/format/log-labels';
+import { FLOW_LABELS } from '../../../core/format/labels';
 import { isPeriodDay } from '../../../core/periods/flow-role';
 import { createPeriodRangeEdits } from '../../../core/periods/period-edits';
 import { getRangeLength, type Day, type DayRange } from '../../../core/time/day';

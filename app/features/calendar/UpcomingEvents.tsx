@@ -4,7 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { listUpcomingEvents, type UpcomingEvent } from '../../../core/calendar/upcoming';
 import { formatDayRange } from '../../../core/format/dates';
-import { MEDICAL_NOTE } from '../../../core/medical-note';
+import { MEDICAL_NOTE } from '../../../core/format/medical-note';
 import { getMonth, type Month } from '../../../core/time/month';
 import { useFacts, useToday } from '../../state/hooks';
 import { ListRow, ListSection } from '../../ui/list';

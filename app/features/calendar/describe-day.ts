@@ -8,7 +8,7 @@ import {
 } from '../../../core/calendar/log-choices';
 import type { Phase } from '../../../core/calendar/timeline';
 import { formatDay } from '../../../core/format/dates';
-import { FLOW_LABELS, SYMPTOM_LABELS } from '../../../core/format/log-labels';
+import { FLOW_LABELS, SYMPTOM_LABELS } from '../../../core/format/labels';
 import type { Day } from '../../../core/time/day';
 import { getOvulationLabel } from '../../ui/chart/describe-chart';
 

@@ -11,7 +11,7 @@ import {
   formatParameterValue,
 } from '../../../core/format/parameters';
 import { formatCount } from '../../../core/format/text';
-import type { Insight } from '../../../core/insights/insight';
+import type { Insight } from '../../../core/insights/insights';
 import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
 import type { TemperatureUnit } from '../../../core/units/temperature';
 

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Droplet from 'lucide-react-native/icons/droplet';
 import type { FactKind } from '../../../core/facts/fact';
-import { DATED_KIND_LABELS } from '../../../core/format/fact-labels';
+import { DATED_KIND_LABELS } from '../../../core/format/labels';
 import type { EditSummary } from '../../../core/import/summary';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';

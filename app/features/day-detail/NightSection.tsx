@@ -3,7 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { getSetting } from '../../../core/facts/settings';
 import { capitalizeText, formatCount } from '../../../core/format/text';
 import type { Baseline } from '../../../core/nights/baseline';
-import { summarizeNight } from '../../../core/status/night-summary';
+import { summarizeNight } from '../../../core/nights/night-summary';
 import type { Day } from '../../../core/time/day';
 import { MEASURED_PARAMETER_IDS, PARAMETERS } from '../../../core/units/parameters';
 import { useFacts, useToday } from '../../state/hooks';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatChangeFromBaseline, formatParameterNumber } from '../../../core/format/parameters';
-import type { NightSummary } from '../../../core/status/night-summary';
+import type { NightSummary } from '../../../core/nights/night-summary';
 import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
 import type { TemperatureUnit } from '../../../core/units/temperature';
 import { Row, Stack } from '../../ui/layout';

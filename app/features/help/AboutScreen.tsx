@@ -1,5 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { MEDICAL_NOTE } from '../../../core/medical-note';
+import { MEDICAL_NOTE } from '../../../core/format/medical-note';
 import { REVIEW_NOTE } from '../../content/sources';
 import type { MainScreenProps } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';

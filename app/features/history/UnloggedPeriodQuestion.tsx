@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { createCycleExclusionEdits } from '../../../core/cycles/cycle-edits';
 import { findUnloggedPeriodQuestion } from '../../../core/notices/cycle-notices';
-import { createDismissalEdits } from '../../../core/notices/dismissal';
+import { createDismissalEdits } from '../../../core/notices/notice';
 import type { Day } from '../../../core/time/day';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';

@@ -7,7 +7,7 @@ import TestTubeDiagonal from 'lucide-react-native/icons/test-tube-diagonal';
 import { createSymptomToggleEdits, getDayLog } from '../../../core/calendar/day-log';
 import { CHOICE_LABELS, CHOICE_TITLES } from '../../../core/calendar/log-choices';
 import { CERVICAL_FLUIDS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../../core/facts/fact-kinds';
-import { SYMPTOM_LABELS } from '../../../core/format/log-labels';
+import { SYMPTOM_LABELS } from '../../../core/format/labels';
 import { findPositiveTestNotice } from '../../../core/notices/conception-notices';
 import { findPregnancyOnDay } from '../../../core/pregnancy/pregnancy';
 import { toIsoDate, type Day } from '../../../core/time/day';

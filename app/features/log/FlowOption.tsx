@@ -2,7 +2,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Flow } from '../../../core/cycles/flow';
-import { FLOW_LABELS } from '../../../core/format/log-labels';
+import { FLOW_LABELS } from '../../../core/format/labels';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';

@@ -1,7 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon';
 import { NIGHT_EXCLUSIONS } from '../../../core/facts/fact-kinds';
 import { getValue } from '../../../core/facts/fact-table';
-import { NIGHT_EXCLUSION_LABELS } from '../../../core/format/log-labels';
+import { NIGHT_EXCLUSION_LABELS } from '../../../core/format/labels';
 import { toIsoDate, type Day } from '../../../core/time/day';
 import { useFacts, useSaveEdits } from '../../state/hooks';
 import { SingleChoiceChips } from './chip-groups';

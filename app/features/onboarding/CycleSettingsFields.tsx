@@ -1,3 +1,4 @@
+import { getMaxTypicalCycleLength } from '../../../core/cycles/cycle-length';
 import type { FactValue } from '../../../core/facts/fact';
 import { CYCLE_LENGTH_LIMITS, PERIOD_LENGTH_LIMITS } from '../../../core/facts/fact-kinds';
 import { Chip } from '../../ui/Chip';
@@ -5,12 +6,6 @@ import { Row, Stack } from '../../ui/layout';
 import { Stepper } from '../../ui/Stepper';
 
 type CycleSettings = FactValue<'cycleSettings'>;
-
-const MAX_REGULAR_CYCLE_LENGTH = 45;
-
-function getMaxCycleLength(isIrregular: boolean): number {
-  return isIrregular ? CYCLE_LENGTH_LIMITS.max : MAX_REGULAR_CYCLE_LENGTH;
-}
 
 interface CycleSettingsFieldsProps {
   value: CycleSettings;
@@ -20,7 +15,10 @@ interface CycleSettingsFieldsProps {
 export function CycleSettingsFields({ value, onChange }: CycleSettingsFieldsProps) {
   function toggleIrregular() {
     const isIrregular = !value.isIrregular;
-    const typicalCycleLength = Math.min(value.typicalCycleLength, getMaxCycleLength(isIrregular));
+    const typicalCycleLength = Math.min(
+      value.typicalCycleLength,
+      getMaxTypicalCycleLength(isIrregular),
+    );
     onChange({ ...value, isIrregular, typicalCycleLength });
   }
 
@@ -32,7 +30,7 @@ export function CycleSettingsFields({ value, onChange }: CycleSettingsFieldsProp
           hint="From the first day of one period to the first day of the next."
           unit="day"
           min={CYCLE_LENGTH_LIMITS.min}
-          max={getMaxCycleLength(value.isIrregular)}
+          max={getMaxTypicalCycleLength(value.isIrregular)}
           value={value.typicalCycleLength}
           onChange={(typicalCycleLength) => onChange({ ...value, typicalCycleLength })}
         />

@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { MEDICAL_NOTE } from '../../../core/medical-note';
-import { useAppDispatch, useFacts, useSaveEdits, useToday } from '../../state/hooks';
+import { MEDICAL_NOTE } from '../../../core/format/medical-note';
+import { useAppDispatch, useSaveEdits, useToday } from '../../state/hooks';
 import { enableNotifications } from '../../state/notifications/enable-notifications';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -13,7 +13,6 @@ import { StepScreen } from './StepScreen';
 
 export function FinishStep({ answers }: { answers: OnboardingAnswers }) {
   const dispatch = useAppDispatch();
-  const facts = useFacts();
   const today = useToday();
   const saveEdits = useSaveEdits();
   const [areRemindersOn, setAreRemindersOn] = useState(true);
@@ -25,7 +24,7 @@ export function FinishStep({ answers }: { answers: OnboardingAnswers }) {
     setIsSaving(true);
     // Before the save, so that this system prompt closes before pairing opens the Bluetooth one.
     if (areRemindersOn) await dispatch(enableNotifications());
-    saveEdits(createOnboardingEdits(facts, answers, today));
+    saveEdits(createOnboardingEdits(answers, today));
     setIsSaving(false);
   }
 

@@ -1,4 +1,3 @@
-import { EMPTY_FACT_TABLE } from '../../../core/facts/fact-table';
 import { deriveTrackingState } from '../../../core/status/daily-status';
 import { toDay } from '../../../core/time/day';
 import { buildFactTable } from '../../../test/support/fact-builders';
@@ -8,7 +7,7 @@ const TODAY = toDay('2026-05-12');
 
 function deriveStateAfterOnboarding(overrides) {
   const answers = { ...INITIAL_ANSWERS, birthDay: toDay('1994-02-01'), ...overrides };
-  const facts = buildFactTable(createOnboardingEdits(EMPTY_FACT_TABLE, answers, TODAY));
+  const facts = buildFactTable(createOnboardingEdits(answers, TODAY));
   return deriveTrackingState(facts, TODAY);
 }
 

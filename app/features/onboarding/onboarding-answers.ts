@@ -1,12 +1,11 @@
 import type { FactEdit, FactValue } from '../../../core/facts/fact';
-import type { FactTable } from '../../../core/facts/fact-table';
 import { createSettingEdit, DEFAULT_SETTINGS } from '../../../core/facts/settings';
 import { createPeriodStartEdit } from '../../../core/periods/confirmation-edits';
 import {
   createStartPregnancyEdits,
   type PregnancyDating,
 } from '../../../core/pregnancy/pregnancy-edits';
-import { createGoalEdits } from '../../../core/status/goal-edits';
+import { createGoalEdits } from '../../../core/status/goal';
 import { toIsoDate, type Day } from '../../../core/time/day';
 import type { TemperatureUnit } from '../../../core/units/temperature';
 import type { StartingGoal } from './goal-options';
@@ -40,24 +39,20 @@ export const INITIAL_ANSWERS: OnboardingAnswers = {
 };
 
 /** Uses only the answers that belong to the final goal, since she may go back and change it. */
-function createTrackingEdits(facts: FactTable, answers: OnboardingAnswers, today: Day): FactEdit[] {
+function createTrackingEdits(answers: OnboardingAnswers, today: Day): FactEdit[] {
   const { goal, lastPeriodDay, pregnancyDating } = answers;
   if (goal === 'pregnant') return pregnancyDating ? createStartPregnancyEdits(pregnancyDating) : [];
   return [
-    ...createGoalEdits(facts, goal ?? DEFAULT_SETTINGS.goal, answers.tryingSince ?? today),
+    ...createGoalEdits(goal ?? DEFAULT_SETTINGS.goal, answers.tryingSince ?? today),
     createSettingEdit('cycleSettings', answers.cycleSettings),
     ...(lastPeriodDay === null ? [] : [createPeriodStartEdit(lastPeriodDay)]),
   ];
 }
 
-export function createOnboardingEdits(
-  facts: FactTable,
-  answers: OnboardingAnswers,
-  today: Day,
-): FactEdit[] {
+export function createOnboardingEdits(answers: OnboardingAnswers, today: Day): FactEdit[] {
   if (answers.birthDay === null) throw new Error('answers.birthDay must be set');
   return [
-    ...createTrackingEdits(facts, answers, today),
+    ...createTrackingEdits(answers, today),
     createSettingEdit('temperatureUnit', answers.temperatureUnit),
     // Last, because a stored profile marks onboarding as complete.
     createSettingEdit('profile', { dateOfBirth: toIsoDate(answers.birthDay) }),

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import type { PregnancyProgress } from '../../../core/pregnancy/pregnancy-progress';
 import { ARTICLES_BY_TRIMESTER } from '../../content/articles/articles';
+import { usePregnancy } from '../../state/hooks';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { ListSection } from '../../ui/list';
 import type { Option } from '../../ui/option';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ArticleRow } from './ArticleRow';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
-import { usePregnancy } from './use-pregnancy';
 
 const TRIMESTER_OPTIONS: Option<PregnancyProgress['trimester']>[] = [
   { value: 1, label: 'First' },

@@ -6,6 +6,7 @@ import { capitalizeText } from '../../../core/format/text';
 import { MAX_PREGNANCY_WEEK } from '../../../core/pregnancy/pregnancy-progress';
 import { getArticle } from '../../content/articles/articles';
 import type { MainScreenProps } from '../../navigation/routes';
+import { usePregnancy } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DetailScreen } from '../../ui/DetailScreen';
@@ -17,7 +18,6 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { ReviewNote } from '../help/ReviewNote';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
-import { usePregnancy } from './use-pregnancy';
 
 export function ArticleScreen({ navigation, route }: MainScreenProps<'Article'>) {
   const pregnancy = usePregnancy();

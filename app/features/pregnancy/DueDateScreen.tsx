@@ -4,13 +4,12 @@ import {
   type PregnancyDating,
 } from '../../../core/pregnancy/pregnancy-edits';
 import type { MainScreenProps } from '../../navigation/routes';
-import { useFacts, useSaveEdits } from '../../state/hooks';
+import { useFacts, usePregnancy, useSaveEdits } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { PregnancyDateFields } from '../onboarding/PregnancyDateFields';
 import { DatingPreview } from './DatingPreview';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
-import { usePregnancy } from './use-pregnancy';
 
 export function DueDateScreen({ navigation }: MainScreenProps<'DueDate'>) {
   const facts = useFacts();

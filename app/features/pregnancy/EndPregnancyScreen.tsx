@@ -5,11 +5,10 @@ import {
   type PregnancyEnding,
 } from '../../../core/pregnancy/pregnancy-edits';
 import type { MainScreenProps } from '../../navigation/routes';
-import { useFacts, useSaveEdits } from '../../state/hooks';
+import { useFacts, usePregnancy, useSaveEdits } from '../../state/hooks';
 import { EndPregnancyForm } from './EndPregnancyForm';
 import { PregnancyEndedScreen } from './PregnancyEndedScreen';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
-import { usePregnancy } from './use-pregnancy';
 
 export function EndPregnancyScreen({ navigation, route }: MainScreenProps<'EndPregnancy'>) {
   const facts = useFacts();

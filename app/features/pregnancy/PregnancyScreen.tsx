@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { formatDay } from '../../../core/format/dates';
+import { usePregnancy } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
@@ -12,7 +13,6 @@ import { Screen } from '../../ui/Screen';
 import { ArticleCard } from './ArticleCard';
 import { PostTermBanner } from './PostTermBanner';
 import { ProgressCard } from './ProgressCard';
-import { usePregnancy } from './use-pregnancy';
 import { WeeklyTrends } from './WeeklyTrends';
 
 export function PregnancyScreen() {

@@ -1,19 +1,13 @@
 import { useState } from 'react';
-import { getOpenCycleSpan } from '../../../core/cycles/cycle-spans';
 import type { FactEdit } from '../../../core/facts/fact';
-import type { FactTable } from '../../../core/facts/fact-table';
 import { formatDay } from '../../../core/format/dates';
+import { findOverlappingPregnancy } from '../../../core/pregnancy/ended-pregnancy';
 import {
   createResumePregnancyEdits,
-  findOverlappingPregnancy,
-} from '../../../core/pregnancy/ended-pregnancy';
-import {
   createStartPregnancyEdits,
   resolveDating,
-  type PregnancyDating,
+  suggestDating,
 } from '../../../core/pregnancy/pregnancy-edits';
-import { PREGNANCY_LENGTH_DAYS } from '../../../core/pregnancy/pregnancy-progress';
-import type { Day } from '../../../core/time/day';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
@@ -21,11 +15,6 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { PregnancyDateFields } from '../onboarding/PregnancyDateFields';
 import { DatingPreview } from './DatingPreview';
-
-function suggestDating(facts: FactTable, today: Day): PregnancyDating | null {
-  const span = getOpenCycleSpan(facts, today);
-  return span && today - span.start <= PREGNANCY_LENGTH_DAYS ? { lastPeriodDay: span.start } : null;
-}
 
 export function StartPregnancyScreen({ navigation }: MainScreenProps<'StartPregnancy'>) {
   const facts = useFacts();
@@ -60,7 +49,7 @@ export function StartPregnancyScreen({ navigation }: MainScreenProps<'StartPregn
           body={`These dates overlap one that you marked as ended on ${formatDay(overlapping.endDay, 'withYear')}. If this is a new pregnancy and you had no period in between, enter your best guess at a due date for now.`}
           confirm={{
             label: 'Continue that pregnancy',
-            onPress: () => saveAndOpenToday(createResumePregnancyEdits(facts, overlapping)),
+            onPress: () => saveAndOpenToday(createResumePregnancyEdits(overlapping)),
           }}
           cancelLabel="Change the date"
           onCancel={() => setIsConfirmingResume(false)}

@@ -7,6 +7,7 @@ import {
   type WarningSign,
   type WarningSignStage,
 } from '../../content/warning-signs';
+import { usePregnancy } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { Icon } from '../../ui/Icon';
@@ -17,7 +18,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
 import { ReviewNote } from '../help/ReviewNote';
-import { usePregnancy } from './use-pregnancy';
 
 const STAGE_OPTIONS: Option<WarningSignStage>[] = [
   { value: 'during', label: 'During pregnancy' },

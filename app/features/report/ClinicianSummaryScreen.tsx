@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
-import { MEDICAL_NOTE } from '../../../core/medical-note';
+import { MEDICAL_NOTE } from '../../../core/format/medical-note';
 import { useFacts, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';

@@ -5,7 +5,7 @@ import { createCycleExclusionEdits } from '../../../core/cycles/cycle-edits';
 import { isCountedCycle } from '../../../core/cycles/cycle-length';
 import { findCycleSpan } from '../../../core/cycles/cycle-spans';
 import { formatDayRange } from '../../../core/format/dates';
-import { MEDICAL_NOTE } from '../../../core/medical-note';
+import { MEDICAL_NOTE } from '../../../core/format/medical-note';
 import { createCycleCsv } from '../../../core/report/cycle-csv';
 import { listCycleFigures } from '../../../core/report/cycle-figures';
 import { summarizeCycle } from '../../../core/report/cycle-summary';

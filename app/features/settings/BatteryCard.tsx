@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import type { PairedDevice } from '../../state/bracelet/paired-device';
+import type { PairedDevice } from '../../../core/bracelet/paired-device';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
 import { getRingPoint } from '../../ui/ring-geometry';

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import type { FactEdit, FactValue } from '../../../core/facts/fact';
-import { createSettingEdit } from '../../../core/facts/settings';
 import { findTryingStart } from '../../../core/notices/conception-notices';
-import { createTryingSinceEdit } from '../../../core/status/goal-edits';
+import { createGoalEdits, getGoal } from '../../../core/status/goal';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
@@ -10,28 +8,21 @@ import { DetailScreen } from '../../ui/DetailScreen';
 import { OptionCards } from '../../ui/OptionCards';
 import { TryingSinceField } from '../onboarding/TryingSinceField';
 import { ALL_GOAL_OPTIONS } from './goal-options';
-import { useGoal } from './use-goal';
 
 export function GoalScreen({ navigation }: MainScreenProps<'Goal'>) {
   const facts = useFacts();
   const today = useToday();
   const saveEdits = useSaveEdits();
-  const currentGoal = useGoal();
+  const currentGoal = getGoal(facts, today);
   const [goal, setGoal] = useState(currentGoal);
   const [tryingSince, setTryingSince] = useState(findTryingStart(facts, today) ?? today);
   const hasNextStep = (goal === 'pregnant') !== (currentGoal === 'pregnant');
-
-  function saveGoal(trackingGoal: FactValue<'goal'>) {
-    const edits: FactEdit[] = [createSettingEdit('goal', trackingGoal)];
-    if (trackingGoal === 'conceive') edits.push(createTryingSinceEdit(tryingSince));
-    if (saveEdits(edits)) navigation.goBack();
-  }
 
   function submitGoal() {
     if (goal === 'pregnant' && currentGoal === 'pregnant') navigation.goBack();
     else if (goal === 'pregnant') navigation.replace('StartPregnancy');
     else if (currentGoal === 'pregnant') navigation.replace('EndPregnancy', { goal });
-    else saveGoal(goal);
+    else if (saveEdits(createGoalEdits(goal, tryingSince))) navigation.goBack();
   }
 
   return (

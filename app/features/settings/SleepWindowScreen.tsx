@@ -4,9 +4,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 import { createSettingEdit, DEFAULT_SETTINGS, getSetting } from '../../../core/facts/settings';
+import { formatSleepWindow } from '../../../core/format/dates';
+import { listNightSummaries } from '../../../core/nights/night-summary';
 import { MIN_VALID_HOURS } from '../../../core/nights/nights';
 import { getSleepWindowHours, type SleepWindow } from '../../../core/nights/sleep-window';
-import { listNightSummaries } from '../../../core/status/night-summary';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
@@ -15,7 +16,6 @@ import { Row, Stack } from '../../ui/layout';
 import { OptionCards } from '../../ui/OptionCards';
 import { TimeField } from '../../ui/picker-fields';
 import { Text } from '../../ui/Text';
-import { formatSleepWindow } from './format-settings';
 
 const PRESETS = [
   { label: 'I sleep at night', icon: Moon, value: DEFAULT_SETTINGS.sleepWindow },

@@ -4,17 +4,17 @@ import Compass from 'lucide-react-native/icons/compass';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Moon from 'lucide-react-native/icons/moon';
 import Watch from 'lucide-react-native/icons/watch';
+import type { PairedDevice } from '../../../core/bracelet/paired-device';
 import type { FactValue } from '../../../core/facts/fact';
 import { getSetting } from '../../../core/facts/settings';
+import { formatSleepWindow } from '../../../core/format/dates';
 import { formatCount } from '../../../core/format/text';
-import type { PairedDevice } from '../../state/bracelet/paired-device';
+import { getGoal } from '../../../core/status/goal';
 import { selectPairedDevice } from '../../state/bracelet/selectors';
-import { useAppSelector, useFacts } from '../../state/hooks';
+import { useAppSelector, useFacts, useToday } from '../../state/hooks';
 import { selectHasNotificationPermission } from '../../state/selectors';
 import { ListRow, ListSection } from '../../ui/list';
-import { formatSleepWindow } from './format-settings';
 import { ALL_GOAL_OPTIONS } from './goal-options';
-import { useGoal } from './use-goal';
 
 function describeDevice(device: PairedDevice | null): string {
   if (!device) return 'Not paired';
@@ -32,7 +32,7 @@ function describeReminders(
 export function TrackingSection() {
   const navigation = useNavigation();
   const facts = useFacts();
-  const goal = useGoal();
+  const goal = getGoal(facts, useToday());
   const device = useAppSelector(selectPairedDevice);
   const hasPermission = useAppSelector(selectHasNotificationPermission);
   return (

@@ -1,9 +1,8 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import type { FactValue } from '../../../core/facts/fact';
+import type { Goal } from '../../../core/status/goal';
 import type { Option } from '../../ui/option';
 import { GOAL_OPTIONS } from '../onboarding/goal-options';
-
-export type Goal = FactValue<'goal'> | 'pregnant';
 
 export const ALL_GOAL_OPTIONS: Option<Goal>[] = [
   ...GOAL_OPTIONS,

@@ -1,6 +1,6 @@
 import { getFactDay, type Fact } from '../../../core/facts/fact';
 import { formatDay } from '../../../core/format/dates';
-import { DATED_KIND_LABELS } from '../../../core/format/fact-labels';
+import { DATED_KIND_LABELS } from '../../../core/format/labels';
 import type { RejectedFact } from '../../state/sync/sync-slice';
 
 export const REJECTION_REASONS: Record<RejectedFact['code'], string> = {

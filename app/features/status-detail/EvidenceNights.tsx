@@ -3,7 +3,7 @@ import { getSetting } from '../../../core/facts/settings';
 import type { FertilityReason } from '../../../core/fertility/outlook';
 import { formatDay } from '../../../core/format/dates';
 import { formatParameterChange } from '../../../core/format/parameters';
-import { summarizeNight, type NightSummary } from '../../../core/status/night-summary';
+import { summarizeNight, type NightSummary } from '../../../core/nights/night-summary';
 import { listDays, type Day } from '../../../core/time/day';
 import { PARAMETERS } from '../../../core/units/parameters';
 import type { TemperatureUnit } from '../../../core/units/temperature';

@@ -1,6 +1,6 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { findPredictionChange } from '../../../core/fertility/prediction-change';
-import { MEDICAL_NOTE } from '../../../core/medical-note';
+import { MEDICAL_NOTE } from '../../../core/format/medical-note';
 import { deriveTrackingState } from '../../../core/status/daily-status';
 import { useFacts, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';

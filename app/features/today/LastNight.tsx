@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
-import { NIGHT_EXCLUSION_LABELS } from '../../../core/format/log-labels';
+import { NIGHT_EXCLUSION_LABELS } from '../../../core/format/labels';
+import type { NightSummary } from '../../../core/nights/night-summary';
 import { MIN_VALID_HOURS } from '../../../core/nights/nights';
-import type { NightSummary } from '../../../core/status/night-summary';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';

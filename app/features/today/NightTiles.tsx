@@ -6,8 +6,8 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import { getSetting } from '../../../core/facts/settings';
 import { formatParameterChange, formatParameterValue } from '../../../core/format/parameters';
 import { capitalizeText } from '../../../core/format/text';
+import type { NightSummary } from '../../../core/nights/night-summary';
 import { MISSING_VALUE } from '../../../core/report/figure';
-import type { NightSummary } from '../../../core/status/night-summary';
 import {
   getTemperatureDeviation,
   PARAMETERS,

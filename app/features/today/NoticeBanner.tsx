@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createDismissalEdits } from '../../../core/notices/dismissal';
-import type { Notice } from '../../../core/notices/notice';
+import { createDismissalEdits, type Notice } from '../../../core/notices/notice';
 import { listNotices } from '../../../core/notices/notices';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';

@@ -1,5 +1,6 @@
 import { formatDay, formatDayRange } from '../../../core/format/dates';
 import { formatCount } from '../../../core/format/text';
+import { MAX_USUAL_BLEED_DAYS, USUAL_CYCLE_LENGTH } from '../../../core/notices/cycle-notices';
 import type { Notice } from '../../../core/notices/notice';
 
 export function describeNotice(notice: Notice): { title: string; body: string } {
@@ -32,12 +33,12 @@ export function describeNotice(notice: Notice): { title: string; body: string } 
     case 'unusual_cycle_lengths':
       return {
         title: 'About your cycle lengths',
-        body: `${notice.unusualCount} of your last ${notice.cycleCount} cycles fell outside the typical 24 to 38 days. That is common, and worth mentioning to a clinician.`,
+        body: `${notice.unusualCount} of your last ${notice.cycleCount} cycles fell outside the typical ${USUAL_CYCLE_LENGTH.min} to ${USUAL_CYCLE_LENGTH.max} days. That is common, and worth mentioning to a clinician.`,
       };
     case 'long_bleed':
       return {
         title: `You logged ${notice.dayCount} days of bleeding`,
-        body: 'Bleeding for more than 8 days is worth mentioning to a clinician. Get advice today if it is very heavy or you feel faint.',
+        body: `Bleeding for more than ${MAX_USUAL_BLEED_DAYS} days is worth mentioning to a clinician. Get advice today if it is very heavy or you feel faint.`,
       };
     case 'trying_duration':
       return {

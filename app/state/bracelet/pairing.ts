@@ -1,3 +1,4 @@
+import { isFirmwareOutdated } from '../../../core/bracelet/paired-device';
 import type { FactEdit } from '../../../core/facts/fact';
 import { getValue, listFacts, type FactTable } from '../../../core/facts/fact-table';
 import type { Bracelet, BraceletInfo, BraceletTarget } from '../../ports/bracelet';
@@ -9,7 +10,6 @@ import { estimateServerTime } from '../time/server-time';
 import { toBraceletFailure } from './bracelet-failure';
 import { braceletActions } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
-import { isFirmwareOutdated } from './paired-device';
 import { selectPairing } from './selectors';
 
 // A function cannot be kept in Redux state.

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { getPairedDevice } from '../../../core/bracelet/paired-device';
 import type { RootState } from '../root-reducer';
 import { selectFacts } from '../selectors';
-import { getPairedDevice } from './paired-device';
 
 export const selectPairedDevice = createSelector(
   [(state: RootState) => selectFacts(state).device],

@@ -1,6 +1,6 @@
 import { createSettingEdit } from '../../../core/facts/settings';
+import { summarizeNight } from '../../../core/nights/night-summary';
 import { getNight } from '../../../core/nights/nights';
-import { summarizeNight } from '../../../core/status/night-summary';
 import { toDay } from '../../../core/time/day';
 import { createBraceletSimulator } from '../../../dev/bracelet/bracelet-simulator';
 import { OUTDATED_FIRMWARE } from '../../../dev/bracelet/simulator-state';

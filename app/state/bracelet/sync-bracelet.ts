@@ -1,3 +1,4 @@
+import { isFirmwareOutdated } from '../../../core/bracelet/paired-device';
 import type { FactValue } from '../../../core/facts/fact';
 import { getValue } from '../../../core/facts/fact-table';
 import { getNightId, type NightRecord } from '../../../core/nights/night-record';
@@ -11,7 +12,6 @@ import { toBraceletFailure, type BraceletFailure } from './bracelet-failure';
 import { braceletActions } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
 import { isNightNeeded } from './needed-nights';
-import { isFirmwareOutdated } from './paired-device';
 import { selectBraceletSync, selectPairedDevice, selectPairing } from './selectors';
 
 type SyncStep = AppThunk<Promise<BraceletFailure | null>>;

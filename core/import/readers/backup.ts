@@ -3,8 +3,8 @@ import { BACKUP_FORMAT, BACKUP_VERSION } from '../../backup/backup-file';
 import { factSchema } from '../../facts/fact-schema';
 import type { Collector } from '../collector';
 import { ImportError } from '../import-error';
+import { parseRecords } from '../json';
 import { formatNames } from '../text';
-import { parseRecords } from './json-records';
 import type { JsonReader } from './reader';
 
 const headerSchema = z.object({

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import type { IsoDate } from '../../time/day';
 import type { Collector } from '../collector';
 import { createDateParser } from '../date-parser';
+import { parseRecords } from '../json';
 import { createFlow, createSymptom, type Observation } from '../observations';
 import { formatNames, normalizeName } from '../text';
-import { parseRecords } from './json-records';
 import type { JsonReader } from './reader';
 
 /** Another app's array of {type, date, value} has none of these types. */

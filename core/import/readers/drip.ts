@@ -1,3 +1,7 @@
+import { listBleeds } from '../../cycles/bleeds';
+import { isPeriodFlow } from '../../cycles/flow';
+import type { FactEdit } from '../../facts/fact';
+import { EMPTY_FACT_TABLE, listFacts, previewEdits } from '../../facts/fact-table';
 import type { IsoDate } from '../../time/day';
 import { isBlankCell, parseBoolean, parseLevel } from '../cell-values';
 import type { Collector } from '../collector';
@@ -5,7 +9,6 @@ import { createDateParser } from '../date-parser';
 import { createFlow, createSymptom, type Observation } from '../observations';
 import { listColumnCells } from '../table';
 import { formatNames } from '../text';
-import { createExclusionOverrides } from './drip-exclusions';
 import type { TableReader } from './reader';
 import { readDatedRows, type Row } from './table-rows';
 
@@ -67,6 +70,29 @@ function readRow(row: Row, date: IsoDate, collector: Collector): { isBleedingExc
     collector.addObservation(date, { kind: 'sex', value });
   }
   return { isBleedingExcluded: takeFlag('bleeding.exclude') };
+}
+
+/**
+ * drip excludes single days, while our override covers a whole bleed. Only excluded days at the
+ * start of a bleed matter: its cycle starts on the first day that is not excluded, if there is one.
+ */
+function createExclusionOverrides(edits: FactEdit[], excludedDates: Set<IsoDate>): FactEdit[] {
+  const facts = previewEdits(
+    EMPTY_FACT_TABLE,
+    edits.filter(({ kind }) => kind === 'flow'),
+  );
+  return listBleeds(facts).flatMap((bleed) => {
+    const dates = listFacts(facts, 'flow', bleed)
+      .filter(({ value }) => isPeriodFlow(value.flow))
+      .map(({ id }) => id);
+    const [firstDate] = dates;
+    if (firstDate === undefined || !excludedDates.has(firstDate)) return [];
+
+    const overrides: FactEdit[] = [{ kind: 'periodOverride', id: firstDate, value: 'not_period' }];
+    const periodStart = dates.find((date) => !excludedDates.has(date));
+    if (periodStart) overrides.push({ kind: 'periodOverride', id: periodStart, value: 'period' });
+    return overrides;
+  });
 }
 
 export const dripReader: TableReader = {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Collector } from '../collector';
 import { createDateParser, type DateParser } from '../date-parser';
-import { parseJson } from '../json';
+import { parseJson, parseRecords } from '../json';
 import { ASSUMED_FLOW, createFlow } from '../observations';
 import { countPeriodDays, expandPeriod } from '../period-range';
 import { formatNames } from '../text';
@@ -12,7 +12,6 @@ import {
   getEventDateText,
   readFloEvent,
 } from './flo-events';
-import { parseRecords } from './json-records';
 import type { JsonReader } from './reader';
 
 const FLOWS_BY_LEVEL = new Map([

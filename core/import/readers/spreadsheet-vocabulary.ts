@@ -1,7 +1,7 @@
 import { CHOICE_LABELS } from '../../calendar/log-choices';
 import type { Flow } from '../../cycles/flow';
 import { CERVICAL_FLUIDS, FLOWS, SEX_TYPES, SYMPTOMS, TEST_RESULTS } from '../../facts/fact-kinds';
-import { SYMPTOM_LABELS } from '../../format/log-labels';
+import { SYMPTOM_LABELS } from '../../format/labels';
 import { ASSUMED_FLOW_LABEL } from '../../report/report-log';
 import { ASSUMED_FLOW, createFlow, createSymptom, type Observation } from '../observations';
 import { normalizeName } from '../text';

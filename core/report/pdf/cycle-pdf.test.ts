@@ -10,7 +10,7 @@ import { buildOvulatoryCycleEdits } from '../../../test/support/ovulatory-cycles
 import { buildReportContext } from '../../../test/support/report-builders';
 import { readPdf } from '../../../test/support/report-readers';
 import { createSettingEdit } from '../../facts/settings';
-import { MEDICAL_NOTE } from '../../medical-note';
+import { MEDICAL_NOTE } from '../../format/medical-note';
 import { createCyclePdf } from './cycle-pdf';
 import { PAGE } from './pdf-style';
 

@@ -2,7 +2,7 @@ import fontkit from '@cantoo/fontkit';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import type { FactTable } from '../../facts/fact-table';
 import { formatDay, formatDayRange } from '../../format/dates';
-import { MEDICAL_NOTE } from '../../medical-note';
+import { MEDICAL_NOTE } from '../../format/medical-note';
 import { MS_PER_DAY, type Day, type DayRange } from '../../time/day';
 import { describeAge, describeLastPeriod } from '../clinician-summary';
 import type { Figure } from '../figure';

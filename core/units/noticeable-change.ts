@@ -1,5 +1,5 @@
-import type { ParameterId } from '../units/parameters';
-import { convertTemperatureDeviation, type TemperatureUnit } from '../units/temperature';
+import type { ParameterId } from './parameters';
+import { convertTemperatureDeviation, type TemperatureUnit } from './temperature';
 
 /** Presentation thresholds, not clinical ones. */
 const NOTICEABLE_CHANGES: Record<ParameterId, number> = {

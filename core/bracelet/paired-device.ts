@@ -1,6 +1,6 @@
 import { compare, validate } from 'compare-versions';
-import type { FactValue } from '../../../core/facts/fact';
-import { listFacts, type FactTable } from '../../../core/facts/fact-table';
+import type { FactValue } from '../facts/fact';
+import { listFacts, type FactTable } from '../facts/fact-table';
 
 const LOW_BATTERY_PCT = 15;
 const MIN_FIRMWARE = '2.2.0';

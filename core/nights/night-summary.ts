@@ -1,19 +1,19 @@
 import { findCycleSpan } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
+import { findPregnancyOnDay } from '../pregnancy/pregnancy';
+import type { Day, DayRange } from '../time/day';
 import {
   getCycleBaseline,
   getProvisionalBaseline,
   getRollingBaseline,
   type Baseline,
-} from '../nights/baseline';
-import { getNight, listNights, type Night } from '../nights/nights';
-import { getSleepScore } from '../nights/sleep-score';
-import { getInsufficientReason, type InsufficientReason } from '../nights/sleep-window';
-import { getHrvDropPercent, getStressLevel, type StressLevel } from '../nights/stress';
-import { roundDecimal } from '../nights/thresholds';
-import { findPregnancyOnDay } from '../pregnancy/pregnancy';
-import type { Day, DayRange } from '../time/day';
+} from './baseline';
+import { getNight, listNights, type Night } from './nights';
+import { getSleepScore } from './sleep-score';
+import { getInsufficientReason, type InsufficientReason } from './sleep-window';
+import { getHrvDropPercent, getStressLevel, type StressLevel } from './stress';
+import { roundDecimal } from './thresholds';
 
 /** Removes floating-point error and keeps enough precision to round once more for display. */
 const DEVIATION_DECIMALS = 6;

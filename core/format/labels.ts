@@ -1,5 +1,6 @@
+import { CHOICE_TITLES } from '../calendar/log-choices';
 import type { Flow } from '../cycles/flow';
-import type { FactValue } from '../facts/fact';
+import type { FactKind, FactValue } from '../facts/fact';
 
 export const FLOW_LABELS: Record<Flow, string> = {
   none: 'None',
@@ -24,4 +25,18 @@ export const NIGHT_EXCLUSION_LABELS: Record<FactValue<'nightExclusion'>, string>
   ill: 'Illness',
   alcohol: 'Alcohol',
   travel: 'Travel',
+};
+
+/** The kinds whose id starts with a date that is meaningful to the user. */
+export const DATED_KIND_LABELS: Partial<Record<FactKind, string>> = {
+  flow: 'Flow',
+  night: 'Night',
+  note: 'Note',
+  symptoms: 'Symptoms',
+  ...CHOICE_TITLES,
+  pregnancy: 'Pregnancy',
+  nightExclusion: 'Night left out',
+  cycleExclusion: 'Cycle left out',
+  periodOverride: 'Period correction',
+  periodRejection: 'Period answer',
 };

@@ -1,4 +1,4 @@
-import { buildDeviceEdit, buildFactTable } from '../../../test/support/fact-builders';
+import { buildDeviceEdit, buildFactTable } from '../../test/support/fact-builders';
 import { getPairedDevice, isFirmwareOutdated } from './paired-device';
 
 it.each([
