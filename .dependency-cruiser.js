@@ -18,6 +18,12 @@ module.exports = {
     restrictImports('server', '^(core|server)/'),
     restrictImports('adapters', '^(core|app/ports|adapters)/'),
     {
+      name: 'features-are-independent',
+      severity: 'error',
+      from: { path: '^app/features/([^/]+)/' },
+      to: { path: '^app/features/', pathNot: '^app/features/$1/' },
+    },
+    {
       name: 'phone-entry-imports',
       severity: 'error',
       from: { path: '^index\\.tsx?$' },

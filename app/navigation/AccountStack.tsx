@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ForgotPasswordScreen } from '../features/welcome/ForgotPasswordScreen';
-import { ResetPasswordScreen } from '../features/welcome/ResetPasswordScreen';
-import { SignInScreen } from '../features/welcome/SignInScreen';
-import { SignUpScreen } from '../features/welcome/SignUpScreen';
-import { VerifyEmailScreen } from '../features/welcome/VerifyEmailScreen';
-import { WelcomeScreen } from '../features/welcome/WelcomeScreen';
+import { ForgotPasswordScreen } from '../features/account/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../features/account/ResetPasswordScreen';
+import { SignInScreen } from '../features/account/SignInScreen';
+import { SignUpScreen } from '../features/account/SignUpScreen';
+import { VerifyEmailScreen } from '../features/account/VerifyEmailScreen';
+import { WelcomeScreen } from '../features/account/WelcomeScreen';
 import type { AccountRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<AccountRoutes>();

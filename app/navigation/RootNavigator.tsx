@@ -2,10 +2,10 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { useMemo, useState, type ReactNode } from 'react';
 import { OnboardingFlow } from '../features/onboarding/OnboardingFlow';
 import { RestoringScreen } from '../features/startup/RestoringScreen';
-import { SplashScreen } from '../features/startup/SplashScreen';
 import { StorageErrorScreen } from '../features/startup/StorageErrorScreen';
 import { useAppSelector } from '../state/hooks';
 import { selectPhase } from '../state/selectors';
+import { SplashScreen } from '../ui/SplashScreen';
 import { useColors } from '../ui/use-colors';
 import { AccountStack } from './AccountStack';
 import { MainStack } from './MainStack';

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Figure } from '../../core/report/figure';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './layout';
@@ -45,6 +46,16 @@ export function TileGrid({ children }: { children: ReactNode }) {
     <Row gap="md" align="stretch" wrap>
       {children}
     </Row>
+  );
+}
+
+export function FigureTiles({ figures }: { figures: Figure[] }) {
+  return (
+    <TileGrid>
+      {figures.map((figure) => (
+        <Tile key={figure.label} {...figure} />
+      ))}
+    </TileGrid>
   );
 }
 

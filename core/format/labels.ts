@@ -40,3 +40,7 @@ export const DATED_KIND_LABELS: Partial<Record<FactKind, string>> = {
   periodOverride: 'Period correction',
   periodRejection: 'Period answer',
 };
+
+export function getOvulationLabel({ isConfirmed }: { isConfirmed: boolean }): string {
+  return isConfirmed ? 'Confirmed ovulation' : 'Estimated ovulation';
+}

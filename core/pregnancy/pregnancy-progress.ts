@@ -2,6 +2,7 @@ import type { Day, DayRange } from '../time/day';
 import type { Pregnancy } from './pregnancy';
 
 export const PREGNANCY_LENGTH_DAYS = 280;
+export const TERM_WEEK_COUNT = PREGNANCY_LENGTH_DAYS / 7;
 export const MAX_PREGNANCY_WEEK = 42;
 const SECOND_TRIMESTER_COMPLETED_WEEKS = 14;
 const THIRD_TRIMESTER_COMPLETED_WEEKS = 28;

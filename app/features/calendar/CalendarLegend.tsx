@@ -1,7 +1,7 @@
 import type { CalendarDay } from '../../../core/calendar/calendar-days';
+import { getPhaseLabel } from '../../content/day-text';
 import { Legend } from '../../ui/Legend';
 import { DAY_MARKS, DayMarkIcon } from './day-marks';
-import { getPhaseLabel } from './describe-day';
 import { PhaseShape, type PhaseType } from './PhaseShape';
 
 const BAND_SWATCH = { width: 18, height: 11 };

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { CalendarDay } from '../../../core/calendar/calendar-days';
 import type { Day } from '../../../core/time/day';
+import { describeDay } from '../../content/day-text';
 import { useToday } from '../../state/hooks';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -8,7 +9,6 @@ import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/use-colors';
 import { DAY_MARKS, DayMarkIcon, MARK_SIZE } from './day-marks';
-import { describeDay } from './describe-day';
 import { getPhasePaint, PhaseShape, type PhaseType } from './PhaseShape';
 
 export const BAND_HEIGHT = 38;

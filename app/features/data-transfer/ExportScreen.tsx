@@ -5,13 +5,13 @@ import { useMemo, useState } from 'react';
 import { createBackupFile } from '../../../core/backup/backup-file';
 import { listAllFacts } from '../../../core/facts/fact-table';
 import { summarizeEdits } from '../../../core/import/summary';
+import { ExportFailureBanner } from '../../components/ExportFailureBanner';
 import { usePorts } from '../../ports/ports-context';
 import { useFacts, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { Stack } from '../../ui/layout';
-import { ExportFailureBanner } from '../report/ExportFailureBanner';
 import { ContentsSummary } from './ContentsSummary';
 
 type ExportStatus = 'idle' | 'sharing' | 'shared' | 'cancelled' | 'failed';

@@ -3,11 +3,11 @@ import { useMemo, useState } from 'react';
 import { formatDay } from '../../../core/format/dates';
 import { listPastImports, type PastImport } from '../../../core/import/batches';
 import { getLocalDay } from '../../../core/time/zone';
+import { undoImport } from '../../state/facts/import-thunks';
 import { useAppDispatch, useAppSelector, useFacts } from '../../state/hooks';
 import { selectTimeZone } from '../../state/selectors';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ListRow, ListSection } from '../../ui/list';
-import { undoImport } from './import-thunks';
 import { formatEntryCount, SOURCE_TEXT } from './source-text';
 
 function describeUndo({ source, entryCount }: PastImport): string {

@@ -6,13 +6,13 @@ import type { ImportContents } from '../../../core/import/collector';
 import { isNewAccount, planImport } from '../../../core/import/plan-import';
 import { summarizeEdits, type EditSummary } from '../../../core/import/summary';
 import { getRangeLength } from '../../../core/time/day';
+import { saveImport } from '../../state/facts/import-thunks';
 import { useAppDispatch, useFacts } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow, ListSection, SwitchRow } from '../../ui/list';
 import { ContentsSummary } from './ContentsSummary';
-import { saveImport } from './import-thunks';
 import { SkippedList } from './SkippedList';
 import { SOURCE_TEXT } from './source-text';
 

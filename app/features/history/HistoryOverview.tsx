@@ -10,7 +10,7 @@ import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { FigureTiles } from '../report/FigureTiles';
+import { FigureTiles } from '../../ui/tiles';
 import { CycleBarLegend } from './CycleBarLegend';
 
 /** Everything above the list of cycles. */

@@ -3,9 +3,9 @@ import { createCycleExclusionEdits } from '../../../core/cycles/cycle-edits';
 import { findUnloggedPeriodQuestion } from '../../../core/notices/cycle-notices';
 import { createDismissalEdits } from '../../../core/notices/notice';
 import type { Day } from '../../../core/time/day';
+import { describeNotice } from '../../content/notice-text';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
-import { describeNotice } from '../today/notice-text';
 
 export function UnloggedPeriodQuestion({ cycleStart }: { cycleStart: Day }) {
   const navigation = useNavigation();

@@ -2,8 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { CoveredContext } from '../../ui/covered-context';
+import { SplashScreen } from '../../ui/SplashScreen';
 import { Text } from '../../ui/Text';
-import { SplashScreen } from '../startup/SplashScreen';
 import { useAppLock } from './use-app-lock';
 
 /** Otherwise Android's back button would pop the screens beneath the lock. */

@@ -5,13 +5,12 @@ import {
   createStartPregnancyEdits,
   type PregnancyDating,
 } from '../../../core/pregnancy/pregnancy-edits';
-import { createGoalEdits } from '../../../core/status/goal';
+import { createGoalEdits, type Goal } from '../../../core/status/goal';
 import { toIsoDate, type Day } from '../../../core/time/day';
 import type { TemperatureUnit } from '../../../core/units/temperature';
-import type { StartingGoal } from './goal-options';
 
 export interface OnboardingAnswers {
-  goal: StartingGoal | null;
+  goal: Exclude<Goal, 'paused'> | null;
   birthDay: Day | null;
   /** Null means today. */
   tryingSince: Day | null;
@@ -20,12 +19,6 @@ export interface OnboardingAnswers {
   /** Stays null when she doesn't remember. */
   lastPeriodDay: Day | null;
   pregnancyDating: PregnancyDating | null;
-}
-
-export interface StepProps {
-  answers: OnboardingAnswers;
-  onChange: (changes: Partial<OnboardingAnswers>) => void;
-  onContinue: () => void;
 }
 
 export const INITIAL_ANSWERS: OnboardingAnswers = {

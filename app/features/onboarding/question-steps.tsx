@@ -1,20 +1,26 @@
 import { useState } from 'react';
+import { BirthDateField } from '../../components/BirthDateField';
+import { CycleSettingsFields } from '../../components/CycleSettingsFields';
+import { PregnancyDateFields } from '../../components/PregnancyDateFields';
+import { TemperatureUnitField } from '../../components/TemperatureUnitField';
+import { TryingSinceField } from '../../components/TryingSinceField';
+import { GOAL_OPTIONS } from '../../content/goal-options';
 import { useAppDispatch, useToday } from '../../state/hooks';
 import { signOut } from '../../state/session/account-thunks';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { OptionCards } from '../../ui/OptionCards';
 import { DateField } from '../../ui/picker-fields';
-import { BirthDateField } from './BirthDateField';
-import { CycleSettingsFields } from './CycleSettingsFields';
-import { GOAL_OPTIONS } from './goal-options';
-import type { StepProps } from './onboarding-answers';
-import { PregnancyDateFields } from './PregnancyDateFields';
+import type { OnboardingAnswers } from './onboarding-answers';
 import { StepScreen } from './StepScreen';
-import { TemperatureUnitField } from './TemperatureUnitField';
-import { TryingSinceField } from './TryingSinceField';
 
 const MAX_DAYS_SINCE_PERIOD = 365;
+
+interface StepProps {
+  answers: OnboardingAnswers;
+  onChange: (changes: Partial<OnboardingAnswers>) => void;
+  onContinue: () => void;
+}
 
 export function GoalStep({ answers, onChange, onContinue }: StepProps) {
   const dispatch = useAppDispatch();
@@ -29,7 +35,7 @@ export function GoalStep({ answers, onChange, onContinue }: StepProps) {
     >
       <OptionCards
         label="Your goal"
-        options={GOAL_OPTIONS}
+        options={[GOAL_OPTIONS.conceive, GOAL_OPTIONS.aware, GOAL_OPTIONS.pregnant]}
         value={answers.goal}
         onChange={(goal) => onChange({ goal })}
       />

@@ -16,8 +16,8 @@ import { Row, Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { ReviewNote } from '../help/ReviewNote';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
+import { ReviewNote } from './ReviewNote';
 
 export function ArticleScreen({ navigation, route }: MainScreenProps<'Article'>) {
   const pregnancy = usePregnancy();

@@ -3,11 +3,11 @@ import {
   createRedatePregnancyEdits,
   type PregnancyDating,
 } from '../../../core/pregnancy/pregnancy-edits';
+import { PregnancyDateFields } from '../../components/PregnancyDateFields';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, usePregnancy, useSaveEdits } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
-import { PregnancyDateFields } from '../onboarding/PregnancyDateFields';
 import { DatingPreview } from './DatingPreview';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Pregnancy, PregnancyOutcome } from '../../../core/pregnancy/pregnancy';
 import type { PregnancyEnding } from '../../../core/pregnancy/pregnancy-edits';
+import { GOAL_OPTIONS } from '../../content/goal-options';
 import { useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -11,7 +12,6 @@ import type { Option } from '../../ui/option';
 import { OptionCards } from '../../ui/OptionCards';
 import { DateField } from '../../ui/picker-fields';
 import { Text } from '../../ui/Text';
-import { TRACKING_GOAL_OPTIONS } from '../settings/goal-options';
 
 const OUTCOME_OPTIONS: Option<PregnancyOutcome>[] = [
   { value: 'birth', label: 'Birth' },
@@ -79,7 +79,7 @@ export function EndPregnancyForm({
         <Text variant="label">{GOAL_LABEL}</Text>
         <OptionCards
           label={GOAL_LABEL}
-          options={TRACKING_GOAL_OPTIONS}
+          options={[GOAL_OPTIONS.paused, GOAL_OPTIONS.aware, GOAL_OPTIONS.conceive]}
           value={goal}
           onChange={setGoal}
         />

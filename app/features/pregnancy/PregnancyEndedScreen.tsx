@@ -1,10 +1,11 @@
 import type { PregnancyOutcome } from '../../../core/pregnancy/pregnancy';
 import type { PregnancyEnding } from '../../../core/pregnancy/pregnancy-edits';
+import { WarningSignsRow } from '../../components/WarningSignsRow';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
+import { ListSection } from '../../ui/list';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { WarningSignsLink } from './WarningSignsLink';
 
 // A birth can also be a loss, so its message does not congratulate.
 const MESSAGES: Record<PregnancyOutcome, { title: string; body: string }> = {
@@ -42,7 +43,9 @@ export function PregnancyEndedScreen({ ending, onDone }: PregnancyEndedScreenPro
             : 'Pregnancy mode is off. A new cycle starts when you log your next period, whenever that comes.'}
         </Text>
       </Stack>
-      <WarningSignsLink />
+      <ListSection>
+        <WarningSignsRow />
+      </ListSection>
     </Screen>
   );
 }

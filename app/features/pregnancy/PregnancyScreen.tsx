@@ -3,15 +3,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import FileText from 'lucide-react-native/icons/file-text';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { formatDay } from '../../../core/format/dates';
+import { PregnancyWeekCard } from '../../components/PregnancyWeekCard';
+import { WarningSignsRow } from '../../components/WarningSignsRow';
 import { usePregnancy } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
 import { Screen } from '../../ui/Screen';
-import { ArticleCard } from './ArticleCard';
-import { PostTermBanner } from './PostTermBanner';
 import { ProgressCard } from './ProgressCard';
 import { WeeklyTrends } from './WeeklyTrends';
 
@@ -23,13 +22,9 @@ export function PregnancyScreen() {
     <Screen title="Pregnancy">
       <Stack>
         <ProgressCard pregnancy={pregnancy} />
-        {pregnancy.isPastLastWeek ? <PostTermBanner /> : <ArticleCard week={pregnancy.week} />}
+        <PregnancyWeekCard pregnancy={pregnancy} />
         <ListSection>
-          <ListRow
-            icon={Stethoscope}
-            label="Urgent warning signs"
-            onPress={() => navigation.navigate('WarningSigns')}
-          />
+          <WarningSignsRow />
           <ListRow
             icon={CalendarHeart}
             label="Due date"

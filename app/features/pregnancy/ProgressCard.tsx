@@ -5,13 +5,21 @@ import {
   TRIMESTER_LABELS,
 } from '../../../core/format/pregnancy';
 import { formatCount } from '../../../core/format/text';
-import type { PregnancyProgress } from '../../../core/pregnancy/pregnancy-progress';
+import {
+  TERM_WEEK_COUNT,
+  type PregnancyProgress,
+} from '../../../core/pregnancy/pregnancy-progress';
+import { ARTICLES_BY_TRIMESTER } from '../../content/articles/articles';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
-import { TRIMESTER_WEEKS } from './trimester-weeks';
+
+/** The week numbers of each trimester, up to the due date. */
+const TRIMESTER_WEEKS = Object.values(ARTICLES_BY_TRIMESTER).map((articles) =>
+  articles.map(({ week }) => week).filter((week) => week <= TERM_WEEK_COUNT),
+);
 
 function WeekTrack({ currentWeek }: { currentWeek: number }) {
   const colors = useColors();

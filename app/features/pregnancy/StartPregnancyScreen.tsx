@@ -8,12 +8,12 @@ import {
   resolveDating,
   suggestDating,
 } from '../../../core/pregnancy/pregnancy-edits';
+import { PregnancyDateFields } from '../../components/PregnancyDateFields';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { DetailScreen } from '../../ui/DetailScreen';
-import { PregnancyDateFields } from '../onboarding/PregnancyDateFields';
 import { DatingPreview } from './DatingPreview';
 
 export function StartPregnancyScreen({ navigation }: MainScreenProps<'StartPregnancy'>) {

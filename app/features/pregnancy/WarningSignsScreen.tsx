@@ -17,7 +17,7 @@ import type { Option } from '../../ui/option';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
-import { ReviewNote } from '../help/ReviewNote';
+import { ReviewNote } from './ReviewNote';
 
 const STAGE_OPTIONS: Option<WarningSignStage>[] = [
   { value: 'during', label: 'During pregnancy' },

@@ -5,12 +5,12 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { formatCount } from '../../../core/format/text';
+import { useAccountRequest } from '../../components/use-account-request';
 import { useAppSelector } from '../../state/hooks';
 import { selectEmail, selectUnsentCount } from '../../state/selectors';
 import { signOut } from '../../state/session/account-thunks';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ListRow, ListSection } from '../../ui/list';
-import { useAccountRequest } from '../welcome/account-request';
 
 function getSignOutText(unsentCount: number) {
   if (unsentCount === 0) {

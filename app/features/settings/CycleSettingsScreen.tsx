@@ -1,9 +1,9 @@
 import { createCycleSettingsEdits } from '../../../core/cycles/cycle-edits';
 import { getSetting } from '../../../core/facts/settings';
+import { CycleSettingsFields } from '../../components/CycleSettingsFields';
 import { useFacts, useSaveEdits } from '../../state/hooks';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { Text } from '../../ui/Text';
-import { CycleSettingsFields } from '../onboarding/CycleSettingsFields';
 
 export function CycleSettingsScreen() {
   const facts = useFacts();

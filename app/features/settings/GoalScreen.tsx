@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { findTryingStart } from '../../../core/notices/conception-notices';
 import { createGoalEdits, getGoal } from '../../../core/status/goal';
+import { TryingSinceField } from '../../components/TryingSinceField';
+import { GOAL_OPTIONS } from '../../content/goal-options';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { OptionCards } from '../../ui/OptionCards';
-import { TryingSinceField } from '../onboarding/TryingSinceField';
-import { ALL_GOAL_OPTIONS } from './goal-options';
 
 export function GoalScreen({ navigation }: MainScreenProps<'Goal'>) {
   const facts = useFacts();
@@ -31,7 +31,12 @@ export function GoalScreen({ navigation }: MainScreenProps<'Goal'>) {
       subtitle="Change it whenever life does. Your history stays."
       footer={<Button label={hasNextStep ? 'Continue' : 'Save'} onPress={submitGoal} />}
     >
-      <OptionCards label="Goal" options={ALL_GOAL_OPTIONS} value={goal} onChange={setGoal} />
+      <OptionCards
+        label="Goal"
+        options={Object.values(GOAL_OPTIONS)}
+        value={goal}
+        onChange={setGoal}
+      />
       {goal === 'conceive' && !hasNextStep && (
         <TryingSinceField value={tryingSince} onChange={setTryingSince} />
       )}

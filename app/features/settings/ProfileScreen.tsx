@@ -1,12 +1,12 @@
 import { createSettingEdit, getProfile } from '../../../core/facts/settings';
 import { toDay, toIsoDate } from '../../../core/time/day';
+import { BirthDateField } from '../../components/BirthDateField';
 import { useAppSelector, useFacts, useSaveEdits } from '../../state/hooks';
 import { selectEmail } from '../../state/selectors';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
 import { Text } from '../../ui/Text';
-import { BirthDateField } from '../onboarding/BirthDateField';
 
 export function ProfileScreen() {
   const saveEdits = useSaveEdits();

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Upload from 'lucide-react-native/icons/upload';
 import { createSettingEdit, getSetting } from '../../../core/facts/settings';
 import { listPregnancies } from '../../../core/pregnancy/pregnancy';
+import { TemperatureUnitField } from '../../components/TemperatureUnitField';
+import { WarningSignsRow } from '../../components/WarningSignsRow';
 import { useAppSelector, useFacts, useSaveEdits } from '../../state/hooks';
 import { ListRow, ListSection } from '../../ui/list';
 import { Screen } from '../../ui/Screen';
-import { TemperatureUnitField } from '../onboarding/TemperatureUnitField';
 import { AccountSection } from './AccountSection';
 import { AppLockRow } from './AppLockRow';
 import { selectBackupStatus } from './backup-status';
@@ -52,13 +52,7 @@ export function SettingsScreen() {
           label="Help and FAQ"
           onPress={() => navigation.navigate('Help')}
         />
-        {listPregnancies(facts).length > 0 && (
-          <ListRow
-            icon={Stethoscope}
-            label="Urgent warning signs"
-            onPress={() => navigation.navigate('WarningSigns')}
-          />
-        )}
+        {listPregnancies(facts).length > 0 && <WarningSignsRow />}
         <ListRow icon={Info} label="About Morrow" onPress={() => navigation.navigate('About')} />
       </ListSection>
       <AccountSection />

@@ -10,11 +10,11 @@ import { getSetting } from '../../../core/facts/settings';
 import { formatSleepWindow } from '../../../core/format/dates';
 import { formatCount } from '../../../core/format/text';
 import { getGoal } from '../../../core/status/goal';
+import { GOAL_OPTIONS } from '../../content/goal-options';
 import { selectPairedDevice } from '../../state/bracelet/selectors';
 import { useAppSelector, useFacts, useToday } from '../../state/hooks';
 import { selectHasNotificationPermission } from '../../state/selectors';
 import { ListRow, ListSection } from '../../ui/list';
-import { ALL_GOAL_OPTIONS } from './goal-options';
 
 function describeDevice(device: PairedDevice | null): string {
   if (!device) return 'Not paired';
@@ -40,7 +40,7 @@ export function TrackingSection() {
       <ListRow
         icon={Compass}
         label="Goal"
-        value={ALL_GOAL_OPTIONS.find((option) => option.value === goal)?.label}
+        value={GOAL_OPTIONS[goal].label}
         onPress={() => navigation.navigate('Goal')}
       />
       {goal !== 'pregnant' && (

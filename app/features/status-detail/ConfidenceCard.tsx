@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import type { OvulationForecast } from '../../../core/fertility/outlook';
 import { formatDay, formatDayRange } from '../../../core/format/dates';
 import { isInRange, listDays, type Day } from '../../../core/time/day';
+import { describeProbability } from '../../content/status-text';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
-import { describeProbability } from '../today/status-text';
 
 const CHART_HEIGHT = 72;
 const MARGIN_DAYS = 4;

@@ -2,6 +2,11 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { findPredictionChange } from '../../../core/fertility/prediction-change';
 import { MEDICAL_NOTE } from '../../../core/format/medical-note';
 import { deriveTrackingState } from '../../../core/status/daily-status';
+import {
+  describePredictionChange,
+  describeReason,
+  FERTILITY_LABELS,
+} from '../../content/status-text';
 import { useFacts, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
 import { buildCycleChartView } from '../../ui/chart/cycle-chart-view';
@@ -10,7 +15,6 @@ import { DetailScreen } from '../../ui/DetailScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { describePredictionChange, describeReason, FERTILITY_LABELS } from '../today/status-text';
 import { ConfidenceCard } from './ConfidenceCard';
 import { EvidenceNights } from './EvidenceNights';
 

@@ -5,10 +5,10 @@ import type { Outlook, Prediction } from '../../../core/fertility/outlook';
 import { findPredictionChange } from '../../../core/fertility/prediction-change';
 import { formatDay, formatDayRange } from '../../../core/format/dates';
 import type { Day } from '../../../core/time/day';
+import { describePredictionChange } from '../../content/status-text';
 import { useFacts, useToday } from '../../state/hooks';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
-import { describePredictionChange } from './status-text';
 
 function describePrediction({ day, range }: Prediction, today: Day) {
   return {

@@ -4,6 +4,8 @@ import { Circle } from 'react-native-svg';
 import { getCycleTimeline, mergeTimelines, predictTimeline } from '../../../core/calendar/timeline';
 import type { Fertility, Outlook } from '../../../core/fertility/outlook';
 import { isInRange } from '../../../core/time/day';
+import { StatusReason } from '../../components/StatusReason';
+import { FERTILITY_LABELS, STATUS_QUALIFIERS } from '../../content/status-text';
 import { useFacts, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
@@ -13,8 +15,6 @@ import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 import { CycleRing } from './CycleRing';
 import { RingLegend } from './RingLegend';
-import { FERTILITY_LABELS, STATUS_QUALIFIERS } from './status-text';
-import { StatusReason } from './StatusReason';
 
 const DISC_RADIUS = 101;
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { createDismissalEdits, type Notice } from '../../../core/notices/notice';
 import { listNotices } from '../../../core/notices/notices';
+import { describeNotice } from '../../content/notice-text';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
 import type { ButtonProps } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { describeNotice } from './notice-text';
 
 /** Shows only the most pressing notice, to keep Today simple. */
 export function NoticeBanner() {

@@ -7,8 +7,8 @@ import { useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/layout';
-import { PregnancyHero } from '../pregnancy/PregnancyHero';
 import { CycleHero } from './CycleHero';
+import { PregnancyHero } from './PregnancyHero';
 
 export function TodayHero({ tracking }: { tracking: TrackingState }) {
   const navigation = useNavigation();

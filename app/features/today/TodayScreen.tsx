@@ -9,6 +9,8 @@ import { formatDay, formatRelativeInstant } from '../../../core/format/dates';
 import { findFirstNightDay } from '../../../core/nights/nights';
 import { isInAftercare } from '../../../core/pregnancy/ended-pregnancy';
 import { deriveDailyStatus } from '../../../core/status/daily-status';
+import { DeviceBanners } from '../../components/DeviceBanners';
+import { WarningSignsRow } from '../../components/WarningSignsRow';
 import { selectBraceletSync, selectPairedDevice } from '../../state/bracelet/selectors';
 import { syncBracelet } from '../../state/bracelet/sync-bracelet';
 import { useAppDispatch, useAppSelector, useFacts, useToday } from '../../state/hooks';
@@ -17,9 +19,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListRow, ListSection } from '../../ui/list';
 import { Screen } from '../../ui/Screen';
-import { WarningSignsLink } from '../pregnancy/WarningSignsLink';
 import { ComingUp } from './ComingUp';
-import { DeviceBanners } from './DeviceBanners';
 import { LastNight } from './LastNight';
 import { NoticeBanner } from './NoticeBanner';
 import { PeriodConfirmationBanner } from './PeriodConfirmationBanner';
@@ -91,7 +91,11 @@ export function TodayScreen() {
       )}
       <DeviceBanners />
       <TodayHero tracking={status} />
-      {isInAftercare(facts, today) && <WarningSignsLink />}
+      {isInAftercare(facts, today) && (
+        <ListSection>
+          <WarningSignsRow />
+        </ListSection>
+      )}
       <NoticeBanner />
       {hasNights && <LastNight summary={status.lastNight} />}
       {status.mode === 'cycle' && <ComingUp outlook={status.outlook} />}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import Svg, { Line } from 'react-native-svg';
 import { getSeriesValue } from '../../../core/charts/chart-data';
+import { getOvulationLabel } from '../../../core/format/labels';
 import { formatParameterNumber } from '../../../core/format/parameters';
 import { Legend, type LegendEntry } from '../Legend';
 import { useColors } from '../use-colors';
 import { BASELINE_STYLE, getSeriesStyle, type LineStyle } from './chart-styles';
 import type { ChartView } from './chart-view';
-import { getBandLabel, getOvulationLabel } from './describe-chart';
+import { getBandLabel } from './describe-chart';
 import { BandRect, DropMark, OvulationMark } from './marks';
 
 const SIZE = 16;

@@ -3,8 +3,8 @@ import {
   getPrimaryValue,
   listDefinedValues,
   type ChartBand,
-  type OvulationMarker,
 } from '../../../core/charts/chart-data';
+import { getOvulationLabel } from '../../../core/format/labels';
 import { formatParameterValue } from '../../../core/format/parameters';
 import { PARAMETERS } from '../../../core/units/parameters';
 import type { ChartView } from './chart-view';
@@ -12,10 +12,6 @@ import type { ChartView } from './chart-view';
 export function getBandLabel({ kind, isPredicted }: ChartBand): string {
   if (kind === 'period') return isPredicted ? 'Predicted period' : 'Period';
   return isPredicted ? 'Predicted window' : 'Fertile window';
-}
-
-export function getOvulationLabel({ isConfirmed }: Pick<OvulationMarker, 'isConfirmed'>): string {
-  return isConfirmed ? 'Confirmed ovulation' : 'Estimated ovulation';
 }
 
 /** The summary that a screen reader speaks in place of the picture. */

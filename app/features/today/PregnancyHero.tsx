@@ -1,0 +1,38 @@
+import {
+  formatCountdown,
+  formatGestationalAge,
+  TRIMESTER_LABELS,
+} from '../../../core/format/pregnancy';
+import type { PregnancyProgress } from '../../../core/pregnancy/pregnancy-progress';
+import { PregnancyWeekCard } from '../../components/PregnancyWeekCard';
+import { WarningSignsRow } from '../../components/WarningSignsRow';
+import { Stack } from '../../ui/layout';
+import { ListSection } from '../../ui/list';
+import { Text } from '../../ui/Text';
+import { WeekRing } from './WeekRing';
+
+/** Takes the place of the cycle ring on Today. */
+export function PregnancyHero({ pregnancy }: { pregnancy: PregnancyProgress }) {
+  return (
+    <Stack gap="xl">
+      <Stack>
+        <WeekRing week={pregnancy.week}>
+          <Text variant="small" color="textMuted">
+            {TRIMESTER_LABELS[pregnancy.trimester]}
+          </Text>
+          <Text role="heading" variant="hero">{`Week ${pregnancy.week}`}</Text>
+          <Text variant="bodyStrong">{formatGestationalAge(pregnancy.gestationalAge)}</Text>
+        </WeekRing>
+        <Text color="textMuted" align="center">
+          {formatCountdown(pregnancy.daysUntilDue)}
+        </Text>
+      </Stack>
+      <Stack>
+        <PregnancyWeekCard pregnancy={pregnancy} />
+        <ListSection>
+          <WarningSignsRow />
+        </ListSection>
+      </Stack>
+    </Stack>
+  );
+}
