@@ -30,6 +30,8 @@ const CYCLE_LENGTH = 28;
 // Day indexes. The pregnancy begins before the second period is due.
 const FIRST_PERIOD_INDEX = 2;
 const PREGNANCY = { startIndex: 25, endIndex: selectSize(31, 280) };
+/** Bleeding this soon after a pregnancy would not start a cycle. */
+const RECOVERY_DAY_COUNT = 42;
 
 let server;
 let users;
@@ -61,9 +63,11 @@ async function createUser(zone) {
   };
 }
 
-const isPregnant = (dayIndex) => dayIndex > PREGNANCY.startIndex && dayIndex <= PREGNANCY.endIndex;
-const isPeriodDay = (dayIndex) =>
-  dayIndex % CYCLE_LENGTH === FIRST_PERIOD_INDEX && !isPregnant(dayIndex);
+function isPeriodDay(dayIndex) {
+  const hasCycles =
+    dayIndex <= PREGNANCY.startIndex || dayIndex > PREGNANCY.endIndex + RECOVERY_DAY_COUNT;
+  return hasCycles && dayIndex % CYCLE_LENGTH === FIRST_PERIOD_INDEX;
+}
 
 /** What she does after the day's reminder. Syncing every third day leaves one due every day. */
 function listEdits({ getDate, listPushes }, dayIndex) {
