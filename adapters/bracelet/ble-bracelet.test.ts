@@ -44,7 +44,7 @@ function pairWithFirmwareRead(readFirmware) {
 }
 
 describe('a transfer', () => {
-  it('joins 20-byte frames into one record', async () => {
+  test('joins 20-byte frames into one record', async () => {
     const frameLengths = [];
     const connection = await openInterceptedConnection((frame) => {
       frameLengths.push(frame.length);
@@ -54,7 +54,7 @@ describe('a transfer', () => {
     expect(Math.max(...frameLengths)).toBe(20);
   });
 
-  it('fetches a record again when a lost byte turns 58.4 into 8.4', async () => {
+  test('fetches a record again when a lost byte turns 58.4 into 8.4', async () => {
     let transmissionCount = 0;
     const connection = await openInterceptedConnection((frame) => {
       if (!frame.includes('58.4')) return [frame];
@@ -65,7 +65,7 @@ describe('a transfer', () => {
     expect(transmissionCount).toBe(2);
   });
 
-  it('fails after three corrupt responses', async () => {
+  test('fails after three corrupt responses', async () => {
     let transmissionCount = 0;
     const connection = await openInterceptedConnection((frame) => {
       transmissionCount += 1;
@@ -77,7 +77,7 @@ describe('a transfer', () => {
     expect(transmissionCount).toBe(3);
   });
 
-  it('times out after 15 s without a response', async () => {
+  test('times out after 15 s without a response', async () => {
     const connection = await openInterceptedConnection(() => []);
     const outcome = trackPromise(connection.listNights());
     await jest.advanceTimersByTimeAsync(14_999);
@@ -86,7 +86,7 @@ describe('a transfer', () => {
     expect(outcome.code).toBe('timeout');
   });
 
-  it('continues after the request id wraps around', async () => {
+  test('continues after the request id wraps around', async () => {
     const connection = await openInterceptedConnection((frame) => [frame]);
     for (let index = 0; index < 256; index++) await connection.listNights();
     expect(await connection.getNight('2026-03-01')).toEqual(NIGHT);
@@ -94,7 +94,7 @@ describe('a transfer', () => {
 });
 
 describe('opening a connection', () => {
-  it('repeats the handshake until notifications are enabled', async () => {
+  test('repeats the handshake until notifications are enabled', async () => {
     const enabledAt = Date.now() + 2_000;
     const outcome = await pairWithOverrides(
       interceptNotifications((frame) => (Date.now() < enabledAt ? [] : [frame])),
@@ -102,26 +102,26 @@ describe('opening a connection', () => {
     expect(outcome.status).toBe('fulfilled');
   });
 
-  it('waits 45 s for an answer to the bonding dialog', async () => {
+  test('waits 45 s for an answer to the bonding dialog', async () => {
     const outcome = await pairWithFirmwareRead(
       () => new Promise((resolve) => setTimeout(resolve, 45_000, '2.4.1')),
     );
     expect(outcome.status).toBe('fulfilled');
   });
 
-  it('reports a declined bonding dialog as not_found', async () => {
+  test('reports a declined bonding dialog as not_found', async () => {
     const outcome = await pairWithFirmwareRead(() =>
       Promise.reject(createBleError('DeviceDisconnected')),
     );
     expect(outcome.code).toBe('not_found');
   });
 
-  it('strips padding from the firmware version', async () => {
+  test('strips padding from the firmware version', async () => {
     const outcome = await pairWithFirmwareRead(() => '2.4.1\0\0');
     expect(outcome.value.info.firmware).toBe('2.4.1');
   });
 
-  it.each([
+  test.each([
     ['PoweredOn', { status: 'fulfilled' }],
     ['Unauthorized', { code: 'permission_denied' }],
     ['Unsupported', { code: 'bluetooth_unsupported' }],
@@ -136,7 +136,7 @@ describe('opening a connection', () => {
     expect(outcome).toMatchObject(expected);
   });
 
-  it('reports disabled location services', async () => {
+  test('reports disabled location services', async () => {
     const outcome = await pairWithOverrides(() => ({
       startDeviceScan: () => Promise.reject(createBleError('LocationServicesDisabled')),
     }));
@@ -145,7 +145,7 @@ describe('opening a connection', () => {
 });
 
 describe('permission dialogs', () => {
-  it('are not shown when canRequestPermission is false', async () => {
+  test('are not shown when canRequestPermission is false', async () => {
     const permission = { isGranted: async () => false, requestGrant: jest.fn() };
     const manager = createBleManagerStandIn(createBraceletSimulator(), 0);
     const bracelet = createBleBracelet({ getManager: () => manager, permission });
@@ -153,7 +153,7 @@ describe('permission dialogs', () => {
     expect(permission.requestGrant).not.toHaveBeenCalled();
   });
 
-  it('are not triggered by creating the adapter', () => {
+  test('are not triggered by creating the adapter', () => {
     const getManager = jest.fn();
     createBleBracelet({ getManager, permission: {} });
     expect(getManager).not.toHaveBeenCalled();

@@ -15,7 +15,7 @@ function createPermissionsAndroid(grantedNames) {
 }
 
 describe.each(['isGranted', 'requestGrant'])('%s', (method) => {
-  it.each([
+  test.each([
     ['android', 31, [SCAN, CONNECT], true],
     ['android', 31, [SCAN, LOCATION], false],
     ['android', 30, [LOCATION], true],

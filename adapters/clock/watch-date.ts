@@ -1,17 +1,18 @@
 import type { Clock } from '../../app/ports/clock';
+import type { Unsubscribe } from '../../app/ports/subscription';
 import { getLocalDay } from '../../core/time/zone';
 
 const MS_PER_MINUTE = 60_000;
 
 /**
- * Calls `listener` when the local date or the time zone changes. Returns a function that stops it.
+ * Calls `listener` when the local date or the time zone changes.
  * React Native has no event for a change of zone or system time, and either would make a single
  * timer for midnight wrong, so the check runs at the start of every minute.
  */
 export function watchDateAndZone(
   clock: Omit<Clock, 'subscribe'>,
   listener: () => void,
-): () => void {
+): Unsubscribe {
   let previousKey = getDateAndZoneKey();
   let timer: ReturnType<typeof setTimeout>;
 

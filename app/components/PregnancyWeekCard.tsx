@@ -8,7 +8,7 @@ import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { SecondaryText, Text } from '../ui/Text';
 
 function ArticleCard({ week }: { week: number }) {
   const navigation = useNavigation();
@@ -21,9 +21,7 @@ function ArticleCard({ week }: { week: number }) {
             This week
           </Text>
           <Text variant="heading">{title}</Text>
-          <Text variant="small" color="textMuted">
-            {summary}
-          </Text>
+          <SecondaryText>{summary}</SecondaryText>
         </Stack>
         <Icon icon={ChevronRight} size={18} />
       </Row>

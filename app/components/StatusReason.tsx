@@ -2,7 +2,7 @@ import type { Outlook } from '../../core/fertility/outlook';
 import { describeReason } from '../content/status-text';
 import { useToday } from '../state/hooks';
 import { Stack } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { SecondaryText, Text } from '../ui/Text';
 
 /** Keeps a line from breaking inside "28 Apr" or "3 nights". */
 function bindNumbersToNextWord(text: string): string {
@@ -16,9 +16,7 @@ export function StatusReason({ outlook: { fertility, reason } }: { outlook: Outl
     <Stack gap="xs">
       <Text align="center">{bindNumbersToNextWord(describeReason(reason, today))}</Text>
       {fertility === 'not_fertile' && (
-        <Text variant="small" color="textMuted" align="center">
-          This is an estimate, not contraception.
-        </Text>
+        <SecondaryText align="center">This is an estimate, not contraception.</SecondaryText>
       )}
     </Stack>
   );

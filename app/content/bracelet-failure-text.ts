@@ -5,7 +5,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Watch from 'lucide-react-native/icons/watch';
-import type { BraceletFailure } from '../state/bracelet/bracelet-failure';
+import type { BraceletFailure } from '../state/bracelet/bracelet-slice';
 
 const KEEP_IT_CLOSE = 'Keep your bracelet next to your phone and try again.';
 

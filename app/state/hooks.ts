@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { FactEdit } from '../../core/facts/fact';
 import type { FactTable } from '../../core/facts/fact-table';
 import { getActivePregnancy } from '../../core/pregnancy/pregnancy';
@@ -14,6 +14,7 @@ import { selectFacts, selectToday } from './selectors';
 import type { AppStore } from './store';
 
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 export function useFacts(): FactTable {

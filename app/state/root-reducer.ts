@@ -1,5 +1,5 @@
 import { combineReducers, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
-import { braceletReducer } from './bracelet/bracelet-slice';
+import { braceletSlice } from './bracelet/bracelet-slice';
 import { factsReducer } from './facts/facts-reducer';
 import { saveFailureSlice } from './facts/save-failure-slice';
 import { notificationsSlice } from './notifications/notifications-slice';
@@ -10,7 +10,7 @@ import { syncSlice } from './sync/sync-slice';
 import { timeSlice } from './time/time-slice';
 
 const combinedReducer = combineReducers({
-  bracelet: braceletReducer,
+  bracelet: braceletSlice.reducer,
   connectivity: connectivitySlice.reducer,
   facts: factsReducer,
   notifications: notificationsSlice.reducer,

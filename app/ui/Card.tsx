@@ -19,7 +19,7 @@ export function Card({ children, onPress, style }: CardProps) {
   ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={cardStyle}>
+    <Touchable onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   );

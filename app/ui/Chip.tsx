@@ -19,12 +19,7 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox' }: ChipProp
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Touchable
-      role={role}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      style={[styles.chip, paint]}
-    >
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={[styles.chip, paint]}>
       {isSelected && role === 'checkbox' && <Icon icon={Check} color="onAccent" size={16} />}
       <Text variant="label" color={isSelected ? 'onAccent' : 'text'}>
         {label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from './layout';
-import { Text } from './Text';
+import { SecondaryText, Text } from './Text';
 import { RADIUS } from './theme';
 import { useColors } from './use-colors';
 
@@ -33,11 +33,7 @@ export function Field({
           {error}
         </Text>
       )}
-      {error === undefined && hint !== undefined && (
-        <Text variant="small" color="textMuted">
-          {hint}
-        </Text>
-      )}
+      {error === undefined && hint !== undefined && <SecondaryText>{hint}</SecondaryText>}
     </Stack>
   );
 }

@@ -29,7 +29,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isFilled && { backgroundColor: colors.surfaceMuted }]}
     >
       <Icon icon={icon} color="text" size={22} />

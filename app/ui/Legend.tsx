@@ -1,15 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg from 'react-native-svg';
 import { Row } from './layout';
 import { Text } from './Text';
-import { SPACE, TYPE } from './theme';
+import { TYPE } from './theme';
 
+export const SWATCH_SIZE = 16;
 const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 export interface LegendEntry {
   label: string;
   swatch: ReactNode;
   value?: string;
+}
+
+/** `children` are SVG elements. */
+export function Swatch({ children }: { children: ReactNode }) {
+  return (
+    <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
+      {children}
+    </Svg>
+  );
 }
 
 export function Legend({ entries }: { entries: LegendEntry[] }) {
@@ -36,5 +47,5 @@ export function Legend({ entries }: { entries: LegendEntry[] }) {
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: SPACE.lg, alignItems: 'center', justifyContent: 'center' },
+  swatch: { width: SWATCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Stack } from './layout';
 import type { SingleChoiceProps } from './option';
-import { Text } from './Text';
+import { SecondaryText, Text } from './Text';
 import { RADIUS, SPACE } from './theme';
 import { Touchable } from './Touchable';
 import { useColors } from './use-colors';
@@ -32,9 +32,7 @@ export function OptionCards<Value>({ label, options, value, onChange }: SingleCh
             <Stack gap="xxs" fill>
               <Text variant="bodyStrong">{option.label}</Text>
               {option.description !== undefined && (
-                <Text variant="small" color="textMuted">
-                  {option.description}
-                </Text>
+                <SecondaryText>{option.description}</SecondaryText>
               )}
             </Stack>
             <Icon

@@ -4,17 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { SecondaryText, Text } from './Text';
 import { SPACE } from './theme';
+import type { PagerPosition } from './WindowedPager';
 
-interface PagerHeaderProps {
+interface PagerHeaderProps extends PagerPosition {
   title: string;
   subtitle?: string;
   /** What one page is, such as "month". It completes the labels of the two buttons. */
   pageNoun: string;
-  pageCount: number;
-  pageIndex: number;
-  onPageChange: (pageIndex: number) => void;
   action?: ReactNode;
 }
 
@@ -34,11 +32,7 @@ export function PagerHeader({
         <Text role="heading" aria-live="polite" variant="heading">
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="small" color="textMuted">
-            {subtitle}
-          </Text>
-        )}
+        {subtitle !== undefined && <SecondaryText>{subtitle}</SecondaryText>}
       </Stack>
       {action}
       <IconButton

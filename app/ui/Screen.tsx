@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { SecondaryText, Text } from './Text';
 import { SCREEN_MARGIN, SPACE } from './theme';
 import { useColors } from './use-colors';
 
@@ -52,11 +52,7 @@ export function Screen({
         {action}
       </Row>
       {subtitle !== undefined && <Text color="textMuted">{subtitle}</Text>}
-      {caption !== undefined && (
-        <Text variant="small" color="textMuted">
-          {caption}
-        </Text>
-      )}
+      {caption !== undefined && <SecondaryText>{caption}</SecondaryText>}
     </Stack>
   );
 

@@ -19,7 +19,7 @@ export function Section({ title, action, children }: SectionProps) {
           {title}
         </Text>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable onPress={action.onPress} style={styles.action}>
             <Text variant="label" color="accent">
               {action.label}
             </Text>

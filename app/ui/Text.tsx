@@ -29,3 +29,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     </>
   );
 }
+
+export function SecondaryText(props: Omit<TextProps, 'variant' | 'color'>) {
+  return <Text variant="small" color="textMuted" {...props} />;
+}

@@ -1,14 +1,9 @@
-import {
-  Pressable,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useAcceptPress } from './DoubleTapGuard';
 import { MIN_TOUCH_SIZE } from './theme';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   /** For a button that is pressed in quick succession, such as a stepper's. */
   isRepeatable?: boolean;
@@ -24,8 +19,8 @@ export function Touchable({
 }: TouchableProps) {
   const acceptPress = useAcceptPress();
 
-  function handlePress(event: GestureResponderEvent) {
-    if (role !== 'button' || isRepeatable || acceptPress()) onPress?.(event);
+  function handlePress() {
+    if (role !== 'button' || isRepeatable || acceptPress()) onPress?.();
   }
 
   return (

@@ -4,10 +4,13 @@ import { usePorts } from '../ports/ports-context';
 
 const BLOCK_SIZE = 12;
 
-interface WindowedPagerProps {
+export interface PagerPosition {
   pageCount: number;
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
+}
+
+interface WindowedPagerProps extends PagerPosition {
   /** A native pager does not take its height from its pages. */
   height: number;
   isScrollEnabled?: boolean;

@@ -1,5 +1,5 @@
 // A sunrise inside a bracelet of one bead a day, 100 units wide and centred on the origin.
-import { getRingPoint } from './ring-geometry';
+import { getRingPoint, type Point } from './ring-geometry';
 import type { ColorName } from './theme';
 
 export interface Shape {
@@ -12,7 +12,7 @@ export interface Shape {
 const BEAD_COUNT = 28;
 const RING_RADIUS = 45;
 
-function createCirclePath({ x, y }: { x: number; y: number }, radius: number): string {
+function createCirclePath({ x, y }: Point, radius: number): string {
   const arc = `a ${radius} ${radius} 0 0 1`;
   return `M ${(x - radius).toFixed(2)} ${y.toFixed(2)} ${arc} ${2 * radius} 0 ${arc} ${-2 * radius} 0 Z`;
 }

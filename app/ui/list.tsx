@@ -5,7 +5,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { SecondaryText, Text } from './Text';
 import { SPACE } from './theme';
 import { Touchable } from './Touchable';
 import { useColors } from './use-colors';
@@ -35,11 +35,7 @@ export function ListSection({ title, footnote, children }: ListSectionProps) {
           </Fragment>
         ))}
       </Card>
-      {footnote !== undefined && (
-        <Text variant="small" color="textMuted">
-          {footnote}
-        </Text>
-      )}
+      {footnote !== undefined && <SecondaryText>{footnote}</SecondaryText>}
     </Stack>
   );
 }
@@ -62,11 +58,7 @@ function RowContent({ label, description, value, icon, isDestructive }: RowConte
           <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
           {value !== undefined && <Text color="textMuted">{value}</Text>}
         </Row>
-        {description !== undefined && (
-          <Text variant="small" color="textMuted">
-            {description}
-          </Text>
-        )}
+        {description !== undefined && <SecondaryText>{description}</SecondaryText>}
       </Stack>
     </>
   );
@@ -81,7 +73,7 @@ export function ListRow({ onPress, ...content }: RowContentProps & { onPress?: (
     );
   }
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <RowContent {...content} />
       <Icon icon={ChevronRight} size={18} />
     </Touchable>

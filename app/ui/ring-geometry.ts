@@ -1,6 +1,11 @@
 // Rings are centred on the origin. A `turn` is a fraction of a circle, clockwise from the top.
 
-export function getRingPoint(radius: number, turn: number): { x: number; y: number } {
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export function getRingPoint(radius: number, turn: number): Point {
   const angle = 2 * Math.PI * turn;
   return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
 }

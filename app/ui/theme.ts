@@ -69,6 +69,6 @@ export const TYPE = {
 export const SPACE = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export type SpaceName = keyof typeof SPACE;
 
-export const RADIUS = { sm: 8, md: 12, lg: 20, pill: 999 };
+export const RADIUS = { md: 12, lg: 20, pill: 999 };
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;

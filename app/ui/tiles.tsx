@@ -5,7 +5,7 @@ import type { Figure } from '../../core/report/figure';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './layout';
-import { Text } from './Text';
+import { SecondaryText, Text } from './Text';
 import { SPACE } from './theme';
 import { useIsLargeText } from './use-is-large-text';
 
@@ -24,13 +24,11 @@ export function Tile({ label, value, unit, caption, icon, onPress }: TileProps) 
     <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <Row gap="xs">
         {icon && <Icon icon={icon} color="accent" size={16} />}
-        <Text variant="small" color="textMuted">
-          {label}
-        </Text>
+        <SecondaryText>{label}</SecondaryText>
       </Row>
       <Text variant="figure">
         {value}
-        {unit !== undefined && <Text variant="small" color="textMuted">{` ${unit}`}</Text>}
+        {unit !== undefined && <SecondaryText>{` ${unit}`}</SecondaryText>}
       </Text>
       {caption !== undefined && (
         <Text variant="caption" color="textMuted">

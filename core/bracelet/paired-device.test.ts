@@ -1,7 +1,7 @@
 import { buildDeviceEdit, buildFactTable } from '../../test/support/fact-builders';
 import { getPairedDevice, isFirmwareOutdated } from './paired-device';
 
-it.each([
+test.each([
   [14, true],
   [15, false],
 ])('at %i%% battery, isBatteryLow is %s', (batteryPct, expected) => {
@@ -9,7 +9,7 @@ it.each([
   expect(getPairedDevice(facts).isBatteryLow).toBe(expected);
 });
 
-it.each([
+test.each([
   ['2.1.9', true],
   ['2.2.0', false],
   ['2.10.0', false],
@@ -20,7 +20,7 @@ it.each([
   expect(isFirmwareOutdated(firmware)).toBe(expected);
 });
 
-it('selects the later of two pairings', () => {
+test('selects the later of two pairings', () => {
   const facts = buildFactTable([
     buildDeviceEdit({ pairedAt: 1 }),
     buildDeviceEdit({ pairedAt: 2 }, 'BR-00B2'),

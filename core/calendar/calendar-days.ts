@@ -9,6 +9,7 @@ import { isInRange, listDays, type Day, type DayRange } from '../time/day';
 import { getMonth, getMonthRange, type Month } from '../time/month';
 import { getDayLog, type DayLog } from './day-log';
 import {
+  findPhase,
   getRangeTimeline,
   mergeTimelines,
   predictTimeline,
@@ -16,8 +17,6 @@ import {
   type Phase,
 } from './timeline';
 import { listUpcomingEvents } from './upcoming';
-
-const PHASE_PRECEDENCE: Phase['kind'][] = ['period', 'peak', 'fertile'];
 
 export interface CalendarDay {
   day: Day;
@@ -30,13 +29,6 @@ export interface CalendarDay {
   /** The night is insufficient or, before today and unless she is on a break, missing. */
   isSyncGap: boolean;
   log: DayLog;
-}
-
-export function findPhase(phases: Phase[], day: Day): Phase | null {
-  const candidates = phases.filter((phase) => isInRange(day, phase));
-  return (
-    PHASE_PRECEDENCE.flatMap((kind) => candidates.filter((phase) => phase.kind === kind))[0] ?? null
-  );
 }
 
 function findCycleDay(facts: FactTable, day: Day, today: Day): number | null {

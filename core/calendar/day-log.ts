@@ -5,7 +5,7 @@ import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { toIsoDate, type Day } from '../time/day';
 import { getLoggedChoices, type LoggedChoices } from './log-choices';
 
-type Symptom = FactValue<'symptoms'>[number];
+export type Symptom = FactValue<'symptoms'>[number];
 
 export interface Note {
   /** Null for a note that has not been saved. */

@@ -12,6 +12,8 @@ import { isInRange, type Day, type DayRange } from '../time/day';
 
 const PREDICTED_CYCLE_COUNT = 3;
 
+const PHASE_PRECEDENCE: Phase['kind'][] = ['period', 'peak', 'fertile'];
+
 export interface Phase extends DayRange {
   kind: 'period' | 'peak' | 'fertile';
   isPredicted: boolean;
@@ -29,6 +31,14 @@ export interface Timeline {
 }
 
 const EMPTY_TIMELINE: Timeline = { phases: [], ovulations: [] };
+
+export function findPhase(phases: Phase[], day: Day): Phase | null {
+  for (const kind of PHASE_PRECEDENCE) {
+    const match = phases.find((phase) => phase.kind === kind && isInRange(day, phase));
+    if (match) return match;
+  }
+  return null;
+}
 
 export function mergeTimelines(timelines: Timeline[]): Timeline {
   return {
@@ -84,22 +94,20 @@ function predictPeriodRemainder(facts: FactTable, span: CycleSpan, today: Day): 
   const remainder = { first: span.periodEnd + 1, last: span.start + typicalPeriodLength - 1 };
   if (today > remainder.last || listFacts(facts, 'flow', remainder).length > 0)
     return EMPTY_TIMELINE;
-  return createPeriodTimeline(remainder, { isPredicted: true });
+  return createPeriodTimeline({ ...remainder, isPredicted: true });
 }
 
-function createPeriodTimeline(
-  period: DayRange,
-  { isPredicted }: { isPredicted: boolean },
-): Timeline {
-  return { phases: [{ kind: 'period', ...period, isPredicted }], ovulations: [] };
+function createPeriodTimeline(period: Omit<Phase, 'kind'>): Timeline {
+  return { phases: [{ kind: 'period', ...period }], ovulations: [] };
 }
 
 /** A pregnancy, and the open cycle during a break, show their period only. */
 export function getCycleTimeline(facts: FactTable, span: CycleSpan, today: Day): Timeline {
-  const period = createPeriodTimeline(
-    { first: span.start, last: span.periodEnd },
-    { isPredicted: false },
-  );
+  const period = createPeriodTimeline({
+    first: span.start,
+    last: span.periodEnd,
+    isPredicted: false,
+  });
   if (span.isPregnancy) return period;
   if (span.end !== null)
     return mergeTimelines([period, getFinalWindow(deriveCycle(facts, span, today))]);
@@ -124,7 +132,7 @@ export function predictTimeline(facts: FactTable, today: Day): Timeline {
   if (state.mode !== 'cycle' || !state.outlook.nextPeriod) return EMPTY_TIMELINE;
   const cycles = predictCycles(facts, today, PREDICTED_CYCLE_COUNT).flatMap(
     ({ period, window, ovulation }) => [
-      createPeriodTimeline(period, { isPredicted: true }),
+      createPeriodTimeline({ ...period, isPredicted: true }),
       createWindowTimeline(window, { day: ovulation, isConfirmed: false }, -Infinity),
     ],
   );

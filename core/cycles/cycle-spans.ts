@@ -103,10 +103,8 @@ export function getOpenCycleSpan(facts: FactTable, today: Day): CycleSpan | null
     ({ lastPeriodDay, endDay }) => lastPeriodDay <= today && span.start < (endDay ?? Infinity),
   );
   if (hasPregnancyBegun) return null;
-  const period = listBleeds(facts, { first: span.start, last: Math.min(today, span.periodEnd) }).at(
-    -1,
-  );
-  return { ...span, end: null, periodEnd: period?.last ?? span.start, isPregnancy: false };
+  const bleeds = listBleeds(facts, { first: span.start, last: Math.min(today, span.periodEnd) });
+  return { ...span, end: null, periodEnd: bleeds.at(-1)?.last ?? span.start, isPregnancy: false };
 }
 
 /** The first day of the period is cycle day 1. */

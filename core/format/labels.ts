@@ -1,3 +1,4 @@
+import type { Symptom } from '../calendar/day-log';
 import { CHOICE_TITLES } from '../calendar/log-choices';
 import type { Flow } from '../cycles/flow';
 import type { FactKind, FactValue } from '../facts/fact';
@@ -10,7 +11,7 @@ export const FLOW_LABELS: Record<Flow, string> = {
   heavy: 'Heavy',
 };
 
-export const SYMPTOM_LABELS: Record<FactValue<'symptoms'>[number], string> = {
+export const SYMPTOM_LABELS: Record<Symptom, string> = {
   cramps: 'Cramps',
   headache: 'Headache',
   tender_breasts: 'Tender breasts',

@@ -1,3 +1,4 @@
+import type { Symptom } from '../calendar/day-log';
 import type { Flow } from '../cycles/flow';
 import type { FactKind, FactValue } from '../facts/fact';
 
@@ -14,6 +15,6 @@ export function createFlow(flow: Flow): Observation {
   return { kind: 'flow', value: { flow, source: 'user' } };
 }
 
-export function createSymptom(symptom: FactValue<'symptoms'>[number]): Observation {
+export function createSymptom(symptom: Symptom): Observation {
   return { kind: 'symptoms', value: [symptom] };
 }

@@ -1,5 +1,4 @@
-import { findPhase } from '../calendar/calendar-days';
-import type { Phase } from '../calendar/timeline';
+import { findPhase, type Phase } from '../calendar/timeline';
 import {
   getCycleLength,
   MAX_COUNTED_CYCLE_LENGTH,

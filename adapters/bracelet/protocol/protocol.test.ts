@@ -24,22 +24,22 @@ function assembleFrames(frames) {
 
 // The expected bytes were computed independently, with Python's zlib, struct and hmac modules.
 describe('the test vectors in docs/bracelet-protocol.md', () => {
-  it('match the owner key', () => {
+  test('match the owner key', () => {
     const target = { serial: 'BR-00A1', ownerId: '0b9f6c1e-3d52-4e7a-8c44-5a1d2f7e9b30' };
     expect(deriveOwnerKey(target)).toBe(OWNER_KEY);
   });
 
-  it('match the pairing advertisement', () => {
+  test('match the pairing advertisement', () => {
     const advertisement = decodeAdvertisement(parseHex('01 52 42 52 2d 30 30 41 31'));
     expect(advertisement.bracelet).toEqual({ serial: 'BR-00A1', batteryPct: 82 });
   });
 
-  it('match the private advertisement', () => {
+  test('match the private advertisement', () => {
     const advertisement = decodeAdvertisement(parseHex('02 01 02 03 04 94 9f 03 46'));
     expect(isAdvertisedBy(advertisement, 'BR-00A1', OWNER_KEY)).toBe(true);
   });
 
-  it('match the HELLO request', () => {
+  test('match the HELLO request', () => {
     const request = { requestId: 1, code: OPCODES.HELLO, payload: encodeHandshake(OWNER_KEY) };
     expect(encodeFrames(request, 23)).toEqual([
       parseHex('01 00 01 11 00 01 f9 25 bc 73 12 ec ba 6f 9f 03 0d d6 d9 ce'),
@@ -47,7 +47,7 @@ describe('the test vectors in docs/bracelet-protocol.md', () => {
     ]);
   });
 
-  it('match the CONFIGURE request', () => {
+  test('match the CONFIGURE request', () => {
     const payload = encodeSettings({
       now: Date.parse('2026-03-12T11:00:00Z'),
       timeZone: 'America/New_York',
@@ -58,14 +58,14 @@ describe('the test vectors in docs/bracelet-protocol.md', () => {
     ]);
   });
 
-  it('match the LIST_NIGHTS response', () => {
+  test('match the LIST_NIGHTS response', () => {
     const { payload } = assembleFrames([parseHex('03 80 00 06 00 2c 50 a8 02 8b 01 e6 44 84 a2')]);
     expect(decodeNightList(payload)).toEqual([
       { nightDate: '2026-03-12', validHours: 6.8, sleepMinutes: 395 },
     ]);
   });
 
-  it('match the GET_NIGHT request', () => {
+  test('match the GET_NIGHT request', () => {
     const request = { requestId: 4, code: OPCODES.GET_NIGHT, payload: encodeNightId('2026-03-12') };
     expect(encodeFrames(request, 23)).toEqual([parseHex('04 80 05 02 00 2c 50 14 9e e0 1a')]);
   });
@@ -74,7 +74,7 @@ describe('the test vectors in docs/bracelet-protocol.md', () => {
 describe('framing', () => {
   const message = { requestId: 7, code: 0, payload: Buffer.from('0123456789'.repeat(6)) };
 
-  it('round-trips any message at any MTU', () => {
+  test('round-trips any message at any MTU', () => {
     const payloads = fc
       .uint8Array({ maxLength: 2048, size: 'max' })
       .map((bytes) => Buffer.from(bytes));
@@ -85,29 +85,29 @@ describe('framing', () => {
     fc.assert(property, { seed: 1 });
   });
 
-  it('keeps a frame within the 512-byte attribute limit at MTU 517', () => {
+  test('keeps a frame within the 512-byte attribute limit at MTU 517', () => {
     const [firstFrame] = encodeFrames({ ...message, payload: Buffer.alloc(600) }, 517);
     expect(firstFrame).toHaveLength(512);
   });
 
-  it('refuses a changed digit', () => {
+  test('refuses a changed digit', () => {
     const frames = encodeFrames(message, 23);
     frames[1][5] ^= 1;
     expect(assembleFrames(frames)).toBe('corrupt');
   });
 
-  it('refuses reordered frames', () => {
+  test('refuses reordered frames', () => {
     const [first, second, third, ...rest] = encodeFrames(message, 23);
     expect(assembleFrames([first, third, second, ...rest])).toBe('corrupt');
   });
 
-  it('discards an unfinished message when a new one starts', () => {
+  test('discards an unfinished message when a new one starts', () => {
     const frames = encodeFrames(message, 23);
     expect(assembleFrames([frames[0], frames[1], ...frames])).toEqual(message);
   });
 });
 
-it.each([
+test.each([
   ['no data', ''],
   ['an unknown mode', '07 52 42 52'],
   ['no serial', '01 52'],
@@ -117,6 +117,6 @@ it.each([
   expect(decodeAdvertisement(parseHex(hex))).toBeNull();
 });
 
-it('refuses a night list with a partial entry', () => {
+test('refuses a night list with a partial entry', () => {
   expect(decodeNightList(Buffer.alloc(7))).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 
 /** `resendCode` resolves to whether the request succeeded. */
 export function ResendCodeButton({ resendCode }: { resendCode: () => Promise<boolean> }) {
@@ -15,9 +15,9 @@ export function ResendCodeButton({ resendCode }: { resendCode: () => Promise<boo
         onPress={() => void resendCode().then(setIsSent)}
       />
       {isSent && (
-        <Text role="alert" variant="small" color="textMuted" align="center">
+        <SecondaryText role="alert" align="center">
           A new code is on its way. Use the latest one.
-        </Text>
+        </SecondaryText>
       )}
     </Stack>
   );

@@ -26,7 +26,7 @@ interface ChartQuery {
   today: Day;
 }
 
-export interface ChartPage {
+interface ChartPage {
   title: string;
   subtitle: string;
   view: ChartView;

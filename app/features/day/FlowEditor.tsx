@@ -1,5 +1,5 @@
 import Droplet from 'lucide-react-native/icons/droplet';
-import { getDayLog } from '../../../core/calendar/day-log';
+import { getFlow } from '../../../core/cycles/flow';
 import { FLOWS } from '../../../core/facts/fact-kinds';
 import { createFlowEdits } from '../../../core/periods/period-edits';
 import type { Day } from '../../../core/time/day';
@@ -12,7 +12,7 @@ import { FlowRoleNotice } from './FlowRoleNotice';
 export function FlowEditor({ day }: { day: Day }) {
   const facts = useFacts();
   const saveEdits = useSaveEdits();
-  const loggedFlow = getDayLog(facts, day).flow;
+  const loggedFlow = getFlow(facts, day);
   return (
     <Stack>
       <ChipGroup title="Flow" icon={Droplet} gap="xs">

@@ -39,7 +39,7 @@ export function FlowOption({ flow, isSelected, onPress }: FlowOptionProps) {
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.option, paint, { flexBasis: MIN_WIDTH * fontScale }]}
     >
       <Row aria-hidden gap="none">

@@ -8,7 +8,7 @@ import type { Day } from '../../../core/time/day';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Banner } from '../../ui/Banner';
 import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -48,9 +48,7 @@ export function FlowRoleNotice({ day }: { day: Day }) {
   const isPeriod = isPeriodDay(facts, day);
   return (
     <Stack gap="none" align="flex-start">
-      <Text aria-live="polite" variant="small" color="textMuted">
-        {ROLE_EXPLANATIONS[role]}
-      </Text>
+      <SecondaryText aria-live="polite">{ROLE_EXPLANATIONS[role]}</SecondaryText>
       {role !== 'pregnancy' && (
         <Touchable
           style={styles.link}

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '../../../core/facts/fact-kinds';
 import { formatCount } from '../../../core/format/text';
 import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import type { NoteDrafts } from './use-note-drafts';
 
@@ -38,9 +38,9 @@ export function NoteEditor({
         );
       })}
       {notes.length > 1 && (
-        <Text variant="small" color="textMuted">
+        <SecondaryText>
           These notes were written separately, so each was kept. Clear one to remove it.
-        </Text>
+        </SecondaryText>
       )}
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Stack>

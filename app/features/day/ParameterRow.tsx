@@ -5,7 +5,7 @@ import type { NightSummary } from '../../../core/nights/night-summary';
 import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
 import type { TemperatureUnit } from '../../../core/units/temperature';
 import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 
 interface ParameterRowProps {
@@ -24,26 +24,20 @@ export function ParameterRow({ parameter, summary, unit, children }: ParameterRo
       <Row justify="space-between" align="baseline" wrap style={styles.line}>
         <Text>{label}</Text>
         {value === null ? (
-          <Text variant="small" color="textMuted">
-            Not measured
-          </Text>
+          <SecondaryText>Not measured</SecondaryText>
         ) : (
           <Text variant="heading">
             {formatParameterNumber(parameter, value)}
-            <Text variant="small" color="textMuted">
-              {` ${getUnit(unit)}`.trimEnd()}
-            </Text>
+            <SecondaryText>{` ${getUnit(unit)}`.trimEnd()}</SecondaryText>
           </Text>
         )}
       </Row>
       {value !== null && baseline !== null && (
         <Row justify="space-between" wrap style={styles.line}>
-          <Text variant="small" color="textMuted">
-            Baseline {formatParameterNumber(parameter, baseline)}
-          </Text>
-          <Text variant="small" color="textMuted">
+          <SecondaryText>Baseline {formatParameterNumber(parameter, baseline)}</SecondaryText>
+          <SecondaryText>
             {formatChangeFromBaseline(parameter, value, baseline, unit)}
-          </Text>
+          </SecondaryText>
         </Row>
       )}
       {children}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import type { SpaceName } from '../../ui/theme';
 
 interface ChipGroupProps {
@@ -28,11 +28,7 @@ export function ChipGroup({
           {title}
         </Text>
       </Row>
-      {hint !== undefined && (
-        <Text variant="small" color="textMuted">
-          {hint}
-        </Text>
-      )}
+      {hint !== undefined && <SecondaryText>{hint}</SecondaryText>}
       <Row gap={gap} wrap>
         {children}
       </Row>

@@ -4,7 +4,7 @@ import { REVIEW_NOTE, SOURCE_GROUPS } from '../../content/sources';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { ListRow, ListSection } from '../../ui/list';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 
 export function SourcesScreen() {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
@@ -25,9 +25,7 @@ export function SourcesScreen() {
           ))}
         </ListSection>
       ))}
-      <Text variant="small" color="textMuted">
-        {`None of these publishers endorses Morrow. ${REVIEW_NOTE}`}
-      </Text>
+      <SecondaryText>{`None of these publishers endorses Morrow. ${REVIEW_NOTE}`}</SecondaryText>
       {failedUrl !== null && (
         <Sheet title="Your browser didn’t open" onClose={() => setFailedUrl(null)}>
           <Text color="textMuted">You can copy the address instead.</Text>

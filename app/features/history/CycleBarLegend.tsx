@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 import { DropMark, OvulationMark } from '../../ui/chart/marks';
-import { Legend } from '../../ui/Legend';
+import { Legend, Swatch, SWATCH_SIZE, type LegendEntry } from '../../ui/Legend';
 import { useColors } from '../../ui/use-colors';
 import { BEAD_STYLES } from './CycleBar';
-
-const SWATCH_SIZE = 16;
 const CENTER = { x: SWATCH_SIZE / 2, y: SWATCH_SIZE / 2 };
 const BEAD_WIDTH = 6;
 
@@ -24,15 +22,8 @@ function Bead({ kind }: { kind: 'fertile' | 'peak' }) {
   );
 }
 
-function createEntry(label: string, shape: ReactNode) {
-  return {
-    label,
-    swatch: (
-      <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
-        {shape}
-      </Svg>
-    ),
-  };
+function createEntry(label: string, shape: ReactNode): LegendEntry {
+  return { label, swatch: <Swatch>{shape}</Swatch> };
 }
 
 const ENTRIES = [

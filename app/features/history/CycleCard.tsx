@@ -11,7 +11,7 @@ import type { CycleSummary } from '../../../core/report/cycle-summary';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { CycleBar } from './CycleBar';
 
@@ -58,17 +58,13 @@ export function CycleCard({
             <Text variant="heading">
               {isOpen ? 'Current cycle' : formatCount(cycle.length, 'day')}
             </Text>
-            <Text variant="small" color="textMuted">
+            <SecondaryText>
               {isOpen ? `Day ${cycle.length}` : formatDayRange(cycle.days, 'withYear')}
-            </Text>
+            </SecondaryText>
           </Row>
           <Icon icon={ChevronRight} size={18} />
         </Row>
-        {remark !== null && (
-          <Text variant="small" color="textMuted">
-            {remark}
-          </Text>
-        )}
+        {remark !== null && <SecondaryText>{remark}</SecondaryText>}
         <CycleBar cycle={cycle} scaleDayCount={scaleDayCount} />
       </Stack>
       <Row gap="none" align="flex-start" wrap>

@@ -1,13 +1,14 @@
 import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { usePorts } from '../../ports/ports-context';
+import type { Unsubscribe } from '../../ports/subscription';
 import { useAppSelector } from '../../state/hooks';
 import { selectPhase, selectPreferences } from '../../state/selectors';
 
 /** `prompt_due` is locked too: the system prompt opens by itself once the app is in front. */
 type LockState = 'prompt_due' | 'locked' | 'unlocked';
 
-function subscribeToAppState(listener: () => void): () => void {
+function subscribeToAppState(listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

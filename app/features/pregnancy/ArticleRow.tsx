@@ -6,7 +6,7 @@ import { getWeekDays, type PregnancyProgress } from '../../../core/pregnancy/pre
 import type { Article } from '../../content/articles/article';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useColors } from '../../ui/use-colors';
@@ -45,9 +45,7 @@ export function ArticleRow({ article: { week, title }, pregnancy }: ArticleRowPr
       </View>
       <Stack gap="none" fill>
         <Text variant={isCurrent ? 'bodyStrong' : 'body'}>{title}</Text>
-        <Text variant="small" color="textMuted">
-          {dates}
-        </Text>
+        <SecondaryText>{dates}</SecondaryText>
       </Stack>
       <Icon icon={ChevronRight} size={18} />
     </Touchable>

@@ -15,7 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { PregnancyOffScreen } from './PregnancyOffScreen';
 import { ReviewNote } from './ReviewNote';
 
@@ -70,9 +70,7 @@ export function ArticleScreen({ navigation, route }: MainScreenProps<'Article'>)
           <Row gap="md">
             <Icon icon={Ruler} color="accent" size={24} />
             <Stack gap="none" fill>
-              <Text variant="small" color="textMuted">
-                An average baby this week
-              </Text>
+              <SecondaryText>An average baby this week</SecondaryText>
               <Text variant="bodyStrong">{capitalizeText(article.size)}</Text>
             </Stack>
           </Row>

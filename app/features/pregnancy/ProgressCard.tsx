@@ -12,7 +12,7 @@ import {
 import { ARTICLES_BY_TRIMESTER } from '../../content/articles/articles';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 
@@ -53,9 +53,9 @@ export function ProgressCard({ pregnancy }: { pregnancy: PregnancyProgress }) {
         <Text role="heading" variant="figure">
           {formatPregnancyWeek(pregnancy)}
         </Text>
-        <Text variant="small" color="textMuted">
+        <SecondaryText>
           {`Clinicians say ${formatCount(weeks, 'week')} and ${formatCount(days, 'day')}.`}
-        </Text>
+        </SecondaryText>
       </Stack>
       <WeekTrack currentWeek={pregnancy.week} />
       <Row justify="space-between" wrap style={styles.footer}>

@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { REVIEW_NOTE } from '../../content/sources';
 import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 
 /** Ends every page of health information. */
 export function ReviewNote() {
   const navigation = useNavigation();
   return (
     <Stack align="flex-start">
-      <Text variant="small" color="textMuted">
-        {REVIEW_NOTE}
-      </Text>
+      <SecondaryText>{REVIEW_NOTE}</SecondaryText>
       <Button
         variant="secondary"
         size="small"

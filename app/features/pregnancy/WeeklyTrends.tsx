@@ -6,19 +6,17 @@ import type { Pregnancy } from '../../../core/pregnancy/pregnancy';
 import type { ParameterId } from '../../../core/units/parameters';
 import { useFacts, useToday } from '../../state/hooks';
 import { Card } from '../../ui/Card';
-import type { XAxis } from '../../ui/chart/chart-view';
+import type { ChartView, XAxis } from '../../ui/chart/chart-view';
 import { ParameterChart } from '../../ui/chart/ParameterChart';
 import { ParameterPicker } from '../../ui/chart/ParameterPicker';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 
 const WEEK_AXIS: XAxis = {
   title: 'Week',
   formatTick: String,
   describePoint: (week) => `Week ${week} average`,
 };
-
-const SERIES_LABELS = ['Weekly average'];
 
 const TYPICAL_COURSES: Partial<Record<ParameterId, string>> = {
   temperature: 'Skin temperature often peaks in the first trimester and then eases.',
@@ -32,27 +30,27 @@ export function WeeklyTrends({ pregnancy }: { pregnancy: Pregnancy }) {
   const facts = useFacts();
   const today = useToday();
   const [parameter, setParameter] = useState<ParameterId>('pulse');
-  const chart = useMemo(
-    () => buildWeeklyChart(facts, pregnancy, parameter, today),
+  const view = useMemo(
+    (): ChartView => ({
+      parameter,
+      unit: getSetting(facts, 'temperatureUnit'),
+      chart: buildWeeklyChart(facts, pregnancy, parameter, today),
+      xAxis: WEEK_AXIS,
+      seriesLabels: ['Weekly average'],
+    }),
     [facts, pregnancy, parameter, today],
   );
   const notes = [
     TYPICAL_COURSES[parameter],
-    chart.baseline !== null && 'The baseline is your month before pregnancy.',
+    view.chart.baseline !== null && 'The baseline is your month before pregnancy.',
     'These readings describe you, and cannot show how your baby is.',
   ];
 
   return (
     <Section title="Your trends by week">
       <ParameterPicker value={parameter} onChange={setParameter} />
-      {hasEnoughValues(chart) ? (
-        <ParameterChart
-          parameter={parameter}
-          unit={getSetting(facts, 'temperatureUnit')}
-          chart={chart}
-          xAxis={WEEK_AXIS}
-          seriesLabels={SERIES_LABELS}
-        />
+      {hasEnoughValues(view.chart) ? (
+        <ParameterChart view={view} />
       ) : (
         <Card>
           <Text>
@@ -61,9 +59,7 @@ export function WeeklyTrends({ pregnancy }: { pregnancy: Pregnancy }) {
           </Text>
         </Card>
       )}
-      <Text variant="small" color="textMuted">
-        {notes.filter(Boolean).join(' ')}
-      </Text>
+      <SecondaryText>{notes.filter(Boolean).join(' ')}</SecondaryText>
     </Section>
   );
 }

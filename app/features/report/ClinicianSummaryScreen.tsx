@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Stack } from '../../ui/layout';
 import { OptionCards } from '../../ui/OptionCards';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 import { FigureTiles } from '../../ui/tiles';
 import { ReportOptionsSection } from './ReportOptionsSection';
 import { listSummaryChoices } from './summary-choices';
@@ -70,9 +70,7 @@ export function ClinicianSummaryScreen() {
       <Section title="On the first page">
         <FigureTiles figures={choice.listFigures()} />
       </Section>
-      <Text variant="small" color="textMuted">
-        {MEDICAL_NOTE}
-      </Text>
+      <SecondaryText>{MEDICAL_NOTE}</SecondaryText>
     </DetailScreen>
   );
 }

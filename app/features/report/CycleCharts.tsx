@@ -18,7 +18,7 @@ export function CycleCharts({ span }: { span: CycleSpan }) {
   return (
     <Section title="Through the cycle">
       <ParameterPicker value={parameter} onChange={setParameter} />
-      <ParameterChart {...view} />
+      <ParameterChart view={view} />
     </Section>
   );
 }

@@ -17,7 +17,7 @@ import { DetailScreen } from '../../ui/DetailScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/layout';
 import { ListSection, SwitchRow } from '../../ui/list';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 import { FigureTiles } from '../../ui/tiles';
 import { CycleCharts } from './CycleCharts';
 import { NightTable } from './NightTable';
@@ -91,9 +91,7 @@ function CycleReport({ span }: { span: CycleSpan }) {
       <CycleCharts span={span} />
       <NightTable days={cycle.days} />
       <ReportOptionsSection value={options} onChange={setOptions} />
-      <Text variant="small" color="textMuted">
-        {MEDICAL_NOTE}
-      </Text>
+      <SecondaryText>{MEDICAL_NOTE}</SecondaryText>
     </DetailScreen>
   );
 }

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 
@@ -102,10 +102,10 @@ export const NightTable = memo(function NightTable({ days }: { days: DayRange })
           />
         )}
       </Card>
-      <Text variant="small" color="textMuted">
+      <SecondaryText>
         Swipe the table to see all nine readings.
         {rows.some(({ night }) => !isUsableNight(night)) && ' A night marked * is not counted.'}
-      </Text>
+      </SecondaryText>
     </Section>
   );
 });

@@ -3,7 +3,7 @@ import { getSetting } from '../../../core/facts/settings';
 import { CycleSettingsFields } from '../../components/CycleSettingsFields';
 import { useFacts, useSaveEdits } from '../../state/hooks';
 import { DetailScreen } from '../../ui/DetailScreen';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 
 export function CycleSettingsScreen() {
   const facts = useFacts();
@@ -17,9 +17,9 @@ export function CycleSettingsScreen() {
         value={getSetting(facts, 'cycleSettings')}
         onChange={(settings) => saveEdits(createCycleSettingsEdits(facts, settings))}
       />
-      <Text variant="small" color="textMuted">
+      <SecondaryText>
         Changes are saved as you make them, and leave past cycles as they were.
-      </Text>
+      </SecondaryText>
     </DetailScreen>
   );
 }

@@ -6,7 +6,7 @@ import { selectEmail } from '../../state/selectors';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { Stack } from '../../ui/layout';
 import { ListRow, ListSection } from '../../ui/list';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 
 export function ProfileScreen() {
   const saveEdits = useSaveEdits();
@@ -24,9 +24,9 @@ export function ProfileScreen() {
             saveEdits([createSettingEdit('profile', { dateOfBirth: toIsoDate(day) })])
           }
         />
-        <Text variant="small" color="textMuted">
+        <SecondaryText>
           Advice on when to see a doctor about conceiving depends on age.
-        </Text>
+        </SecondaryText>
       </Stack>
     </DetailScreen>
   );

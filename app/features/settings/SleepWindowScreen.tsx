@@ -15,7 +15,7 @@ import { DetailScreen } from '../../ui/DetailScreen';
 import { Row, Stack } from '../../ui/layout';
 import { OptionCards } from '../../ui/OptionCards';
 import { TimeField } from '../../ui/picker-fields';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 
 const PRESETS = [
   { label: 'I sleep at night', icon: Moon, value: DEFAULT_SETTINGS.sleepWindow },
@@ -82,10 +82,10 @@ export function SleepWindowScreen({ navigation }: MainScreenProps<'SleepWindow'>
           />
         </Stack>
       </Row>
-      <Text variant="small" color="textMuted">
+      <SecondaryText>
         Your bracelet gets the new times as soon as it is nearby, and looks again at any recent
         nights that fell short.
-      </Text>
+      </SecondaryText>
     </DetailScreen>
   );
 }

@@ -5,7 +5,7 @@ import { isInRange, listDays, type Day } from '../../../core/time/day';
 import { describeProbability } from '../../content/status-text';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 
@@ -46,23 +46,19 @@ export function ConfidenceCard({ forecast, cycleStart }: ConfidenceCardProps) {
     <>
       <Card>
         <Stack gap="xxs">
-          <Text variant="small" color="textMuted">
-            The chance that today is one of your six fertile days
-          </Text>
+          <SecondaryText>The chance that today is one of your six fertile days</SecondaryText>
           <Text variant="figure">{describeProbability(forecast.fertileProbability)}</Text>
         </Stack>
       </Card>
       <Card>
         <Stack gap="xxs">
-          <Text variant="small" color="textMuted">
-            Your likely days for ovulation
-          </Text>
+          <SecondaryText>Your likely days for ovulation</SecondaryText>
           <Text variant="figure">{formatDayRange(forecast.range)}</Text>
         </Stack>
         <ProbabilityBars forecast={forecast} cycleStart={cycleStart} />
-        <Text variant="small" color="textMuted">
+        <SecondaryText>
           A taller bar is a likelier day. The range is meant to be right about 4 times in 5.
-        </Text>
+        </SecondaryText>
       </Card>
     </>
   );

@@ -14,7 +14,7 @@ import { ParameterChart } from '../../ui/chart/ParameterChart';
 import { DetailScreen } from '../../ui/DetailScreen';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 import { ConfidenceCard } from './ConfidenceCard';
 import { EvidenceNights } from './EvidenceNights';
 
@@ -49,11 +49,9 @@ export function StatusDetailScreen() {
         <EvidenceNights reason={outlook.reason} />
       </Section>
       <Section title="Temperature this cycle">
-        <ParameterChart {...buildCycleChartView(facts, outlook.cycle, 'temperature', today)} />
+        <ParameterChart view={buildCycleChartView(facts, outlook.cycle, 'temperature', today)} />
       </Section>
-      <Text variant="small" color="textMuted">
-        {MEDICAL_NOTE}
-      </Text>
+      <SecondaryText>{MEDICAL_NOTE}</SecondaryText>
     </DetailScreen>
   );
 }

@@ -10,7 +10,7 @@ import { useFacts, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { Row, Stack } from '../../ui/layout';
 import { RingFrame } from '../../ui/RingFrame';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
 import { CycleRing } from './CycleRing';
@@ -58,9 +58,7 @@ export function CycleHero({ outlook }: { outlook: Outlook }) {
           <Text role="heading" variant="hero" color={paint.text}>
             {FERTILITY_LABELS[fertility]}
           </Text>
-          <Text variant="small" color="textMuted" align="center">
-            {STATUS_QUALIFIERS[reason.code]}
-          </Text>
+          <SecondaryText align="center">{STATUS_QUALIFIERS[reason.code]}</SecondaryText>
         </RingFrame>
         <RingLegend />
       </Stack>

@@ -5,7 +5,7 @@ import type { NightSummary } from '../../../core/nights/night-summary';
 import { MIN_VALID_HOURS } from '../../../core/nights/nights';
 import { ListRow, ListSection } from '../../ui/list';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { SecondaryText } from '../../ui/Text';
 import { NightTiles } from './NightTiles';
 
 export function LastNight({ summary }: { summary: NightSummary | null }) {
@@ -45,9 +45,9 @@ export function LastNight({ summary }: { summary: NightSummary | null }) {
         <NightTiles summary={summary} />
       )}
       {night.exclusion && (
-        <Text variant="small" color="textMuted">
+        <SecondaryText>
           {`Left out of your forecast: ${NIGHT_EXCLUSION_LABELS[night.exclusion].toLowerCase()}.`}
-        </Text>
+        </SecondaryText>
       )}
     </Section>
   );

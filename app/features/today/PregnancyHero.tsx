@@ -8,7 +8,7 @@ import { PregnancyWeekCard } from '../../components/PregnancyWeekCard';
 import { WarningSignsRow } from '../../components/WarningSignsRow';
 import { Stack } from '../../ui/layout';
 import { ListSection } from '../../ui/list';
-import { Text } from '../../ui/Text';
+import { SecondaryText, Text } from '../../ui/Text';
 import { WeekRing } from './WeekRing';
 
 /** Takes the place of the cycle ring on Today. */
@@ -17,9 +17,7 @@ export function PregnancyHero({ pregnancy }: { pregnancy: PregnancyProgress }) {
     <Stack gap="xl">
       <Stack>
         <WeekRing week={pregnancy.week}>
-          <Text variant="small" color="textMuted">
-            {TRIMESTER_LABELS[pregnancy.trimester]}
-          </Text>
+          <SecondaryText>{TRIMESTER_LABELS[pregnancy.trimester]}</SecondaryText>
           <Text role="heading" variant="hero">{`Week ${pregnancy.week}`}</Text>
           <Text variant="bodyStrong">{formatGestationalAge(pregnancy.gestationalAge)}</Text>
         </WeekRing>

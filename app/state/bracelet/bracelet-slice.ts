@@ -1,6 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DiscoveredBracelet } from '../../ports/bracelet';
-import type { BraceletFailure } from './bracelet-failure';
+import {
+  BraceletError,
+  type BraceletErrorCode,
+  type DiscoveredBracelet,
+} from '../../ports/bracelet';
+
+export type BraceletFailure =
+  BraceletErrorCode | 'firmware_outdated' | 'not_paired' | 'save_failed';
 
 interface PairingState {
   status: 'idle' | 'scanning' | 'pairing';
@@ -26,12 +32,17 @@ interface BraceletState {
   sync: BraceletSyncState;
 }
 
+/** An error outside the port's contract is reported as a lost connection, which offers a retry. */
+export function toBraceletFailure(error: unknown): BraceletFailure {
+  return error instanceof BraceletError ? error.code : 'disconnected';
+}
+
 const initialState: BraceletState = {
   pairing: { status: 'idle', discovered: [], pairingSerial: null, failure: null },
   sync: { status: 'idle' },
 };
 
-const braceletSlice = createSlice({
+export const braceletSlice = createSlice({
   name: 'bracelet',
   initialState,
   reducers: {
@@ -88,5 +99,4 @@ const braceletSlice = createSlice({
   },
 });
 
-export const braceletReducer = braceletSlice.reducer;
 export const braceletActions = braceletSlice.actions;

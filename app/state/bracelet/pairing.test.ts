@@ -17,14 +17,14 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('startScan', () => {
-  it('lists a bracelet once, even when started twice', async () => {
+  test('lists a bracelet once, even when started twice', async () => {
     phone.dispatch(startScan());
     phone.dispatch(startScan());
     await jest.advanceTimersByTimeAsync(0);
     expect(phone.select(selectPairing).discovered).toEqual([{ serial: 'BR-00A1', batteryPct: 64 }]);
   });
 
-  it('reports a denied permission', async () => {
+  test('reports a denied permission', async () => {
     simulator.setState({ isPermissionGranted: false });
     phone.dispatch(startScan());
     await jest.advanceTimersByTimeAsync(0);
@@ -34,7 +34,7 @@ describe('startScan', () => {
     });
   });
 
-  it('reports no failure once stopped', async () => {
+  test('reports no failure once stopped', async () => {
     simulator.setState({ isInRange: false });
     phone.dispatch(startScan());
     phone.dispatch(stopScan());
@@ -44,7 +44,7 @@ describe('startScan', () => {
 });
 
 describe('pairBracelet', () => {
-  it('stores the device', async () => {
+  test('stores the device', async () => {
     expect(await phone.pair()).toBe(true);
     expect(phone.getValue('device', 'BR-00A1')).toEqual({
       firmware: '2.4.1',
@@ -54,17 +54,17 @@ describe('pairBracelet', () => {
     });
   });
 
-  it('sets the UTC offset, so that her first night gets its local date', async () => {
+  test('sets the UTC offset, so that her first night gets its local date', async () => {
     phone.ports.clock.update({ timeZone: 'Pacific/Auckland' });
     await phone.pair();
     expect(simulator.getState().settings.utcOffsetMinutes).toBe(720);
   });
 
-  it('pairs once on a double tap', async () => {
+  test('pairs once on a double tap', async () => {
     expect(await Promise.all([phone.pair(), phone.pair()])).toEqual([true, false]);
   });
 
-  it('replaces the previous bracelet', async () => {
+  test('replaces the previous bracelet', async () => {
     await phone.pair();
     simulator.setState({ serial: 'BR-00B2', ownerKey: null });
     await phone.pair();
@@ -72,7 +72,7 @@ describe('pairBracelet', () => {
     expect(phone.getValue('device', 'BR-00A1')).toBeNull();
   });
 
-  it('keeps the previous bracelet when the new one is not found', async () => {
+  test('keeps the previous bracelet when the new one is not found', async () => {
     await phone.pair();
     phone.dispatch(pairBracelet('BR-00B2'));
     await jest.advanceTimersByTimeAsync(15_000);
@@ -89,12 +89,12 @@ describe('unpairBracelet', () => {
     phone.dispatch(unpairBracelet());
   });
 
-  it('removes the device and keeps its nights', () => {
+  test('removes the device and keeps its nights', () => {
     expect(phone.select(selectPairedDevice)).toBeNull();
     expect(phone.listNights()).toHaveLength(1);
   });
 
-  it('duplicates no night when the bracelet is paired again', async () => {
+  test('duplicates no night when the bracelet is paired again', async () => {
     await phone.pair();
     await phone.dispatch(syncBracelet());
     expect(phone.listNights()).toHaveLength(1);

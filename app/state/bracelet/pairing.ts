@@ -5,10 +5,9 @@ import type { Bracelet, BraceletInfo, BraceletTarget } from '../../ports/bracele
 import type { Unsubscribe } from '../../ports/subscription';
 import type { AppThunk } from '../app-thunk';
 import { saveEdits } from '../facts/save-edits';
-import { selectFacts, selectSubject } from '../selectors';
+import { selectSubject } from '../selectors';
 import { estimateServerTime } from '../time/server-time';
-import { toBraceletFailure } from './bracelet-failure';
-import { braceletActions } from './bracelet-slice';
+import { braceletActions, toBraceletFailure } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
 import { selectPairing } from './selectors';
 
@@ -34,7 +33,7 @@ function bindBracelet(target: BraceletTarget): AppThunk<Promise<BraceletInfo>> {
 
 function savePairedDevice({ serial, firmware, batteryPct }: BraceletInfo): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const facts = selectFacts(getState());
+    const facts = getState().facts;
     const lastSyncAt = getValue(facts, 'device', serial)?.lastSyncAt ?? null;
     const value = { firmware, batteryPct, pairedAt: dispatch(estimateServerTime()), lastSyncAt };
     const otherDeviceEdits = createUnpairEdits(facts).filter(({ id }) => id !== serial);
@@ -43,7 +42,7 @@ function savePairedDevice({ serial, firmware, batteryPct }: BraceletInfo): AppTh
 }
 
 /** Restarts a scan that is already running. */
-export function startScan(): AppThunk<void> {
+export function startScan(): AppThunk {
   return (dispatch, getState, { ports }) => {
     if (selectPairing(getState()).status === 'pairing') return;
     dispatch(stopScan());
@@ -56,7 +55,7 @@ export function startScan(): AppThunk<void> {
   };
 }
 
-export function stopScan(): AppThunk<void> {
+export function stopScan(): AppThunk {
   return (dispatch, _getState, { ports }) => {
     activeScans.get(ports.bracelet)?.();
     activeScans.delete(ports.bracelet);
@@ -89,7 +88,7 @@ export function pairBracelet(serial: string): AppThunk<Promise<boolean>> {
 /** Her nights stay, on the phone and on the bracelet. Returns whether the change was saved. */
 export function unpairBracelet(): AppThunk<boolean> {
   return (dispatch, getState) => {
-    const isSaved = dispatch(saveEdits(createUnpairEdits(selectFacts(getState()))));
+    const isSaved = dispatch(saveEdits(createUnpairEdits(getState().facts)));
     if (isSaved) dispatch(braceletActions.pairedDeviceChanged());
     return isSaved;
   };

@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getPairedDevice } from '../../../core/bracelet/paired-device';
 import type { RootState } from '../root-reducer';
-import { selectFacts } from '../selectors';
 
 export const selectPairedDevice = createSelector(
-  [(state: RootState) => selectFacts(state).device],
+  [(state: RootState) => state.facts.device],
   (device) => getPairedDevice({ device }),
 );
 

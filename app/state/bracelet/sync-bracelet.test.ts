@@ -44,23 +44,23 @@ afterEach(() => jest.useRealTimers());
 describe('syncBracelet', () => {
   beforeEach(() => setUpPairedPhone());
 
-  it('stores every night', async () => {
+  test('stores every night', async () => {
     expect(await runSync()).toEqual({ status: 'succeeded', savedCount: 3 });
     expect(phone.listNights()).toEqual(NIGHTS);
   });
 
-  it('updates the sync time and battery level', async () => {
+  test('updates the sync time and battery level', async () => {
     simulator.setState({ batteryPct: 9 });
     await runSync();
     expect(phone.select(selectPairedDevice)).toMatchObject({ lastSyncAt: TEST_NOW, batteryPct: 9 });
   });
 
-  it('fetches no night that is already stored', async () => {
+  test('fetches no night that is already stored', async () => {
     await runSync();
     expect(await runSync()).toEqual({ status: 'succeeded', savedCount: 0 });
   });
 
-  it.each([
+  test.each([
     ['validHours', { validHours: 3.2 }],
     ['sleepMinutes', { sleepMinutes: 400 }],
   ])('fetches a night again once its %s has grown', async (_, partialValues) => {
@@ -71,25 +71,25 @@ describe('syncBracelet', () => {
     expect(phone.listNights()).toEqual(NIGHTS);
   });
 
-  it("sends the phone's UTC offset", async () => {
+  test("sends the phone's UTC offset", async () => {
     phone.ports.clock.update({ timeZone: 'America/St_Johns' });
     await runSync();
     expect(simulator.getState().settings.utcOffsetMinutes).toBe(-150);
   });
 
-  it('connects once on a double tap', async () => {
+  test('connects once on a double tap', async () => {
     const connect = jest.spyOn(simulator.bracelet, 'connect');
     await Promise.all([phone.dispatch(syncBracelet()), phone.dispatch(syncBracelet())]);
     expect(connect).toHaveBeenCalledTimes(1);
   });
 
-  it('fetches nothing from outdated firmware', async () => {
+  test('fetches nothing from outdated firmware', async () => {
     simulator.setState({ firmware: OUTDATED_FIRMWARE });
     expect(await runSync()).toMatchObject({ failure: 'firmware_outdated' });
     expect(phone.listNights()).toEqual([]);
   });
 
-  it('records outdated firmware without advancing the sync time', async () => {
+  test('records outdated firmware without advancing the sync time', async () => {
     simulator.setState({ firmware: OUTDATED_FIRMWARE });
     await runSync();
     expect(phone.select(selectPairedDevice)).toMatchObject({
@@ -98,7 +98,7 @@ describe('syncBracelet', () => {
     });
   });
 
-  it('fails without a paired bracelet', async () => {
+  test('fails without a paired bracelet', async () => {
     phone.dispatch(unpairBracelet());
     expect(await runSync()).toMatchObject({ failure: 'not_paired' });
   });
@@ -120,11 +120,11 @@ describe('a sleep from 08:30 to 15:30', () => {
     await runSync();
   });
 
-  it('is insufficient because of the default sleep window', () => {
+  test('is insufficient because of the default sleep window', () => {
     expect(getInsufficientReason()).toHaveProperty('suggestedWindow');
   });
 
-  it('is valid once the suggested window is synced', async () => {
+  test('is valid once the suggested window is synced', async () => {
     phone.save(createSettingEdit('sleepWindow', getInsufficientReason().suggestedWindow));
     await runSync();
     expect(getNight(phone.select(selectFacts), day)).toMatchObject({
@@ -140,16 +140,16 @@ describe('an automatic sync that fails', () => {
     simulator.setState({ isInRange: false });
   });
 
-  it('shows no failure', async () => {
+  test('shows no failure', async () => {
     expect(await runSync({ isAutomatic: true })).toEqual({ status: 'idle' });
   });
 
-  it('shows its failure when she tapped during it', async () => {
+  test('shows its failure when she tapped during it', async () => {
     phone.dispatch(syncBracelet({ isAutomatic: true }));
     expect(await runSync()).toMatchObject({ failure: 'not_found' });
   });
 
-  it('does not hide a failure that was already shown', async () => {
+  test('does not hide a failure that was already shown', async () => {
     await runSync();
     expect(await runSync({ isAutomatic: true })).toMatchObject({ failure: 'not_found' });
   });
@@ -163,7 +163,7 @@ describe('a sync that is interrupted after its first night', () => {
     while (isRunning() && phone.listNights().length === 0) await jest.advanceTimersByTimeAsync(10);
   });
 
-  it('has reported its progress', () => {
+  test('has reported its progress', () => {
     expect(phone.select(selectBraceletSync)).toMatchObject({
       stage: 'transferring',
       savedCount: 1,
@@ -171,13 +171,13 @@ describe('a sync that is interrupted after its first night', () => {
     });
   });
 
-  it('does not restore a device that she unpaired', async () => {
+  test('does not restore a device that she unpaired', async () => {
     phone.dispatch(unpairBracelet());
     await jest.advanceTimersByTimeAsync(1_000);
     expect(phone.select(selectPairedDevice)).toBeNull();
   });
 
-  it('writes no night to the account that signs in next', async () => {
+  test('writes no night to the account that signs in next', async () => {
     await phone.dispatch(signOut());
     await phone.signInToNewAccount();
     await jest.advanceTimersByTimeAsync(1_000);
@@ -185,7 +185,7 @@ describe('a sync that is interrupted after its first night', () => {
   });
 });
 
-it('keeps the other nights when one is corrupt on every attempt', async () => {
+test('keeps the other nights when one is corrupt on every attempt', async () => {
   const decorateManager = interceptNotifications((frame) => [
     frame.includes('58.4') ? removeByte(frame, frame.indexOf('58.4')) : frame,
   ]);
@@ -194,7 +194,7 @@ it('keeps the other nights when one is corrupt on every attempt', async () => {
   expect(phone.listNights()).toEqual([NIGHTS[0], NIGHTS[2]]);
 });
 
-it('reports a night that could not be saved', async () => {
+test('reports a night that could not be saved', async () => {
   const storage = createFaultyStorage();
   await setUpPairedPhone({}, { storage });
   storage.remainingWriteCount = 0;

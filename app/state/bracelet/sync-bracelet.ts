@@ -7,9 +7,8 @@ import type { BraceletConnection, BraceletTarget } from '../../ports/bracelet';
 import type { AppThunk } from '../app-thunk';
 import { saveEdits } from '../facts/save-edits';
 import type { RootState } from '../root-reducer';
-import { selectFacts, selectSubject } from '../selectors';
-import { toBraceletFailure, type BraceletFailure } from './bracelet-failure';
-import { braceletActions } from './bracelet-slice';
+import { selectSubject } from '../selectors';
+import { braceletActions, toBraceletFailure, type BraceletFailure } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
 import { isNightNeeded } from './needed-nights';
 import { selectBraceletSync, selectPairedDevice, selectPairing } from './selectors';
@@ -26,7 +25,7 @@ function updateDevice(
   changes: Partial<FactValue<'device'>>,
 ): AppThunk<BraceletFailure | null> {
   return (dispatch, getState) => {
-    const stored = getValue(selectFacts(getState()), 'device', target.serial);
+    const stored = getValue(getState().facts, 'device', target.serial);
     if (!stored || !isTargetCurrent(getState(), target)) return 'not_paired';
     const value = { ...stored, ...changes };
     const isSaved = dispatch(saveEdits([{ kind: 'device', id: target.serial, value }]));
@@ -55,7 +54,7 @@ function transferNights(connection: BraceletConnection, target: BraceletTarget):
     dispatch(braceletActions.syncProgressed({ stage: 'listing' }));
     await dispatch(configureBracelet(connection));
     const neededNights = (await connection.listNights()).filter((listed) =>
-      isNightNeeded(selectFacts(getState()), target.serial, listed),
+      isNightNeeded(getState().facts, target.serial, listed),
     );
 
     const totalCount = neededNights.length;

@@ -41,17 +41,17 @@ async function returnWithNewNight() {
   await waitForSync();
 }
 
-it('syncs at launch', () => {
+test('syncs at launch', () => {
   expect(phone.listNights()).toHaveLength(1);
 });
 
-it('syncs on a return to the foreground', async () => {
+test('syncs on a return to the foreground', async () => {
   notifyAppState('background');
   await returnWithNewNight();
   expect(phone.listNights()).toHaveLength(2);
 });
 
-it('sends a new sleep window at once', async () => {
+test('sends a new sleep window at once', async () => {
   const sleepWindow = { start: '04:00', end: '20:00' };
   act(() => void phone.save(createSettingEdit('sleepWindow', sleepWindow)));
   await waitForSync();
@@ -65,12 +65,12 @@ describe.each(['inactive', 'background'])('after the %s state interrupts a sync'
     await sync;
   });
 
-  it('does not sync on an immediate return', async () => {
+  test('does not sync on an immediate return', async () => {
     await returnWithNewNight();
     expect(phone.listNights()).toHaveLength(1);
   });
 
-  it('syncs on a return after the cooldown', async () => {
+  test('syncs on a return after the cooldown', async () => {
     const { clock } = phone.ports;
     clock.update({ now: clock.now() + INTERRUPTION_COOLDOWN_MS });
     await returnWithNewNight();

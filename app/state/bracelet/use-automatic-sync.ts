@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'react-redux';
 import { getSetting } from '../../../core/facts/settings';
 import { usePorts } from '../../ports/ports-context';
-import { useAppSelector } from '../hooks';
-import type { AppStore } from '../store';
+import { useAppSelector, useAppStore } from '../hooks';
 import { selectBraceletSync } from './selectors';
 import { syncBracelet } from './sync-bracelet';
 
@@ -13,8 +11,6 @@ import { syncBracelet } from './sync-bracelet';
  * cooldown, declining it would start another sync, which would open the dialog again.
  */
 export const INTERRUPTION_COOLDOWN_MS = 60_000;
-
-const useAppStore = useStore.withTypes<AppStore>();
 
 /**
  * Syncs on mount, on a return to the foreground, and when the sleep window changes, because the

@@ -15,7 +15,7 @@ export function sendAuthorized<Response>(
   account: OpenAccount,
   send: (accessToken: string) => Promise<Response>,
 ): AppThunk<Promise<Response>> {
-  return async (dispatch, _, context) => {
+  return async (dispatch, _getState, context) => {
     try {
       const accessToken = getAccessToken(context, account);
       return await accessToken.then(send).catch((error: unknown) => {

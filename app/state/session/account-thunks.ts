@@ -16,15 +16,11 @@ export function signUp(credentials: Credentials): AccountThunk {
 }
 
 export function verifyEmail(redemption: CodeRedemption): AccountThunk {
-  return catchFailure((dispatch, _, { ports }) =>
-    dispatch(createSession(() => ports.auth.verifyEmail(redemption))),
-  );
+  return catchFailure(createSession((auth) => auth.verifyEmail(redemption)));
 }
 
 export function signIn(credentials: Credentials): AccountThunk {
-  return catchFailure((dispatch, _, { ports }) =>
-    dispatch(createSession(() => ports.auth.signIn(credentials))),
-  );
+  return catchFailure(createSession((auth) => auth.signIn(credentials)));
 }
 
 /** Mails a code for `resetPassword`. */
@@ -34,13 +30,11 @@ export function requestPasswordReset(email: string): AccountThunk {
 
 /** Also signs in. */
 export function resetPassword(redemption: CodeRedemption): AccountThunk {
-  return catchFailure((dispatch, _, { ports }) =>
-    dispatch(createSession(() => ports.auth.resetPassword(redemption))),
-  );
+  return catchFailure(createSession((auth) => auth.resetPassword(redemption)));
 }
 
 export function changePassword(change: PasswordChange): AccountThunk {
-  return catchFailure((dispatch, _, context) =>
+  return catchFailure((dispatch, _getState, context) =>
     dispatch(
       sendAuthorized(requireAccount(context), (token) =>
         context.ports.auth.changePassword(token, change),
@@ -51,14 +45,14 @@ export function changePassword(change: PasswordChange): AccountThunk {
 
 /** Works offline. The encrypted store and its unsent facts stay for her next sign-in. */
 export function signOut(): AccountThunk {
-  return catchFailure((dispatch, _, context) =>
+  return catchFailure((dispatch, _getState, context) =>
     dispatch(endSession(requireAccount(context), 'signOut', null)),
   );
 }
 
 /** Erases the phone's copy at once, and the server's as soon as it can be reached. */
 export function deleteAccount(): AccountThunk {
-  return catchFailure((dispatch, _, context) =>
+  return catchFailure((dispatch, _getState, context) =>
     dispatch(endSession(requireAccount(context), 'deleteAccount', 'deletion_pending')),
   );
 }

@@ -27,7 +27,7 @@ export function endSession(
   type: PendingRequest['type'],
   notice: SignOutNotice | null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _, context) => {
+  return async (dispatch, _getState, context) => {
     if (context.account !== account) return;
     await queueSessionEnd(context.sessionStore, type);
     if (context.account !== account) return;

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { Session } from '../../ports/auth-provider';
+import type { AuthProvider, Session } from '../../ports/auth-provider';
 import type { AppThunk } from '../app-thunk';
 import type { StoredSession } from '../persistence/session-store';
 import { hasAccountStore, openAccountStore, type OpenedStore } from '../persistence/store-registry';
@@ -30,11 +30,13 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 /** Signs in with the session that `authenticate` obtains. */
-export function createSession(authenticate: () => Promise<Session>): AppThunk<Promise<void>> {
-  return async (dispatch, _, { ports, sessionStore }) => {
+export function createSession(
+  authenticate: (auth: AuthProvider) => Promise<Session>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ports, sessionStore }) => {
     // A pending deletion would otherwise erase the account after she has signed in to it again.
     await dispatch(sendPendingRequests());
-    const session = await authenticate();
+    const session = await authenticate(ports.auth);
     const { subject, email, refreshToken } = session;
     const openedStore = await openAccountStore(ports, subject);
     await sessionStore.update(() => ({ session: { subject, email, refreshToken } }));
@@ -46,7 +48,7 @@ function openAccount(
   { subject, email, accessToken }: StoredSession & Partial<Session>,
   { store, snapshot }: OpenedStore,
 ): AppThunk {
-  return (dispatch, _, context) => {
+  return (dispatch, _getState, context) => {
     context.account = {
       subject,
       store,

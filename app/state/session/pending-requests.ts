@@ -7,7 +7,7 @@ import { signOutNoticeChanged } from './session-slice';
 
 /** Delivers queued sign-outs and deletions. Rejects when one is still pending. */
 export function sendPendingRequests(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { ports, sessionStore }) => {
+  return async (dispatch, _getState, { ports, sessionStore }) => {
     for (const request of (await sessionStore.read()).pendingRequests) {
       const outcome = await sendRequest(ports, request);
       await sessionStore.update(({ pendingRequests }) => ({

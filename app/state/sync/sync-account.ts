@@ -1,6 +1,7 @@
 import { ServiceError } from '../../ports/service-error';
-import type { AppThunk, OpenAccount } from '../app-thunk';
-import { uploadPushToken } from '../notifications/push-token';
+import { assertAccountOpen, type AppThunk, type OpenAccount } from '../app-thunk';
+import { uploadedTokenChanged } from '../notifications/notifications-slice';
+import { sendAuthorized } from '../session/access-token';
 import { sendPendingRequests } from '../session/pending-requests';
 import { pullFacts } from './pull-facts';
 import { syncFinished, syncStarted, type SyncFailure } from './sync-slice';
@@ -11,7 +12,7 @@ import { uploadUnsentFacts } from './upload-facts';
  * Never rejects; resolves to false when a retry is needed.
  */
 export function syncWithServer(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _, { account }) => {
+  return async (dispatch, _getState, { account }) => {
     const tasks = [
       dispatch(sendPendingRequests()).then(
         () => true,
@@ -24,7 +25,7 @@ export function syncWithServer(): AppThunk<Promise<boolean>> {
 }
 
 function syncAccount(account: OpenAccount): AppThunk<Promise<boolean>> {
-  return async (dispatch, _, context) => {
+  return async (dispatch, _getState, context) => {
     if (context.account !== account) return false;
     dispatch(syncStarted());
     let failure: SyncFailure | null = null;
@@ -38,5 +39,19 @@ function syncAccount(account: OpenAccount): AppThunk<Promise<boolean>> {
     }
     if (context.account === account) dispatch(syncFinished(failure));
     return failure === null;
+  };
+}
+
+function uploadPushToken(account: OpenAccount): AppThunk<Promise<void>> {
+  return async (dispatch, getState, context) => {
+    const { registration, uploadedToken } = getState().notifications;
+    if (!registration || registration.token === uploadedToken) return;
+    await dispatch(
+      sendAuthorized(account, (accessToken) =>
+        context.ports.syncClient.registerPushToken(accessToken, registration),
+      ),
+    );
+    assertAccountOpen(context, account);
+    dispatch(uploadedTokenChanged(registration.token));
   };
 }

@@ -12,7 +12,7 @@ export function saveMetadata(account: OpenAccount, changes: Partial<SyncMetadata
 }
 
 export function dismissCorruptionNotice(): AppThunk {
-  return (dispatch, _, { account }) => {
+  return (dispatch, _getState, { account }) => {
     try {
       if (account) dispatch(saveMetadata(account, { hasCorruptionNotice: false }));
     } catch {

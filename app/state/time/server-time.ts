@@ -4,7 +4,7 @@ import type { AppThunk } from '../app-thunk';
 
 /** The phone's clock, corrected by the offset that the latest pull measured. */
 export function estimateServerTime(): AppThunk<Instant> {
-  return (_, getState, { ports }) =>
+  return (_dispatch, getState, { ports }) =>
     Math.round(ports.clock.now() + getState().sync.metadata.clockOffsetMs);
 }
 

@@ -1,25 +1,14 @@
-import type { ReactNode } from 'react';
-import Svg, { Line } from 'react-native-svg';
+import { Line } from 'react-native-svg';
 import { getSeriesValue } from '../../../core/charts/chart-data';
 import { getOvulationLabel } from '../../../core/format/labels';
 import { formatParameterNumber } from '../../../core/format/parameters';
-import { Legend, type LegendEntry } from '../Legend';
+import { Legend, Swatch, SWATCH_SIZE, type LegendEntry } from '../Legend';
 import { useColors } from '../use-colors';
 import { BASELINE_STYLE, getSeriesStyle, type LineStyle } from './chart-styles';
 import type { ChartView } from './chart-view';
 import { getBandLabel } from './describe-chart';
 import { BandRect, DropMark, OvulationMark } from './marks';
-
-const SIZE = 16;
-const CENTER = SIZE / 2;
-
-function Swatch({ children }: { children: ReactNode }) {
-  return (
-    <Svg width={SIZE} height={SIZE}>
-      {children}
-    </Svg>
-  );
-}
+const CENTER = SWATCH_SIZE / 2;
 
 function LineSwatch({ color, width, dash }: LineStyle) {
   const colors = useColors();
@@ -27,7 +16,7 @@ function LineSwatch({ color, width, dash }: LineStyle) {
     <Swatch>
       <Line
         x1={width / 2}
-        x2={SIZE - width / 2}
+        x2={SWATCH_SIZE - width / 2}
         y1={CENTER}
         y2={CENTER}
         stroke={colors[color]}
@@ -66,7 +55,7 @@ export function ChartLegend({
     label: getBandLabel(band),
     swatch: (
       <Swatch>
-        <BandRect band={band} x={1} y={1} width={SIZE - 2} height={SIZE - 2} />
+        <BandRect band={band} x={1} y={1} width={SWATCH_SIZE - 2} height={SWATCH_SIZE - 2} />
         {band.kind === 'period' && <DropMark x={CENTER} y={CENTER} />}
       </Swatch>
     ),

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { findLatestX, hasEnoughValues } from '../../../core/charts/chart-data';
 import { MIN_VISIBLE_POINTS } from '../../../core/charts/viewport';
 import { Stack } from '../layout';
-import { Text } from '../Text';
+import { SecondaryText, Text } from '../Text';
 import { SPACE, TYPE } from '../theme';
 import { useColors } from '../use-colors';
 import { buildChartKitProps } from './chart-kit-props';
@@ -52,9 +52,9 @@ export function ChartPlot({ view, controls }: ChartPlotProps) {
         <Text variant="heading" align="center">
           Not enough nights here
         </Text>
-        <Text variant="small" color="textMuted" align="center">
+        <SecondaryText align="center">
           A line needs two or more readings. Wear your bracelet at night and sync in the morning.
-        </Text>
+        </SecondaryText>
       </Stack>
     );
   }

@@ -5,7 +5,7 @@ import { formatParameterNumber } from '../../../core/format/parameters';
 import { PARAMETERS } from '../../../core/units/parameters';
 import { Icon } from '../Icon';
 import { Row, Stack } from '../layout';
-import { Text } from '../Text';
+import { SecondaryText, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useIsLargeText } from '../use-is-large-text';
 import type { ChartView } from './chart-view';
@@ -30,7 +30,7 @@ export function ChartReadout({
       ) : (
         <Text variant="figure">
           {formatParameterNumber(parameter, value)}
-          <Text variant="small" color="textMuted">{` ${PARAMETERS[parameter].getUnit(unit)}`}</Text>
+          <SecondaryText>{` ${PARAMETERS[parameter].getUnit(unit)}`}</SecondaryText>
         </Text>
       )}
       <Row gap="xxs">
@@ -44,7 +44,7 @@ export function ChartReadout({
   return (
     <Stack role="status" aria-live="polite" fill style={isLargeText && styles.fullWidth}>
       {onPress ? (
-        <Touchable onPress={() => onPress()}>{content}</Touchable>
+        <Touchable onPress={onPress}>{content}</Touchable>
       ) : (
         <View accessible>{content}</View>
       )}

@@ -1,12 +1,8 @@
 import { Path, Rect } from 'react-native-svg';
 import type { ChartBand } from '../../../core/charts/chart-data';
+import type { Point } from '../ring-geometry';
 import { useColors } from '../use-colors';
 import { BAND_COLORS } from './chart-styles';
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 interface BandRectProps extends Point {
   band: ChartBand;

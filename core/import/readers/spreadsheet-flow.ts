@@ -51,11 +51,12 @@ export function createFlowParser(table: Table, layout: Layout, role: FlowRole): 
   const maxLevel = listColumnCells(table, layout[role])
     .concat(title.match(/\b\d\d?\b/g) ?? [])
     .reduce((max, text) => Math.max(max, parseLevel(text) ?? 0), 0);
-  const scale = listScales(layout, role).find(({ length }) => maxLevel < length) ?? [];
+  const scale = listScales(layout, role).find((levels) => maxLevel < levels.length) ?? [];
 
   return (text) => {
     const level = parseLevel(text);
     if (level === null) return parseFlowWords(text);
-    return legend.get(level) ?? scale.slice(level, level + 1);
+    const flow = scale[level];
+    return legend.get(level) ?? (flow ? [flow] : []);
   };
 }

@@ -51,13 +51,14 @@ function isPeriodList(columns: string[], hasEnd: boolean): boolean {
 
 export function findLayout(columns: string[]): Layout | null {
   const [start] = listColumns(columns, 'start');
-  const [date = start ? undefined : listColumns(columns, 'day')[0]] = listColumns(columns, 'date');
+  const [day] = start ? [] : listColumns(columns, 'day');
+  const date = listColumns(columns, 'date')[0] ?? day;
   const [end] = listColumns(columns, 'end');
   const [period] = listColumns(columns, 'period');
   const intensity = listColumns(columns, 'intensity').find((name) =>
     [date, start, end, period].includes(columns[columns.indexOf(name) - 1]),
   );
-  const [flow = intensity] = listColumns(columns, 'flow');
+  const flow = listColumns(columns, 'flow')[0] ?? intensity;
   const notes = listColumns(columns, 'note');
 
   if (date && (flow || period)) {

@@ -20,19 +20,16 @@ export const CYCLE_DAY_COLUMN: PositionColumn = {
   formatPosition: (day, { first }) => String(day - first + 1),
 };
 
+function formatLine(entries: LogEntry[]): string {
+  return entries.map(({ field, text }) => `${LOG_FIELD_LABELS[field]}: ${text}`).join('  ·  ');
+}
+
 /** Notes start on a line of their own. */
 function formatEntries(entries: LogEntry[]): string {
-  const logged = entries.filter(({ text }) => text !== null);
-  const lines = [
-    logged.filter(({ field }) => field !== 'notes'),
-    logged.filter(({ field }) => field === 'notes'),
-  ];
-  return lines
-    .map((line) =>
-      line.map(({ field, text }) => `${LOG_FIELD_LABELS[field]}: ${text}`).join('  ·  '),
-    )
-    .join('\n')
-    .trim();
+  const loggedEntries = entries.filter(({ text }) => text !== null);
+  const notes = loggedEntries.filter(({ field }) => field === 'notes');
+  const otherEntries = loggedEntries.filter(({ field }) => field !== 'notes');
+  return `${formatLine(otherEntries)}\n${formatLine(notes)}`.trim();
 }
 
 /** Writes nothing when she logged nothing in `ranges`. */
