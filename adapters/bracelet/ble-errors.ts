@@ -28,5 +28,5 @@ export function toBraceletError(error: unknown, defaultCode: BraceletErrorCode):
   return new BraceletError(PORT_ERROR_CODES.get(bleErrorCode) ?? defaultCode, String(error));
 }
 
-/** Stopping a scan or a connection rejects when it has already ended, which is the aim. */
+/** Stopping a scan or a connection rejects when it has already ended, which needs no handling. */
 export function ignoreCleanupError(): void {}

@@ -9,7 +9,7 @@ function bindNumbersToNextWord(text: string): string {
   return text.replace(/(\d) /g, '$1\u00a0');
 }
 
-/** Goes wherever the status is shown, so that "Not fertile" never appears without its caution. */
+/** Must accompany every status, so that "Not fertile" never appears without its caution. */
 export function StatusReason({ outlook: { fertility, reason } }: { outlook: Outlook }) {
   const today = useToday();
   return (

@@ -7,7 +7,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Watch from 'lucide-react-native/icons/watch';
 import type { BraceletFailure } from '../state/bracelet/bracelet-slice';
 
-const KEEP_IT_CLOSE = 'Keep your bracelet next to your phone and try again.';
+const RETRY_ADVICE = 'Keep your bracelet next to your phone and try again.';
 
 export const BRACELET_FAILURE_TEXT: Record<
   BraceletFailure,
@@ -51,13 +51,13 @@ export const BRACELET_FAILURE_TEXT: Record<
   timeout: {
     icon: BluetoothSearching,
     title: 'Your bracelet stopped answering',
-    body: KEEP_IT_CLOSE,
+    body: RETRY_ADVICE,
   },
-  disconnected: { icon: BluetoothSearching, title: 'The connection dropped', body: KEEP_IT_CLOSE },
+  disconnected: { icon: BluetoothSearching, title: 'The connection dropped', body: RETRY_ADVICE },
   invalid_response: {
     icon: BluetoothSearching,
     title: 'A night did not arrive whole',
-    body: KEEP_IT_CLOSE,
+    body: RETRY_ADVICE,
   },
   firmware_outdated: {
     icon: CircleArrowUp,

@@ -29,6 +29,6 @@ test.each([
   [0, 'Less than 1 in 10'],
   [0.62, 'About 6 in 10'],
   [1, 'More than 9 in 10'],
-])('words a probability of %d as "%s"', (probability, expected) => {
+])('describes a probability of %d as "%s"', (probability, expected) => {
   expect(describeProbability(probability)).toBe(expected);
 });

@@ -3,7 +3,7 @@ export interface Credentials {
   password: string;
 }
 
-/** The password travels with the mailed code, so only the mailbox's reader can choose it. */
+/** The password is sent with the mailed code, so only the mailbox's owner can set it. */
 export interface CodeRedemption extends Credentials {
   code: string;
 }

@@ -3,9 +3,9 @@ import { getFactKey } from '../../core/facts/fact';
 import { getProfile } from '../../core/facts/settings';
 import type { RootState } from './root-reducer';
 
-type Phase = 'starting' | 'storage_error' | 'signed_out' | 'restoring' | 'onboarding' | 'ready';
+type AppPhase = 'starting' | 'storage_error' | 'signed_out' | 'restoring' | 'onboarding' | 'ready';
 
-export function selectPhase({ facts, session, sync }: RootState): Phase {
+export function selectPhase({ facts, session, sync }: RootState): AppPhase {
   if (session.status === 'not_started') return 'starting';
   if (session.status !== 'signed_in') return session.status;
   // Only the server can say that there is no profile; onboarding too early would overwrite hers.

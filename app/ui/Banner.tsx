@@ -43,17 +43,17 @@ export function Banner({
   children,
 }: BannerProps) {
   const colors = useColors();
-  const look = TONES[tone];
+  const toneStyle = TONES[tone];
   return (
     <Stack
       gap="sm"
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: colors[look.fill] }]}
+      style={[styles.banner, { backgroundColor: colors[toneStyle.fill] }]}
     >
       {tone === 'error' && <Announcement message={title} isAlert />}
       <Row align="flex-start">
         <View style={styles.icon}>
-          <Icon icon={icon ?? look.icon} color={look.color} />
+          <Icon icon={icon ?? toneStyle.icon} color={toneStyle.color} />
         </View>
         <Stack fill>
           <Text variant="bodyStrong">{title}</Text>

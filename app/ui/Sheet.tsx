@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CoveredContext } from './covered-context';
+import { IsAppLockedContext } from './app-lock-context';
 import { TouchBlocker, useAcceptPress } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
@@ -20,12 +20,12 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isCovered = useContext(CoveredContext);
+  const isAppLocked = useContext(IsAppLockedContext);
   const acceptPress = useAcceptPress();
   return (
     <Modal
       aria-label={title}
-      visible={!isCovered}
+      visible={!isAppLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -17,7 +17,7 @@ function createCirclePath({ x, y }: Point, radius: number): string {
   return `M ${(x - radius).toFixed(2)} ${y.toFixed(2)} ${arc} ${2 * radius} 0 ${arc} ${-2 * radius} 0 Z`;
 }
 
-/** The beads swell towards the top of the ring. */
+/** The radius increases towards the top of the ring. */
 function createBeadPath(index: number): string {
   const turn = index / BEAD_COUNT;
   const radius = Number((2.6 + 1.3 * Math.cos(2 * Math.PI * turn)).toFixed(2));

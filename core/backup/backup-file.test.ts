@@ -9,7 +9,7 @@ function readBackup(overrides) {
   return readContents(JSON.stringify({ ...VERSION_1, ...overrides }));
 }
 
-test('a version 1 file opens whole', () => {
+test('a version 1 file is read completely', () => {
   expect(readBackup({})).toEqual({ source: 'backup', edits: VERSION_1.facts, skipped: [] });
 });
 
@@ -19,7 +19,7 @@ test('an export reads back as the same facts', () => {
   expect(readContents(bytes).edits).toEqual(edits);
 });
 
-test('an export has no trace of a deleted entry', () => {
+test('an export omits a deleted entry', () => {
   const facts = buildFactTable([{ kind: 'sex', id: '2026-03-15', value: null }]);
   const { bytes } = createBackupFile(facts, IMPORT_TODAY);
   expect(JSON.parse(Buffer.from(bytes).toString()).facts).toEqual([]);

@@ -70,7 +70,7 @@ function getFinalWindow(cycle: Cycle): Timeline {
   const { fertileStart, fertileEnd, fertileConfirmed, ovulationEstimate } = cycle;
   if (fertileStart === null || fertileEnd === null || ovulationEstimate === null)
     return EMPTY_TIMELINE;
-  // An estimate says nothing about a span that is really a gap in logging.
+  // An unconfirmed estimate is unreliable for a span too long or too short to be one cycle.
   if (!fertileConfirmed && !isCountedCycle({ ...cycle, isExcluded: false })) return EMPTY_TIMELINE;
 
   const ovulation = { day: ovulationEstimate, isConfirmed: fertileConfirmed };

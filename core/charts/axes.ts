@@ -5,7 +5,7 @@ import type { ParameterId } from '../units/parameters';
 import type { TemperatureUnit } from '../units/temperature';
 import { listDefinedValues, type ChartData, type XRange } from './chart-data';
 
-/** Keeps a nearly flat series from being magnified into apparent swings. */
+/** Keeps a nearly flat series from being magnified into apparently large changes. */
 const MIN_SPAN_IN_NOTICEABLE_CHANGES = 5;
 
 /** The share of the values' span that is left free above and below them. */

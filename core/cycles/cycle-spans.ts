@@ -16,7 +16,7 @@ export const MIN_CYCLE_LENGTH = 10;
 /** Flow this early in a cycle belongs to its period, even if the days before it are unlogged. */
 const TYPICAL_PERIOD_DAYS = 5;
 
-/** A bleed just after `lastPeriodDay` is that last period itself, with its date misremembered. */
+/** `lastPeriodDay` is approximate, so a bleed within MIN_CYCLE_LENGTH days of it is that period. */
 function isPregnancyBleed(pregnancy: Pregnancy, day: Day): boolean {
   return isPregnancyActive(pregnancy, day) && day - pregnancy.lastPeriodDay >= MIN_CYCLE_LENGTH;
 }

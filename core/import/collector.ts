@@ -27,7 +27,7 @@ export interface ImportContents {
 
 export type Collector = ReturnType<typeof createCollector>;
 
-/** Of two values for one day, the one that says more about bleeding or fertility is kept. */
+/** Of two values for one day, the one that indicates more bleeding or fertility is kept. */
 function getPrecedence({ kind, value }: FactEdit): number {
   if (value === null) return 0;
   switch (kind) {

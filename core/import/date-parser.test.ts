@@ -61,7 +61,7 @@ test.each(['2025-02-30', '31/31/2025', '30/03/202', 'March 2025', '2025', 'Total
 test.each([
   ['01/04/2025', '30/03/2025'],
   ['04/01/2025', '03/30/2025'],
-])('%s is settled by %s', (...texts) => {
+])('%s is disambiguated by %s', (...texts) => {
   expect(parseDates(texts)).toEqual(['2025-04-01', '2025-03-30']);
 });
 

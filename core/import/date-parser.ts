@@ -73,8 +73,8 @@ function resolveNumericDates(spellings: Map<string, string>, answer?: DateOrder)
   // No order is complete when the file mixes them.
   const choices = complete.length > 0 ? complete : candidates;
   const ambiguousIndex = findAmbiguousIndex(choices, dateTexts);
-  const isSettled = complete.length > 0 && ambiguousIndex === -1;
-  const chosen = isSettled ? complete[0] : choices.find(({ order }) => order === answer);
+  const isUnambiguous = complete.length > 0 && ambiguousIndex === -1;
+  const chosen = isUnambiguous ? complete[0] : choices.find(({ order }) => order === answer);
   if (chosen) return new Map(dateTexts.map((text, index) => [text, chosen.dates[index] ?? null]));
 
   const exampleIndex = ambiguousIndex === -1 ? isReadable.indexOf(true) : ambiguousIndex;
@@ -107,9 +107,9 @@ function groupBySeparator(texts: string[]): string[][] {
 }
 
 /**
- * Returns a parser for `texts`, which are all the dates of one file. A single 30/03 settles every
- * 01/04, but not 01.04, which may come from another source. Throws `AmbiguousDatesError` when the
- * dates leave the order open and `answer` does not give it.
+ * Returns a parser for `texts`, which are all the dates of one file. The order of day and month is
+ * inferred separately for each separator, so 30/03 determines 01/04 but not 01.04. Throws
+ * `AmbiguousDatesError` when neither the dates nor `answer` determine it.
  */
 export function createDateParser(texts: string[], answer?: DateOrder): DateParser {
   const distinctTexts = [...new Set(texts)].filter((text) => !isBlankCell(text));

@@ -14,7 +14,7 @@ import { findTable } from './table';
 
 interface ReadOptions {
   today: Day;
-  /** Applies only when the file's own dates leave the order open. */
+  /** Applies only when the file's own dates do not determine the order. */
   dateOrder?: DateOrder;
 }
 

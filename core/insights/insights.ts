@@ -15,7 +15,7 @@ const MIN_USUAL_RANGE_NIGHT_COUNT = 14;
 /** The share of nights that the usual range leaves out at each end. */
 const USUAL_RANGE_TAIL = 0.1;
 
-/** For the other parameters, a difference during the period only mirrors the one after ovulation. */
+/** For the other parameters, the change during the period duplicates the one after ovulation. */
 const PERIOD_PARAMETERS: ParameterId[] = ['sleep', 'sleepQuality', 'movement'];
 
 /** A finding in her own nights, with its evidence. Values are in display units. */

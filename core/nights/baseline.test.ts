@@ -33,7 +33,7 @@ describe('the cycle baseline', () => {
     expect(baseline).toMatchObject({ source: 'current_cycle', means: { pulseBpm: 59 } });
   });
 
-  test('omits the judged night and later ones', () => {
+  test('omits the target night and later ones', () => {
     const baseline = getBaselineOn('2026-03-07', [
       ...buildNightEdits('2026-03-04', '2026-03-06', { pulseBpm: 58 }),
       ...buildNightEdits('2026-03-07', '2026-03-10', { pulseBpm: 99 }),

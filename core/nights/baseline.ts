@@ -21,7 +21,7 @@ export interface Baseline {
   nights: Night[];
 }
 
-/** The night to be judged. Its baseline holds only earlier nights from the same bracelet. */
+/** The night to compare. Its baseline holds only earlier nights from the same bracelet. */
 interface BaselineTarget {
   day: Day;
   deviceId: string;

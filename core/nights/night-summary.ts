@@ -32,7 +32,7 @@ export interface NightSummary {
   sleepScore: number | null;
 }
 
-function selectBaseline(facts: FactTable, night: Night): Baseline | null {
+function findNightBaseline(facts: FactTable, night: Night): Baseline | null {
   const span = findCycleSpan(facts, night.day);
   // The night began on the previous date, so the one that ends on a pregnancy's endDay counts.
   const isPregnant = findPregnancyOnDay(facts, night.day - 1) !== null;
@@ -43,7 +43,7 @@ function selectBaseline(facts: FactTable, night: Night): Baseline | null {
 
 function createNightSummary(facts: FactTable, night: Night): NightSummary {
   const isValid = night.quality === 'valid';
-  const baseline = isValid ? selectBaseline(facts, night) : null;
+  const baseline = isValid ? findNightBaseline(facts, night) : null;
   const means = baseline?.means ?? {};
   const tempDeviationC =
     night.skinTempC === undefined || means.skinTempC === undefined

@@ -23,7 +23,7 @@ interface HourInterval {
 
 function getSleepInterval({ sleepStart, sleepEnd }: Night, timeZone: string): HourInterval | null {
   if (!sleepStart || !sleepEnd) return null;
-  // A UTC timestamp does not say where she slept, so it is read in her current zone.
+  // A UTC timestamp carries no local offset, so it is read in her current zone.
   const options = { zone: timeZone, setZone: !sleepStart.endsWith('Z') };
   const startTime = DateTime.fromISO(sleepStart, options);
   const start = startTime.hour + startTime.minute / 60;
@@ -48,7 +48,7 @@ function formatHour(hour: number): TimeOfDay {
   return `${String((hour + HOURS_PER_DAY) % HOURS_PER_DAY).padStart(2, '0')}:00`;
 }
 
-function createCentredWindow(sleep: HourInterval): SleepWindow {
+function createCenteredWindow(sleep: HourInterval): SleepWindow {
   const start = Math.round((sleep.start + sleep.end - SUGGESTED_WINDOW_HOURS) / 2);
   return { start: formatHour(start), end: formatHour(start + SUGGESTED_WINDOW_HOURS) };
 }
@@ -62,6 +62,6 @@ export function getInsufficientReason(facts: FactTable, night: Night): Insuffici
     sleep.end - sleep.start >= MIN_VALID_HOURS &&
     getHoursInWindow(sleep, getSetting(facts, 'sleepWindow')) < MIN_VALID_HOURS;
   return isOutsideWindow
-    ? { code: 'outside_sleep_window', suggestedWindow: createCentredWindow(sleep) }
+    ? { code: 'outside_sleep_window', suggestedWindow: createCenteredWindow(sleep) }
     : { code: 'too_few_hours' };
 }

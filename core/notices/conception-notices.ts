@@ -7,7 +7,7 @@ import type { Outlook } from '../fertility/outlook';
 import { getActivePregnancy, listPregnancies } from '../pregnancy/pregnancy';
 import { toDay, toIsoDate, type Day } from '../time/day';
 import { countWholeMonths, countWholeYears } from '../time/month';
-import { SOURCES, type Notice } from './notice';
+import { GUIDANCE_SOURCES, type Notice } from './notice';
 
 /** A test can stay positive for weeks after a pregnancy has ended. */
 const RESIDUAL_POSITIVE_DAYS = 42;
@@ -54,7 +54,7 @@ export function findTestDueNotice(facts: FactTable, outlook: Outlook, today: Day
   return {
     code: 'pregnancy_test_due',
     id: `pregnancy_test_due/${toIsoDate(cycle.start)}`,
-    source: SOURCES.nhs,
+    source: GUIDANCE_SOURCES.nhs,
     daysLate: today - periodDueDay,
   };
 }
@@ -82,7 +82,7 @@ export function findTryingDurationNotice(facts: FactTable, today: Day): Notice |
   return {
     code: 'trying_duration',
     id: `trying_duration/${toIsoDate(start)}`,
-    source: SOURCES.acog,
+    source: GUIDANCE_SOURCES.acog,
     monthCount,
     thresholdMonths,
   };

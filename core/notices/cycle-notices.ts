@@ -13,7 +13,7 @@ import type { Outlook } from '../fertility/outlook';
 import { getMedian } from '../math/statistics';
 import { listRejections } from '../periods/period-confirmation';
 import { getRangeLength, toIsoDate, type Day } from '../time/day';
-import { isDismissed, SOURCES, type Notice } from './notice';
+import { isDismissed, GUIDANCE_SOURCES, type Notice } from './notice';
 
 export const USUAL_CYCLE_LENGTH = { min: 24, max: 38 };
 const MIN_UNUSUAL_CYCLE_COUNT = 3;
@@ -73,9 +73,9 @@ export function findCycleLengthNotice(facts: FactTable, today: Day): Notice | nu
   if (unusualCount < MIN_UNUSUAL_CYCLE_COUNT) return null;
   return {
     code: 'unusual_cycle_lengths',
-    // Undated, so a woman whose cycles are always long dismisses it once.
+    // The id has no date, so one dismissal applies to every later cycle.
     id: 'unusual_cycle_lengths',
-    source: SOURCES.figo,
+    source: GUIDANCE_SOURCES.figo,
     unusualCount,
     cycleCount: lengths.length,
   };
@@ -94,7 +94,7 @@ export function findLongBleedNotice(
   return {
     code: 'long_bleed',
     id: `long_bleed/${toIsoDate(first)}`,
-    source: SOURCES.figo,
+    source: GUIDANCE_SOURCES.figo,
     bleed: { first, last },
     dayCount: getRangeLength(bleed),
   };
@@ -128,7 +128,7 @@ export function findAbsentPeriodNotice(
   return {
     code: 'no_recent_period',
     id: `no_recent_period/${date}`,
-    source: SOURCES.aafp,
+    source: GUIDANCE_SOURCES.aafp,
     dayCount,
   };
 }

@@ -4,7 +4,7 @@ import type { SleepWindow } from '../nights/sleep-window';
 import type { Day, DayRange } from '../time/day';
 
 /** The organisations whose published guidance the health notices follow, worded for display. */
-export const SOURCES = {
+export const GUIDANCE_SOURCES = {
   nhs: 'NHS',
   figo: 'International Federation of Gynecology and Obstetrics',
   aafp: 'American Academy of Family Physicians',

@@ -55,7 +55,7 @@ describe('without an answer', () => {
     ['a logged period', buildFlowEdit('2026-04-29')],
     ['pregnancy mode', buildPregnancyEdit('2026-04-01')],
     ['a break', createSettingEdit('goal', 'paused')],
-  ])('%s settles it', (_description, edit) => {
+  ])('%s resolves it', (_description, edit) => {
     expect(derivePeriodConfirmation(buildFactTable([edit], facts), DUE_DAY)).toBeNull();
   });
 });
@@ -152,7 +152,7 @@ describe('rejecting', () => {
     );
   });
 
-  test('every time slows the question to once a week', () => {
+  test('repeatedly lengthens the interval to a week', () => {
     let table = facts;
     const askedDelays = [];
     for (let delayDays = 0; delayDays <= 30; delayDays++) {

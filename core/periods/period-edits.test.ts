@@ -73,7 +73,7 @@ describe('"this was not a period"', () => {
     ]);
   });
 
-  test('yields to a period logged over it', () => {
+  test('is overridden by a period logged over it', () => {
     expect(listCycleStartDates(logPeriod(facts, '2026-04-12', '2026-04-16'))).toEqual([
       '2026-04-01',
       '2026-04-12',

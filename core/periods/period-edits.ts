@@ -45,7 +45,7 @@ export function createPeriodRangeEdits(facts: FactTable, range: DayRange, flow: 
   const flowEdits = days
     .filter((day) => !isPeriodFlow(getFlow(facts, day)))
     .map((day) => createFlowEdit(day, flow));
-  // Logging a period is her statement that this bleed is one.
+  // An explicitly logged period overrules a "not_period" override and the recovery rule.
   const needsOverride =
     days.some((day) => findBleed(facts, day)?.isMarkedNotPeriod) ||
     isRecoveryDay(listPregnancies(facts), range.first);

@@ -107,7 +107,7 @@ describe('the period reminder', () => {
     ]);
   });
 
-  test('is not listed again once its time has come', () => {
+  test('is not listed again from its sendAt', () => {
     expect(listLondonReminders([PERIOD], '2026-10-29T09:00:00Z')).toEqual([]);
   });
 

@@ -106,7 +106,7 @@ test('a note with quotes, line breaks and any script is unchanged', () => {
   expect(exportRow([buildNoteEdit(DATE, note)], { includesNotes: true }).Notes).toBe(note);
 });
 
-test('by default, notes and sex leave no trace', () => {
+test('by default, notes and sex are omitted', () => {
   expect(exportRows([NIGHT_DELETION, ...PRIVATE_EDITS])).toEqual(exportRows([NIGHT_DELETION]));
 });
 

@@ -7,7 +7,7 @@ import {
 import { buildOvulatoryCycleEdits } from '../../test/support/ovulatory-cycles';
 import { buildReportContext } from '../../test/support/report-builders';
 import { toDay } from '../time/day';
-import { listBeads } from './cycle-beads';
+import { listDayPhases } from './cycle-bar';
 import { formatPeriodLength } from './cycle-figures';
 
 const listCycles = (edits, todayDate = '2026-04-02') => buildReportContext(edits, todayDate).cycles;
@@ -55,7 +55,7 @@ test('the open cycle ends today and reports no prediction', () => {
   });
 });
 
-test('each day of a cycle is one bead', () => {
+test('listDayPhases gives each day of a cycle its phase', () => {
   const [cycle] = listCycles(buildOvulatoryCycleEdits('2026-03-01', [28]));
   const runs = [
     ['period', 5],
@@ -65,10 +65,10 @@ test('each day of a cycle is one bead', () => {
     ['fertile', 2],
     ['other', 13],
   ];
-  expect(listBeads(cycle)).toEqual(runs.flatMap(([kind, count]) => Array(count).fill(kind)));
+  expect(listDayPhases(cycle)).toEqual(runs.flatMap(([kind, count]) => Array(count).fill(kind)));
 });
 
-test('a gap of years has at most 99 beads', () => {
+test('listDayPhases truncates a gap of years to 99 days', () => {
   const [cycle] = listCycles(buildCycleEdits([900], '2026-03-29'));
-  expect(listBeads(cycle)).toHaveLength(99);
+  expect(listDayPhases(cycle)).toHaveLength(99);
 });

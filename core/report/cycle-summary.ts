@@ -5,7 +5,7 @@ import { getValue, type FactTable } from '../facts/fact-table';
 import { listUsableNights } from '../nights/nights';
 import { toIsoDate, type Day, type DayRange } from '../time/day';
 
-/** What happened in one cycle. It holds no prediction. */
+/** The observed values of one cycle, without predictions. */
 export interface CycleSummary extends CycleSpan {
   /** Ends today while the cycle is open. */
   days: DayRange;
@@ -20,7 +20,7 @@ export interface CycleSummary extends CycleSpan {
   lutealLength: number | null;
   /** Counted nights only. */
   nightCount: number;
-  /** Its ovulation is unconfirmed and over half of its nights are missing, so it shows nothing. */
+  /** Its ovulation is unconfirmed and over half of its nights are missing. */
   hasTooFewNights: boolean;
   timeline: Timeline;
 }

@@ -16,7 +16,7 @@ const NOTICEABLE_CHANGES: Record<ParameterId, number> = {
   stress: 3,
 };
 
-/** The smallest change that is worth drawing attention to, in display units. */
+/** The smallest change that charts and insights treat as meaningful, in display units. */
 export function getNoticeableChange(parameter: ParameterId, unit: TemperatureUnit): number {
   const change = NOTICEABLE_CHANGES[parameter];
   return parameter === 'temperature' ? convertTemperatureDeviation(change, unit) : change;

@@ -1,5 +1,5 @@
 import { ServiceError } from '../../app/ports/service-error';
-import { saveImportedFacts } from '../../app/state/facts/save-edits';
+import { saveStampedFacts } from '../../app/state/facts/save-edits';
 import {
   selectFacts,
   selectHasCorruptionNotice,
@@ -118,7 +118,7 @@ describe('after a crash at any write', () => {
     crashAtEveryWrite({
       operate: (phone) =>
         phone.dispatch(
-          saveImportedFacts(
+          saveStampedFacts(
             PAST_DATES.map((date) => ({ ...buildFlowEdit(date), stamp: 1, importId: 'a' })),
           ),
         ),

@@ -1,10 +1,10 @@
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES, MIN_PASSWORD_LENGTH } from '../../../core/api/limits';
 import type { TextFieldProps } from '../../ui/TextField';
 
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+const NO_AUTOCORRECTION = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export const EMAIL_FIELD = {
-  ...VERBATIM,
+  ...NO_AUTOCORRECTION,
   label: 'Email',
   inputMode: 'email',
   autoComplete: 'email',
@@ -12,7 +12,7 @@ export const EMAIL_FIELD = {
 } satisfies TextFieldProps;
 
 export const CURRENT_PASSWORD_FIELD = {
-  ...VERBATIM,
+  ...NO_AUTOCORRECTION,
   label: 'Password',
   secureTextEntry: true,
   autoComplete: 'current-password',

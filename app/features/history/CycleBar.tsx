@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { getCycleDay } from '../../../core/cycles/cycle-spans';
-import { listBeads, type BeadKind } from '../../../core/report/cycle-beads';
+import { listDayPhases, type DayPhase } from '../../../core/report/cycle-bar';
 import type { CycleSummary } from '../../../core/report/cycle-summary';
 import { DropMark, OvulationMark } from '../../ui/chart/marks';
 import type { ColorName } from '../../ui/theme';
@@ -15,7 +15,7 @@ const BEAD_CENTER_Y = 25;
 const BEAD_WIDTH_RATIO = 0.7;
 
 /** Each kind has its own height, so that colour is not needed to tell them apart. */
-export const BEAD_STYLES: Record<BeadKind, { color: ColorName; height: number; opacity?: number }> =
+export const BEAD_STYLES: Record<DayPhase, { color: ColorName; height: number; opacity?: number }> =
   {
     period: { color: 'period', height: 16 },
     fertile: { color: 'fertile', height: 14 },
@@ -33,8 +33,8 @@ interface CycleBarProps {
 export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const beads = listBeads(cycle);
-  const dayWidth = width / Math.max(scaleDayCount, beads.length);
+  const dayPhases = listDayPhases(cycle);
+  const dayWidth = width / Math.max(scaleDayCount, dayPhases.length);
   const beadWidth = dayWidth * BEAD_WIDTH_RATIO;
   const getMarkX = (cycleDay: number) =>
     Math.max((cycleDay - 1) * dayWidth + beadWidth / 2, MARK_RADIUS);
@@ -47,7 +47,7 @@ export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
     >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          {beads.map((kind, index) => {
+          {dayPhases.map((kind, index) => {
             const { color, height, opacity } = BEAD_STYLES[kind];
             return (
               <Rect

@@ -7,7 +7,7 @@ import { BEAD_STYLES } from './CycleBar';
 const CENTER = { x: SWATCH_SIZE / 2, y: SWATCH_SIZE / 2 };
 const BEAD_WIDTH = 6;
 
-function Bead({ kind }: { kind: 'fertile' | 'peak' }) {
+function BeadShape({ kind }: { kind: 'fertile' | 'peak' }) {
   const colors = useColors();
   const height = (BEAD_STYLES[kind].height / BEAD_STYLES.peak.height) * SWATCH_SIZE;
   return (
@@ -28,9 +28,9 @@ function createEntry(label: string, shape: ReactNode): LegendEntry {
 
 const ENTRIES = [
   createEntry('Period', <DropMark {...CENTER} />),
-  createEntry('Fertile', <Bead kind="fertile" />),
+  createEntry('Fertile', <BeadShape kind="fertile" />),
   createEntry('Ovulation estimate', <OvulationMark {...CENTER} isConfirmed />),
-  createEntry('Peak', <Bead kind="peak" />),
+  createEntry('Peak', <BeadShape kind="peak" />),
 ];
 
 export function CycleBarLegend() {

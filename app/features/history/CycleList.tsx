@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { CycleSpan } from '../../../core/cycles/cycle';
 import { isClosedCycle, listRecentCycles } from '../../../core/cycles/cycle-length';
 import { listCycleSpans } from '../../../core/cycles/cycle-spans';
-import { getScaleDayCount } from '../../../core/report/cycle-beads';
+import { getScaleDayCount } from '../../../core/report/cycle-bar';
 import { summarizeCycle } from '../../../core/report/cycle-summary';
 import { deriveTrackingState } from '../../../core/status/daily-status';
 import { useFacts, useToday } from '../../state/hooks';

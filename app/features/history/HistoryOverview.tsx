@@ -13,7 +13,6 @@ import { Text } from '../../ui/Text';
 import { FigureTiles } from '../../ui/tiles';
 import { CycleBarLegend } from './CycleBarLegend';
 
-/** Everything above the list of cycles. */
 export function HistoryOverview() {
   const navigation = useNavigation();
   const facts = useFacts();

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { IsAppLockedContext } from '../../ui/app-lock-context';
 import { Button } from '../../ui/Button';
-import { CoveredContext } from '../../ui/covered-context';
 import { SplashScreen } from '../../ui/SplashScreen';
 import { Text } from '../../ui/Text';
 import { useAppLock } from './use-app-lock';
@@ -28,7 +28,7 @@ export function AppLock({ children }: { children: ReactNode }) {
   }, [isLocked]);
 
   return (
-    <CoveredContext value={isLocked}>
+    <IsAppLockedContext value={isLocked}>
       <View
         aria-hidden={isLocked}
         collapsable={false}
@@ -46,7 +46,7 @@ export function AppLock({ children }: { children: ReactNode }) {
           </SplashScreen>
         </View>
       )}
-    </CoveredContext>
+    </IsAppLockedContext>
   );
 }
 

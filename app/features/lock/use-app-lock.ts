@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../../ports/subscription';
 import { useAppSelector } from '../../state/hooks';
 import { selectPhase, selectPreferences } from '../../state/selectors';
 
-/** `prompt_due` is locked too: the system prompt opens by itself once the app is in front. */
+/** `prompt_due` is locked too: the system prompt opens once the app is in the foreground. */
 type LockState = 'prompt_due' | 'locked' | 'unlocked';
 
 function subscribeToAppState(listener: () => void): Unsubscribe {
@@ -26,7 +26,7 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   const [lockState, setLockState] = useState<LockState>('prompt_due');
   const isPromptOpen = useRef(false);
 
-  // Whoever signs in or turns the lock on has just proved who she is.
+  // Signing in and turning the lock on both authenticate her, so neither needs a second prompt.
   const isSettingKnown = phase !== 'starting' && phase !== 'storage_error';
   if (isSettingKnown && !isAppLockOn && lockState !== 'unlocked') setLockState('unlocked');
 
@@ -35,7 +35,7 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
     isPromptOpen.current = true;
     setLockState('locked');
     try {
-      // Removing the phone's passcode takes that passcode, and must not lock her out for good.
+      // Without a passcode no prompt can succeed, and removing the passcode required entering it.
       const isAuthenticated =
         !(await deviceAuthenticator.isAvailable()) ||
         (await deviceAuthenticator.authenticate('Unlock Morrow'));

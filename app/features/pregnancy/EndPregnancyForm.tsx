@@ -29,7 +29,7 @@ interface EndPregnancyFormProps {
   onDelete: () => void;
 }
 
-/** Every answer has a default, so that one tap is enough on a day when questions are too much. */
+/** Every answer has a default, so that she can finish with one tap. */
 export function EndPregnancyForm({
   pregnancy,
   initialGoal,

@@ -22,7 +22,7 @@ export function StartPregnancyScreen({ navigation }: MainScreenProps<'StartPregn
   const saveEdits = useSaveEdits();
   const [dating, setDating] = useState(() => suggestDating(facts, today));
   const [isConfirmingResume, setIsConfirmingResume] = useState(false);
-  const overlapping =
+  const overlappingPregnancy =
     dating && findOverlappingPregnancy(facts, resolveDating(dating).lastPeriodDay);
 
   function saveAndOpenToday(edits: FactEdit[]) {
@@ -31,7 +31,7 @@ export function StartPregnancyScreen({ navigation }: MainScreenProps<'StartPregn
   }
 
   function startPregnancy() {
-    if (overlapping) setIsConfirmingResume(true);
+    if (overlappingPregnancy) setIsConfirmingResume(true);
     else if (dating) saveAndOpenToday(createStartPregnancyEdits(dating));
   }
 
@@ -43,13 +43,13 @@ export function StartPregnancyScreen({ navigation }: MainScreenProps<'StartPregn
     >
       <PregnancyDateFields value={dating} onChange={setDating} />
       {dating && <DatingPreview dating={dating} />}
-      {isConfirmingResume && overlapping && (
+      {isConfirmingResume && overlappingPregnancy && (
         <ConfirmSheet
           title="Is this the same pregnancy?"
-          body={`These dates overlap one that you marked as ended on ${formatDay(overlapping.endDay, 'withYear')}. If this is a new pregnancy and you had no period in between, enter your best guess at a due date for now.`}
+          body={`These dates overlap one that you marked as ended on ${formatDay(overlappingPregnancy.endDay, 'withYear')}. If this is a new pregnancy and you had no period in between, enter your best guess at a due date for now.`}
           confirm={{
             label: 'Continue that pregnancy',
-            onPress: () => saveAndOpenToday(createResumePregnancyEdits(overlapping)),
+            onPress: () => saveAndOpenToday(createResumePregnancyEdits(overlappingPregnancy)),
           }}
           cancelLabel="Change the date"
           onCancel={() => setIsConfirmingResume(false)}

@@ -19,19 +19,19 @@ interface ConfidenceCardProps {
 
 function ProbabilityBars({ forecast: { range, probabilities }, cycleStart }: ConfidenceCardProps) {
   const colors = useColors();
-  const shown = { first: range.first - MARGIN_DAYS, last: range.last + MARGIN_DAYS };
+  const visibleDays = { first: range.first - MARGIN_DAYS, last: range.last + MARGIN_DAYS };
   const maxProbability = Math.max(...probabilities, Number.EPSILON);
   return (
     <Stack aria-hidden gap="xs">
       <Row gap="xxs" align="flex-end" style={styles.chart}>
-        {listDays(shown).map((day) => {
+        {listDays(visibleDays).map((day) => {
           const height = (CHART_HEIGHT * (probabilities[day - cycleStart] ?? 0)) / maxProbability;
           const backgroundColor = isInRange(day, range) ? colors.accent : colors.border;
           return <View key={day} style={[styles.bar, { height, backgroundColor }]} />;
         })}
       </Row>
       <Row justify="space-between">
-        {[shown.first, shown.last].map((day) => (
+        {[visibleDays.first, visibleDays.last].map((day) => (
           <Text key={day} variant="caption" color="textMuted">
             {formatDay(day)}
           </Text>

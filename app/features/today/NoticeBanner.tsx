@@ -7,7 +7,7 @@ import { Banner } from '../../ui/Banner';
 import type { ButtonProps } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 
-/** Shows only the most pressing notice, to keep Today simple. */
+/** Shows only the highest-priority notice, to keep Today simple. */
 export function NoticeBanner() {
   const navigation = useNavigation();
   const saveEdits = useSaveEdits();

@@ -11,7 +11,6 @@ import { ListSection } from '../../ui/list';
 import { SecondaryText, Text } from '../../ui/Text';
 import { WeekRing } from './WeekRing';
 
-/** Takes the place of the cycle ring on Today. */
 export function PregnancyHero({ pregnancy }: { pregnancy: PregnancyProgress }) {
   return (
     <Stack gap="xl">

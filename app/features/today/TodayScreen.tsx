@@ -67,7 +67,7 @@ export function TodayScreen() {
 
   const status = deriveDailyStatus(facts, today);
   const hasNights = findFirstNightDay(facts) !== null;
-  const canUseHistory = status.mode === 'cycle' && listCycleSpans(facts).length === 1;
+  const offersImport = status.mode === 'cycle' && listCycleSpans(facts).length === 1;
   const syncText =
     lastSyncAt === null
       ? 'Not synced yet'
@@ -99,7 +99,7 @@ export function TodayScreen() {
       <NoticeBanner />
       {hasNights && <LastNight summary={status.lastNight} />}
       {status.mode === 'cycle' && <ComingUp outlook={status.outlook} />}
-      {canUseHistory && (
+      {offersImport && (
         <ListSection>
           <ListRow
             icon={Import}

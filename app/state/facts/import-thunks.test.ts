@@ -138,7 +138,7 @@ describe('a backup in a newly onboarded account', () => {
     expect(readValues()).toMatchObject(RESTORED_VALUES);
   });
 
-  test('it reaches her other phone whole', async () => {
+  test('it syncs completely to her other phone', async () => {
     const secondPhone = await openSecondPhone();
     phone.dispatch(saveImport(BACKUP, true));
     await phone.sync();

@@ -2,18 +2,18 @@ import { createImportFacts, createUndoFacts } from '../../../core/import/batches
 import type { ImportContents } from '../../../core/import/collector';
 import { planImport } from '../../../core/import/plan-import';
 import type { AppThunk } from '../app-thunk';
-import { saveImportedFacts } from './save-edits';
+import { saveStampedFacts } from './save-edits';
 
 /** Plans again from the current facts, so a double tap or a sync since the preview is harmless. */
 export function saveImport(contents: ImportContents, restoresSettings = false): AppThunk<boolean> {
   return (dispatch, getState, { ports }) => {
     const { facts } = getState();
     const plan = planImport(facts, contents, restoresSettings);
-    return dispatch(saveImportedFacts(createImportFacts(facts, plan, ports.clock.now())));
+    return dispatch(saveStampedFacts(createImportFacts(facts, plan, ports.clock.now())));
   };
 }
 
 export function undoImport(importId: string): AppThunk<boolean> {
   return (dispatch, getState) =>
-    dispatch(saveImportedFacts(createUndoFacts(getState().facts, importId)));
+    dispatch(saveStampedFacts(createUndoFacts(getState().facts, importId)));
 }

@@ -3,7 +3,7 @@ import { buildFlowEdit, buildNightEdit } from '../../../test/support/fact-builde
 import { createLocalTestBackend } from '../../../test/support/local-test-backend';
 import { TEST_NOW } from '../../../test/support/test-phone';
 import { selectFacts, selectSaveFailure, selectUnsentCount } from '../selectors';
-import { saveImportedFacts } from './save-edits';
+import { saveStampedFacts } from './save-edits';
 
 let phone;
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 const importFact = (edit) =>
-  phone.dispatch(saveImportedFacts([{ ...edit, stamp: 1, importId: 'a' }]));
+  phone.dispatch(saveStampedFacts([{ ...edit, stamp: 1, importId: 'a' }]));
 
 test('an edit and its unsent mark survive a restart', async () => {
   phone.save(buildFlowEdit('2026-05-10', 'heavy'));
@@ -74,7 +74,7 @@ test('an imported fact does not replace her own entry', () => {
 
 test('two imported readings of one night are merged', () => {
   const readings = [7.5, 3].map((validHours) => buildNightEdit('2026-05-10', { validHours }));
-  phone.dispatch(saveImportedFacts(readings.map((edit) => ({ ...edit, stamp: 0, importId: 'a' }))));
+  phone.dispatch(saveStampedFacts(readings.map((edit) => ({ ...edit, stamp: 0, importId: 'a' }))));
   expect(phone.getValue('night', '2026-05-10/BR-00A1').validHours).toBe(7.5);
 });
 

@@ -23,12 +23,12 @@ export function saveEdits(edits: readonly FactEdit[]): AppThunk<boolean> {
       const stored = getFact(facts, edit.kind, edit.id);
       return isRedundantEdit(edit, stored) ? [] : [stampEdit(edit, stored, serverNow)];
     });
-    return dispatch(saveImportedFacts(versions));
+    return dispatch(saveStampedFacts(versions));
   };
 }
 
 /** As `saveEdits`, for facts that are already stamped. A fact that loses the merge is skipped. */
-export function saveImportedFacts(versions: readonly Fact[]): AppThunk<boolean> {
+export function saveStampedFacts(versions: readonly Fact[]): AppThunk<boolean> {
   return (dispatch) => {
     const failure = dispatch(validateAndStoreFacts(versions));
     if (failure) dispatch(saveFailed(failure));

@@ -12,7 +12,7 @@ const versionSchema = z.object({ formatVersion: z.int() });
 
 const metadataSchema = versionSchema.extend({
   cursor: z.string().nullable(),
-  /** False until a pull reaches its last page, and again after corruption takes the profile. */
+  /** False until a pull reaches its last page, and again if the stored profile is corrupt. */
   isRestored: z.boolean(),
   /** The server's clock minus the phone's. */
   clockOffsetMs: z.number(),
@@ -91,7 +91,7 @@ export function loadAccountStore(store: KeyValueStore, isNew: boolean): AccountS
   return { entries, metadata: resetMetadata, preferences };
 }
 
-/** Throws for a store of another format version, which must not be "repaired". */
+/** Throws for a store of another format version, so that it is not reset as corrupt. */
 function readMetadata(store: KeyValueStore): SyncMetadata | undefined {
   const value = readJson(store, METADATA_KEY);
   const formatVersion = versionSchema.safeParse(value).data?.formatVersion ?? FORMAT_VERSION;

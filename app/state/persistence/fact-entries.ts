@@ -14,11 +14,11 @@ const JOURNAL_KEY = 'journal';
 /** Reads every entry, including those that are committed to the journal but not yet applied. */
 export function readFactEntries(store: KeyValueStore) {
   const journal = readJournal(store);
-  const journalledKeys = new Set(journal?.map(({ fact }) => getEntryKey(fact)));
+  const journalKeys = new Set(journal?.map(({ fact }) => getEntryKey(fact)));
   const entries = journal ?? [];
   const corruptKeys = journal === null ? [JOURNAL_KEY] : [];
   for (const key of store.listKeys()) {
-    if (!key.startsWith(ENTRY_KEY_PREFIX) || journalledKeys.has(key)) continue;
+    if (!key.startsWith(ENTRY_KEY_PREFIX) || journalKeys.has(key)) continue;
     const entry = readJson(store, key);
     if (isEntryForKey(entry, key)) entries.push(entry);
     else corruptKeys.push(key);

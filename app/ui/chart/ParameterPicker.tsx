@@ -4,7 +4,7 @@ import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
 import { Chip } from '../Chip';
 import { SCREEN_MARGIN, SPACE } from '../theme';
 
-/** Those that she follows most come first. */
+/** The parameters that Today shows come first. */
 const PICKER_ORDER: ParameterId[] = [
   'temperature',
   'pulse',

@@ -9,7 +9,7 @@ import type { ChartView } from './chart-view';
 /** One x, with the value of each series under that series' key. */
 type Row = Record<string, number | null>;
 
-/** In multiples of the font size. It is fixed so that the plot keeps its place between charts. */
+/** In multiples of the font size. It is fixed so that the plot does not shift between charts. */
 const Y_LABEL_WIDTH = 2.6;
 
 function buildRows(chart: ChartData): Row[] {

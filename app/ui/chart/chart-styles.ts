@@ -14,7 +14,7 @@ interface SeriesStyle extends LineStyle {
   zIndex: number;
 }
 
-/** Beyond this many points, single nights read as noise. */
+/** Beyond this many points, single nights are too dense to tell apart. */
 const MAX_SPARSE_POINT_COUNT = 60;
 
 type StylesByRole = Record<ChartSeries['role'], SeriesStyle>;
@@ -47,14 +47,14 @@ export const BAND_COLORS: Record<ChartBand['kind'], { fill: ColorName; edge: Col
   fertile: { fill: 'accentTint', edge: 'accent' },
 };
 
-function selectStyles({ xRange, series }: ChartData): StylesByRole {
+function getStylesByRole({ xRange, series }: ChartData): StylesByRole {
   if (getRangeLength(xRange) <= MAX_SPARSE_POINT_COUNT) return SPARSE_STYLES;
   return series.some(({ role }) => role === 'comparison') ? DENSE_OVERLAY_STYLES : DENSE_STYLES;
 }
 
 /** The second series of a role is dotted, so that colour is not needed to tell the two apart. */
 export function getSeriesStyle(chart: ChartData, series: ChartSeries): SeriesStyle {
-  const style = selectStyles(chart)[series.role];
+  const style = getStylesByRole(chart)[series.role];
   const firstOfRole = chart.series.find(({ role }) => role === series.role);
   return series === firstOfRole ? style : { ...style, ...DOTTED_LINE };
 }

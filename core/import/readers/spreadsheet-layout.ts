@@ -18,7 +18,7 @@ const COLUMN_PATTERNS = {
     /^(?:period|menstrual)?bleed(?:ing)?(?:level|amount|intensity|strength|type)?$/,
     /^(?:period(?:level|intensity|strength)|blutung|flux|fluxo|flujo|sangrado)$/,
   ],
-  /** Of whatever the column before it records. */
+  /** Qualifies the preceding column, which may be a symptom and not the period. */
   intensity: [/^(?:intensity|heaviness|starke)$/],
   period: [/^(?:(?:on)?period|menstruation|menses|periode|regles|regla)$/],
   note: [/^(?:notes?|comments?|remarks?|memo|notiz(?:en)?|bemerkung|notas)$/],
@@ -40,7 +40,7 @@ function listColumns(columns: string[], role: keyof typeof COLUMN_PATTERNS): str
   return COLUMN_PATTERNS[role].flatMap((pattern) => columns.filter((name) => pattern.test(name)));
 }
 
-/** "Start" and "End" could head any list of events, which a further column would reveal. */
+/** "Start" and "End" imply periods only if a column names them or no column is unknown. */
 function isPeriodList(columns: string[], hasEnd: boolean): boolean {
   const patterns = Object.values(COLUMN_PATTERNS).flat();
   const isKnown = (name: string) => name === '' || patterns.some((pattern) => pattern.test(name));
@@ -62,7 +62,7 @@ export function findLayout(columns: string[]): Layout | null {
   const notes = listColumns(columns, 'note');
 
   if (date && (flow || period)) {
-    // Beside a date, "Start" and "End" belong together, as the times of something else.
+    // With a date column, a "Start" and "End" pair holds times of day and not a period.
     return { rowType: 'day', date, end: start ? undefined : end, flow, period, notes };
   }
   if (!start || !isPeriodList(columns, end !== undefined)) return null;

@@ -58,7 +58,7 @@ export const FLOW_WORDS = createVocabulary(
   .set('🩸', ASSUMED_FLOW)
   .set(normalizeName(ASSUMED_FLOW_LABEL), ASSUMED_FLOW);
 
-/** Optional columns, including those of our own CSV report. The word "yes" stands for any mark. */
+/** Optional columns, including those of our own CSV report. The key "yes" matches any true value. */
 export const LOG_COLUMNS = [
   { names: ['spotting'], words: new Map([['yes', createFlow('spotting')]]) },
   { names: ['ovulationtest', 'opk', 'lhtest'], words: createTestVocabulary('ovulationTest') },

@@ -71,7 +71,7 @@ function skipQuotedRows(datedTable: DatedTable, { cells }: TableRow): void {
   }
 }
 
-/** A zero is not one, because it may be a level on a scale. */
+/** Excludes "0", which may be a level on a scale. */
 function isUnsetFlag(text: string): boolean {
   return text !== '0' && parseBoolean(text) === false;
 }

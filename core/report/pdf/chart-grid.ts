@@ -5,8 +5,8 @@ import type { TemperatureUnit } from '../../units/temperature';
 import { formatParameterTitle } from '../night-table';
 import { BASELINE_PAINT, drawChart, SERIES_PAINTS, type ChartPanel } from './chart';
 import { createBandEntry, createLineEntry, createOvulationEntry, type LegendEntry } from './marks';
-import type { PdfFlow } from './pdf-flow';
 import { CONTENT_WIDTH } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 
 const COLUMN_GAP = 18;
 
@@ -49,15 +49,15 @@ export function listNightlyLegendEntries(charts: ChartData[]): LegendEntry[] {
 }
 
 export function writeChartGrid(
-  flow: PdfFlow,
+  writer: PdfWriter,
   panels: ChartPanel[],
   { columnCount, height }: { columnCount: number; height: number },
 ): void {
   const width = (CONTENT_WIDTH - (columnCount - 1) * COLUMN_GAP) / columnCount;
   for (let start = 0; start < panels.length; start += columnCount) {
-    const row = flow.allocateBox(height);
+    const row = writer.allocateBox(height);
     panels.slice(start, start + columnCount).forEach((panel, index) => {
-      drawChart(flow.page, { ...row, x: row.x + index * (width + COLUMN_GAP), width }, panel);
+      drawChart(writer.page, { ...row, x: row.x + index * (width + COLUMN_GAP), width }, panel);
     });
   }
 }

@@ -85,7 +85,7 @@ test('a confirmed start has neither a length nor an intensity', async () => {
   expect(text).not.toContain('Medium');
 });
 
-test('by default, notes and sex leave no trace', async () => {
+test('by default, notes and sex are omitted', async () => {
   const privateEdits = [
     buildNoteEdit('2026-03-12', 'Private'),
     { kind: 'sex', id: '2026-03-13', value: 'unprotected' },

@@ -16,8 +16,8 @@ import { createParameterPanel, listNightlyLegendEntries, writeChartGrid } from '
 import { CYCLE_DAY_COLUMN, writeLogSection } from './log-section';
 import { writeLegend } from './marks';
 import { MEASUREMENT_NOTE, OVULATION_NOTE } from './method-notes';
-import type { PdfFlow } from './pdf-flow';
 import { TEXT_STYLES } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 import { createReportPdf, type PdfContext } from './report-document';
 import { writeTable, type TableColumn } from './table';
 
@@ -44,21 +44,21 @@ function createPanel(
   };
 }
 
-function writeCharts(flow: PdfFlow, context: PdfContext, cycle: CycleSummary): void {
+function writeCharts(writer: PdfWriter, context: PdfContext, cycle: CycleSummary): void {
   const panels = CHARTED_PARAMETERS.map((parameter) =>
     createPanel(context, cycle, parameter),
   ).filter(({ chart }) => hasEnoughValues(chart));
-  flow.writeHeading('Through the cycle');
+  writer.writeHeading('Through the cycle');
   if (panels.length === 0) {
-    flow.writeParagraph('Too few nights were recorded for a chart.', TEXT_STYLES.body);
+    writer.writeParagraph('Too few nights were recorded for a chart.', TEXT_STYLES.body);
     return;
   }
-  writeLegend(flow, listNightlyLegendEntries(panels.map(({ chart }) => chart)));
-  writeChartGrid(flow, panels.slice(0, 1), { columnCount: 1, height: 205 });
-  writeChartGrid(flow, panels.slice(1), { columnCount: 2, height: 132 });
+  writeLegend(writer, listNightlyLegendEntries(panels.map(({ chart }) => chart)));
+  writeChartGrid(writer, panels.slice(0, 1), { columnCount: 1, height: 205 });
+  writeChartGrid(writer, panels.slice(1), { columnCount: 2, height: 132 });
 }
 
-function writeNightTable(flow: PdfFlow, { facts }: PdfContext, cycle: CycleSummary): void {
+function writeNightTable(writer: PdfWriter, { facts }: PdfContext, cycle: CycleSummary): void {
   const summaries = listNightSummaries(facts, cycle.days);
   if (summaries.length === 0) return;
   const columns: TableColumn<NightSummary>[] = [
@@ -75,12 +75,12 @@ function writeNightTable(flow: PdfFlow, { facts }: PdfContext, cycle: CycleSumma
       formatCell: ({ night }) => describeUncountedNight(night) ?? '',
     },
   ];
-  flow.writeHeading('Night by night');
-  flow.writeParagraph(
+  writer.writeHeading('Night by night');
+  writer.writeParagraph(
     'A night is dated by the morning on which it ended. Deviation is from the baseline known that morning.',
     TEXT_STYLES.caption,
   );
-  writeTable(flow, columns, summaries, ({ night }) => !isUsableNight(night));
+  writeTable(writer, columns, summaries, ({ night }) => !isUsableNight(night));
 }
 
 export function createCyclePdf(context: PdfContext, cycle: CycleSummary): Promise<Uint8Array> {
@@ -90,10 +90,10 @@ export function createCyclePdf(context: PdfContext, cycle: CycleSummary): Promis
     figures: listCycleFigures(context.facts, cycle),
     remark: describeIntermenstrualBleeding(context.facts, [cycle]),
   };
-  return createReportPdf(context, header, (flow) => {
-    writeCharts(flow, context, cycle);
-    flow.writeParagraph(`${OVULATION_NOTE} ${MEASUREMENT_NOTE}`, TEXT_STYLES.caption);
-    writeNightTable(flow, context, cycle);
-    writeLogSection(flow, context, [cycle.days], CYCLE_DAY_COLUMN);
+  return createReportPdf(context, header, (writer) => {
+    writeCharts(writer, context, cycle);
+    writer.writeParagraph(`${OVULATION_NOTE} ${MEASUREMENT_NOTE}`, TEXT_STYLES.caption);
+    writeNightTable(writer, context, cycle);
+    writeLogSection(writer, context, [cycle.days], CYCLE_DAY_COLUMN);
   });
 }

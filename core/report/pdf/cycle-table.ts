@@ -3,15 +3,15 @@ import { isClosedCycle, isCountedCycle, MAX_COUNTED_CYCLE_LENGTH } from '../../c
 import { getCycleDay } from '../../cycles/cycle-spans';
 import { formatDay } from '../../format/dates';
 import { formatCount } from '../../format/text';
-import { getScaleDayCount } from '../cycle-beads';
+import { getScaleDayCount } from '../cycle-bar';
 import { formatConfirmation, formatPeriodLength } from '../cycle-figures';
 import type { CycleSummary } from '../cycle-summary';
 import { MISSING_VALUE } from '../figure';
 import { listAnnotationEntries } from './chart-grid';
 import { drawAnnotations, MARK_ROW_HEIGHT, writeLegend } from './marks';
-import type { PdfFlow } from './pdf-flow';
 import type { Box, PdfPage } from './pdf-page';
 import { COLORS, TEXT_STYLES } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 import { writeTable, type TableColumn } from './table';
 
 const LEGEND_GAP = 6;
@@ -43,7 +43,7 @@ function formatOvulation(cycle: CycleSummary): string {
   return `Day ${getCycleDay(cycle, ovulation.day)}, ${status.toLowerCase()}`;
 }
 
-export function writeCycleTable(flow: PdfFlow, cycles: CycleSummary[]): void {
+export function writeCycleTable(writer: PdfWriter, cycles: CycleSummary[]): void {
   const scaleDayCount = getScaleDayCount(cycles.filter(isClosedCycle));
   const isUncounted = (cycle: CycleSummary) => !isCountedCycle(cycle);
   const columns: TableColumn<CycleSummary>[] = [
@@ -79,15 +79,15 @@ export function writeCycleTable(flow: PdfFlow, cycles: CycleSummary[]): void {
       drawCell: (page, box, cycle) => drawCycleBar(page, box, cycle, scaleDayCount),
     },
   ];
-  flow.writeHeading('Cycle by cycle');
-  writeTable(flow, columns, cycles, isUncounted);
-  flow.addGap(LEGEND_GAP);
+  writer.writeHeading('Cycle by cycle');
+  writeTable(writer, columns, cycles, isUncounted);
+  writer.addGap(LEGEND_GAP);
   writeLegend(
-    flow,
+    writer,
     listAnnotationEntries(cycles.map((cycle) => getAnnotations(cycle, scaleDayCount))),
   );
   if (cycles.some(isUncounted)) {
-    flow.writeParagraph(
+    writer.writeParagraph(
       `* Not in the figures above: marked as not typical, or longer than ${MAX_COUNTED_CYCLE_LENGTH} days.`,
       TEXT_STYLES.caption,
     );

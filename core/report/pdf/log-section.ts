@@ -2,8 +2,8 @@ import { formatDay } from '../../format/dates';
 import { listDays, type Day, type DayRange } from '../../time/day';
 import { listLogEntries, LOG_FIELD_LABELS, type LogEntry } from '../report-log';
 import { MISSING_GLYPH_MARK } from './embedded-font';
-import type { PdfFlow } from './pdf-flow';
 import { TEXT_STYLES } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 import type { PdfContext } from './report-document';
 import { writeTable } from './table';
 
@@ -34,7 +34,7 @@ function formatEntries(entries: LogEntry[]): string {
 
 /** Writes nothing when she logged nothing in `ranges`. */
 export function writeLogSection(
-  flow: PdfFlow,
+  writer: PdfWriter,
   { facts, options }: PdfContext,
   ranges: DayRange[],
   { label, formatPosition }: PositionColumn,
@@ -50,12 +50,14 @@ export function writeLogSection(
     .filter(({ text }) => text !== '');
   if (rows.length === 0) return;
 
-  flow.writeHeading('Self-reported log');
-  if (rows.some(({ text }) => flow.fonts.text.toPrintableText(text).includes(MISSING_GLYPH_MARK))) {
-    flow.writeParagraph(MISSING_GLYPH_NOTE, TEXT_STYLES.caption);
+  writer.writeHeading('Self-reported log');
+  if (
+    rows.some(({ text }) => writer.fonts.text.toPrintableText(text).includes(MISSING_GLYPH_MARK))
+  ) {
+    writer.writeParagraph(MISSING_GLYPH_NOTE, TEXT_STYLES.caption);
   }
   writeTable(
-    flow,
+    writer,
     [
       { label: 'Date', width: 56, formatCell: ({ day }) => formatDay(day, 'withYear') },
       { label, width: 52, formatCell: ({ day, range }) => formatPosition(day, range) },

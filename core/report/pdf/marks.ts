@@ -1,7 +1,7 @@
 import type { ChartBand, ChartData } from '../../charts/chart-data';
-import type { PdfFlow } from './pdf-flow';
 import type { Paint, PdfPage, Point } from './pdf-page';
 import { COLORS, TEXT_STYLES } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 
 export const MARK_ROW_HEIGHT = 11;
 const SWATCH = { width: 12, height: 9 };
@@ -74,14 +74,14 @@ export function createOvulationEntry(isConfirmed: boolean): LegendEntry {
   };
 }
 
-export function writeLegend(flow: PdfFlow, entries: LegendEntry[]): void {
+export function writeLegend(writer: PdfWriter, entries: LegendEntry[]): void {
   const style = TEXT_STYLES.caption;
-  const box = flow.allocateBox(LEGEND_HEIGHT);
+  const box = writer.allocateBox(LEGEND_HEIGHT);
   let { x } = box;
   for (const { label, drawSwatch } of entries) {
-    drawSwatch(flow.page, { x: x + SWATCH.width / 2, y: box.y + style.lineHeight / 2 });
+    drawSwatch(writer.page, { x: x + SWATCH.width / 2, y: box.y + style.lineHeight / 2 });
     x += SWATCH.width + LABEL_GAP;
-    flow.page.drawText(label, { x, y: box.y }, style);
-    x += flow.fonts[style.font].measureText(label, style.size) + ENTRY_GAP;
+    writer.page.drawText(label, { x, y: box.y }, style);
+    x += writer.fonts[style.font].measureText(label, style.size) + ENTRY_GAP;
   }
 }

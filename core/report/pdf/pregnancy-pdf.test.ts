@@ -41,7 +41,7 @@ test('an ended pregnancy stops at its end date', async () => {
   expect(text).not.toContain('7w 0d');
 });
 
-test('by default, notes and sex leave no trace', async () => {
+test('by default, notes and sex are omitted', async () => {
   const { text } = await exportPdf([
     buildNoteEdit('2026-04-12', 'Private'),
     { kind: 'sex', id: '2026-04-13', value: 'unprotected' },

@@ -23,8 +23,8 @@ import { createParameterPanel, writeChartGrid } from './chart-grid';
 import { writeLogSection } from './log-section';
 import { createLineEntry, writeLegend } from './marks';
 import { MEASUREMENT_NOTE } from './method-notes';
-import type { PdfFlow } from './pdf-flow';
 import { TEXT_STYLES } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 import { createReportPdf, type PdfContext } from './report-document';
 import { writeTable, type TableColumn } from './table';
 
@@ -48,7 +48,7 @@ function formatGestation(pregnancy: Pregnancy, day: Day): string {
   return formatGestationalAge(getPregnancyProgress(pregnancy, day).gestationalAge);
 }
 
-function writeCharts(flow: PdfFlow, charts: WeeklyChart[], unit: TemperatureUnit): void {
+function writeCharts(writer: PdfWriter, charts: WeeklyChart[], unit: TemperatureUnit): void {
   const panels = charts
     .filter(({ chart }) => hasEnoughValues(chart))
     .map(({ parameter, chart }) => ({
@@ -58,17 +58,17 @@ function writeCharts(flow: PdfFlow, charts: WeeklyChart[], unit: TemperatureUnit
           ? undefined
           : `Before: ${formatParameterNumber(parameter, chart.baseline)}`,
     }));
-  flow.writeHeading('Through the pregnancy');
+  writer.writeHeading('Through the pregnancy');
   if (panels.length === 0) {
-    flow.writeParagraph('Too few weeks were recorded for a chart.', TEXT_STYLES.body);
+    writer.writeParagraph('Too few weeks were recorded for a chart.', TEXT_STYLES.body);
     return;
   }
   const entries = [createLineEntry('Weekly mean', SERIES_PAINTS.primary)];
   if (panels.some(({ chart }) => chart.baseline !== null)) {
     entries.push(createLineEntry('Mean of the four weeks before pregnancy', BASELINE_PAINT));
   }
-  writeLegend(flow, entries);
-  writeChartGrid(flow, panels, { columnCount: 2, height: 175 });
+  writeLegend(writer, entries);
+  writeChartGrid(writer, panels, { columnCount: 2, height: 175 });
 }
 
 function listWeekColumns(
@@ -108,16 +108,16 @@ export function createPregnancyPdf(context: PdfContext, pregnancy: Pregnancy): P
     figures: listPregnancyFigures(facts, pregnancy, today),
     remark: describePregnancyBleeding(facts, pregnancy, days.last),
   };
-  return createReportPdf(context, header, (flow) => {
-    writeCharts(flow, charts, unit);
-    flow.writeParagraph(`${DATING_NOTE} ${MEASUREMENT_NOTE}`, TEXT_STYLES.caption);
-    flow.writeHeading('Week by week');
+  return createReportPdf(context, header, (writer) => {
+    writeCharts(writer, charts, unit);
+    writer.writeParagraph(`${DATING_NOTE} ${MEASUREMENT_NOTE}`, TEXT_STYLES.caption);
+    writer.writeHeading('Week by week');
     writeTable(
-      flow,
+      writer,
       listWeekColumns(facts, pregnancy, charts, unit),
       listPregnancyWeeks(pregnancy, days.last),
     );
-    writeLogSection(flow, context, [days], {
+    writeLogSection(writer, context, [days], {
       label: 'Gestation',
       formatPosition: (day) => formatGestation(pregnancy, day),
     });

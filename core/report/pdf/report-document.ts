@@ -8,8 +8,8 @@ import { describeAge, describeLastPeriod } from '../clinician-summary';
 import type { Figure } from '../figure';
 import type { ReportOptions } from '../report-log';
 import { embedFont } from './embedded-font';
-import { PdfFlow } from './pdf-flow';
 import { COLORS, CONTENT_WIDTH, FONT_FILES, PAGE, TEXT_STYLES } from './pdf-style';
+import { PdfWriter } from './pdf-writer';
 
 const APP_NAME = 'Morrow';
 const SEPARATOR = '  ·  ';
@@ -34,29 +34,29 @@ interface ReportHeader {
 }
 
 function writeTitle(
-  flow: PdfFlow,
+  writer: PdfWriter,
   { facts, today }: PdfContext,
   { title, days }: ReportHeader,
 ): void {
-  const box = flow.allocateBox(TEXT_STYLES.title.lineHeight);
-  flow.page.drawText(title, box, TEXT_STYLES.title);
-  flow.page.drawText(APP_NAME, { x: box.x + box.width, y: box.y }, TEXT_STYLES.brand, 'right');
+  const box = writer.allocateBox(TEXT_STYLES.title.lineHeight);
+  writer.page.drawText(title, box, TEXT_STYLES.title);
+  writer.page.drawText(APP_NAME, { x: box.x + box.width, y: box.y }, TEXT_STYLES.brand, 'right');
   const details = [
     formatDayRange(days, 'withYear'),
     describeAge(facts, today),
     describeLastPeriod(facts),
   ];
-  flow.writeParagraph(
+  writer.writeParagraph(
     details.filter((detail) => detail !== null).join(SEPARATOR),
     TEXT_STYLES.body,
   );
 }
 
-function writeFigures(flow: PdfFlow, figures: Figure[]): void {
-  flow.addGap(PANEL_PADDING.y);
+function writeFigures(writer: PdfWriter, figures: Figure[]): void {
+  writer.addGap(PANEL_PADDING.y);
   const rowCount = Math.ceil(figures.length / FIGURE_COLUMN_COUNT);
-  const panel = flow.allocateBox(rowCount * FIGURE_ROW_HEIGHT + PANEL_PADDING.y);
-  flow.page.drawBox(panel, COLORS.panel);
+  const panel = writer.allocateBox(rowCount * FIGURE_ROW_HEIGHT + PANEL_PADDING.y);
+  writer.page.drawBox(panel, COLORS.panel);
   const { cell, figure, caption } = TEXT_STYLES;
   figures.forEach((content, index) => {
     const x =
@@ -65,13 +65,17 @@ function writeFigures(flow: PdfFlow, figures: Figure[]): void {
       ((index % FIGURE_COLUMN_COUNT) * panel.width) / FIGURE_COLUMN_COUNT;
     const y =
       panel.y + PANEL_PADDING.y + Math.floor(index / FIGURE_COLUMN_COUNT) * FIGURE_ROW_HEIGHT;
-    flow.page.drawText(content.label, { x, y }, cell);
-    flow.page.drawText(content.value, { x, y: y + cell.lineHeight }, figure);
-    flow.page.drawText(content.caption, { x, y: y + cell.lineHeight + figure.lineHeight }, caption);
+    writer.page.drawText(content.label, { x, y }, cell);
+    writer.page.drawText(content.value, { x, y: y + cell.lineHeight }, figure);
+    writer.page.drawText(
+      content.caption,
+      { x, y: y + cell.lineHeight + figure.lineHeight },
+      caption,
+    );
   });
 }
 
-function drawFooters({ pages }: PdfFlow, documentTitle: string, today: Day): void {
+function drawFooters({ pages }: PdfWriter, documentTitle: string, today: Day): void {
   const { caption, cell } = TEXT_STYLES;
   const x = PAGE.margin;
   const ruleY = PAGE.height - PAGE.margin - PAGE.footerHeight / 2;
@@ -98,7 +102,7 @@ function drawFooters({ pages }: PdfFlow, documentTitle: string, today: Day): voi
 export async function createReportPdf(
   context: PdfContext,
   header: ReportHeader,
-  writeBody: (flow: PdfFlow) => void,
+  writeBody: (writer: PdfWriter) => void,
 ): Promise<Uint8Array> {
   const documentTitle = `${header.title}, ${formatDayRange(header.days, 'withYear')}`;
   // With updateMetadata, pdf-lib would read the system clock.
@@ -109,17 +113,17 @@ export async function createReportPdf(
   document.setCreationDate(new Date(context.today * MS_PER_DAY));
   document.registerFontkit(fontkit);
 
-  const flow = new PdfFlow(document, {
+  const writer = new PdfWriter(document, {
     display: await embedFont(document, await context.readFont(FONT_FILES.display)),
     text: await embedFont(document, await context.readFont(FONT_FILES.text)),
   });
-  writeTitle(flow, context, header);
-  writeFigures(flow, header.figures);
+  writeTitle(writer, context, header);
+  writeFigures(writer, header.figures);
   if (header.remark !== null) {
-    flow.addGap(PANEL_PADDING.y / 2);
-    flow.writeParagraph(header.remark, TEXT_STYLES.body);
+    writer.addGap(PANEL_PADDING.y / 2);
+    writer.writeParagraph(header.remark, TEXT_STYLES.body);
   }
-  writeBody(flow);
-  drawFooters(flow, documentTitle, context.today);
+  writeBody(writer);
+  drawFooters(writer, documentTitle, context.today);
   return document.save();
 }

@@ -16,8 +16,8 @@ import { writeCycleTable } from './cycle-table';
 import { CYCLE_DAY_COLUMN, writeLogSection } from './log-section';
 import { createLineEntry, writeLegend } from './marks';
 import { MEASUREMENT_NOTE, OVULATION_NOTE } from './method-notes';
-import type { PdfFlow } from './pdf-flow';
 import { TEXT_STYLES } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 import { createReportPdf, type PdfContext } from './report-document';
 
 const STATISTICS_NOTE =
@@ -28,7 +28,11 @@ const METHOD_NOTE_HEIGHT = 44;
 const MAX_OVERLAY_HEIGHT = 280;
 const PANEL_HEIGHT = 115;
 
-function writeOverlay(flow: PdfFlow, { facts, today }: PdfContext, cycles: CycleSummary[]): void {
+function writeOverlay(
+  writer: PdfWriter,
+  { facts, today }: PdfContext,
+  cycles: CycleSummary[],
+): void {
   const latest = cycles.at(-1);
   if (!latest) return;
   const earlier = cycles.slice(0, -1);
@@ -41,8 +45,8 @@ function writeOverlay(flow: PdfFlow, { facts, today }: PdfContext, cycles: Cycle
     'Day',
   );
 
-  flow.writeHeading('Temperature, overlaid by cycle day');
-  writeLegend(flow, [
+  writer.writeHeading('Temperature, overlaid by cycle day');
+  writeLegend(writer, [
     createLineEntry(
       `${formatDayRange(latest.days, 'withYear')}, with its period and fertile window`,
       SERIES_PAINTS.primary,
@@ -51,11 +55,11 @@ function writeOverlay(flow: PdfFlow, { facts, today }: PdfContext, cycles: Cycle
       ? [createLineEntry(formatCount(earlier.length, 'earlier cycle'), SERIES_PAINTS.comparison)]
       : []),
   ]);
-  const height = Math.min(flow.getRemainingHeight() - METHOD_NOTE_HEIGHT, MAX_OVERLAY_HEIGHT);
-  writeChartGrid(flow, [panel], { columnCount: 1, height });
+  const height = Math.min(writer.getRemainingHeight() - METHOD_NOTE_HEIGHT, MAX_OVERLAY_HEIGHT);
+  writeChartGrid(writer, [panel], { columnCount: 1, height });
 }
 
-/** Gives every panel the same axes, so that the cycles can be compared by eye. */
+/** Gives every panel the same axes, so that the cycles can be compared. */
 function shareAxes(panels: ChartPanel[]): ChartPanel[] {
   const last = Math.max(...panels.map(({ chart }) => chart.xRange.last));
   const limits = panels.flatMap(({ yDomain }) => yDomain);
@@ -75,12 +79,12 @@ function createCyclePanel({ facts, today }: PdfContext, cycle: CycleSummary): Ch
   };
 }
 
-function writeCyclePanels(flow: PdfFlow, { facts }: PdfContext, panels: ChartPanel[]): void {
+function writeCyclePanels(writer: PdfWriter, { facts }: PdfContext, panels: ChartPanel[]): void {
   if (panels.length === 0) return;
   const title = formatParameterTitle('temperature', getSetting(facts, 'temperatureUnit'));
-  flow.writeHeading(`${title} in each cycle`, 2 * PANEL_HEIGHT);
-  writeLegend(flow, listNightlyLegendEntries(panels.map(({ chart }) => chart)));
-  writeChartGrid(flow, shareAxes(panels), { columnCount: 2, height: PANEL_HEIGHT });
+  writer.writeHeading(`${title} in each cycle`, 2 * PANEL_HEIGHT);
+  writeLegend(writer, listNightlyLegendEntries(panels.map(({ chart }) => chart)));
+  writeChartGrid(writer, shareAxes(panels), { columnCount: 2, height: PANEL_HEIGHT });
 }
 
 /** `spans` must be oldest first and not empty. */
@@ -95,28 +99,28 @@ export function createSummaryPdf(
     figures: listClinicalFigures(computeCycleStatistics(cycles)),
     remark: describeIntermenstrualBleeding(context.facts, cycles),
   };
-  const charted = cycles
+  const chartedCycles = cycles
     .filter(({ length }) => length <= MAX_COUNTED_CYCLE_LENGTH)
     .map((cycle) => ({ cycle, panel: createCyclePanel(context, cycle) }))
     .filter(({ panel }) => hasEnoughValues(panel.chart));
-  return createReportPdf(context, header, (flow) => {
-    writeCycleTable(flow, cycles);
+  return createReportPdf(context, header, (writer) => {
+    writeCycleTable(writer, cycles);
     writeOverlay(
-      flow,
+      writer,
       context,
-      charted.map(({ cycle }) => cycle),
+      chartedCycles.map(({ cycle }) => cycle),
     );
-    flow.writeParagraph(
+    writer.writeParagraph(
       `${STATISTICS_NOTE} ${OVULATION_NOTE} ${MEASUREMENT_NOTE}`,
       TEXT_STYLES.caption,
     );
     writeCyclePanels(
-      flow,
+      writer,
       context,
-      charted.map(({ panel }) => panel),
+      chartedCycles.map(({ panel }) => panel),
     );
     writeLogSection(
-      flow,
+      writer,
       context,
       cycles.map(({ days }) => days),
       CYCLE_DAY_COLUMN,

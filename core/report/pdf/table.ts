@@ -1,6 +1,6 @@
-import type { PdfFlow } from './pdf-flow';
 import type { Box, PdfPage } from './pdf-page';
 import { COLORS, CONTENT_WIDTH, PAGE, TEXT_STYLES, type TextStyle } from './pdf-style';
+import type { PdfWriter } from './pdf-writer';
 
 const CELL_PADDING_Y = 2.5;
 const COLUMN_GAP = 10;
@@ -21,14 +21,17 @@ export interface TableColumn<Row> {
 
 type PositionedColumn<Row> = TableColumn<Row> & { x: number; width: number };
 
-function measureHeading(flow: PdfFlow, { label, unit = '' }: TableColumn<never>): number {
+function measureHeading(writer: PdfWriter, { label, unit = '' }: TableColumn<never>): number {
   const { font, size } = TEXT_STYLES.caption;
-  return Math.max(...[label, unit].map((text) => flow.fonts[font].measureText(text, size)));
+  return Math.max(...[label, unit].map((text) => writer.fonts[font].measureText(text, size)));
 }
 
-function positionColumns<Row>(flow: PdfFlow, columns: TableColumn<Row>[]): PositionedColumn<Row>[] {
+function positionColumns<Row>(
+  writer: PdfWriter,
+  columns: TableColumn<Row>[],
+): PositionedColumn<Row>[] {
   const usedWidth = columns.reduce(
-    (sum, column) => sum + (column.width ?? measureHeading(flow, column)),
+    (sum, column) => sum + (column.width ?? measureHeading(writer, column)),
     0,
   );
   const flexibleCount = columns.filter(({ width }) => width === undefined).length;
@@ -36,7 +39,7 @@ function positionColumns<Row>(flow: PdfFlow, columns: TableColumn<Row>[]): Posit
   let right = PAGE.margin;
   return columns.map((column, index) => {
     const x = right + (column.isNumeric || index === 0 ? 0 : COLUMN_GAP);
-    right += column.width ?? measureHeading(flow, column) + extraWidth;
+    right += column.width ?? measureHeading(writer, column) + extraWidth;
     return { ...column, x, width: right - x };
   });
 }
@@ -59,41 +62,43 @@ function getRowHeight(lineCount: number, style: TextStyle): number {
   return lineCount * style.lineHeight + 2 * CELL_PADDING_Y;
 }
 
-function writeHeader<Row>(flow: PdfFlow, columns: PositionedColumn<Row>[]): void {
+function writeHeader<Row>(writer: PdfWriter, columns: PositionedColumn<Row>[]): void {
   const style = TEXT_STYLES.caption;
-  const box = flow.allocateBox(getRowHeight(columns.some(({ unit }) => unit) ? 2 : 1, style));
+  const box = writer.allocateBox(getRowHeight(columns.some(({ unit }) => unit) ? 2 : 1, style));
   for (const column of columns) {
-    drawLines(flow.page, column, box.y, [column.label, column.unit ?? ''], style);
+    drawLines(writer.page, column, box.y, [column.label, column.unit ?? ''], style);
   }
-  flow.page.drawRule({ x: box.x, y: box.y + box.height }, box.width, { stroke: COLORS.textMuted });
+  writer.page.drawRule({ x: box.x, y: box.y + box.height }, box.width, {
+    stroke: COLORS.textMuted,
+  });
 }
 
 /** The header repeats on each page. */
 export function writeTable<Row>(
-  flow: PdfFlow,
+  writer: PdfWriter,
   tableColumns: TableColumn<Row>[],
   rows: readonly Row[],
   isMuted: (row: Row) => boolean = () => false,
 ): void {
-  const columns = positionColumns(flow, tableColumns);
-  writeHeader(flow, columns);
+  const columns = positionColumns(writer, tableColumns);
+  writeHeader(writer, columns);
   for (const row of rows) {
     const style = isMuted(row) ? TEXT_STYLES.mutedCell : TEXT_STYLES.cell;
     const cells = columns.map((column) => ({
       column,
-      lines: flow.wrapText(column.formatCell?.(row) ?? '', column.width, style),
+      lines: writer.wrapText(column.formatCell?.(row) ?? '', column.width, style),
     }));
     const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
     for (let start = 0; start < lineCount; start += MAX_UNBROKEN_LINE_COUNT) {
       const end = Math.min(start + MAX_UNBROKEN_LINE_COUNT, lineCount);
       const height = getRowHeight(end - start, style);
-      if (flow.ensureSpace(height)) writeHeader(flow, columns);
-      const { x, y, width } = flow.allocateBox(height);
+      if (writer.ensureSpace(height)) writeHeader(writer, columns);
+      const { x, y, width } = writer.allocateBox(height);
       for (const { column, lines } of cells) {
-        drawLines(flow.page, column, y, lines.slice(start, end), style);
-        column.drawCell?.(flow.page, { x: column.x, y, width: column.width, height }, row);
+        drawLines(writer.page, column, y, lines.slice(start, end), style);
+        column.drawCell?.(writer.page, { x: column.x, y, width: column.width, height }, row);
       }
-      if (end === lineCount) flow.page.drawRule({ x, y: y + height }, width);
+      if (end === lineCount) writer.page.drawRule({ x, y: y + height }, width);
     }
   }
 }

@@ -8,7 +8,7 @@ const SECTION_GAP = 14;
 const MIN_SECTION_HEIGHT = 70;
 
 /** Allocates blocks from top to bottom, and adds pages as they fill. */
-export class PdfFlow {
+export class PdfWriter {
   readonly pages: PdfPage[];
   readonly fonts: Fonts;
   page: PdfPage;

@@ -9,10 +9,10 @@ import type { CycleSummary } from './cycle-summary';
 
 const MIN_SCALE_DAY_COUNT = 30;
 
-export type BeadKind = Phase['kind'] | 'other';
+export type DayPhase = Phase['kind'] | 'other';
 
-/** One bead a day. A pregnancy or a gap in logging is truncated to the longest countable cycle. */
-export function listBeads({ days, timeline }: CycleSummary): BeadKind[] {
+/** A pregnancy or a gap in logging is truncated to the longest countable cycle. */
+export function listDayPhases({ days, timeline }: CycleSummary): DayPhase[] {
   const last = Math.min(days.last, days.first + MAX_COUNTED_CYCLE_LENGTH - 1);
   return listDays({ ...days, last }).map((day) => findPhase(timeline.phases, day)?.kind ?? 'other');
 }
