@@ -34,6 +34,11 @@ test('a denied permission leaves reminders off and requests no push token', asyn
   expect(notifier.isRegistered).toBe(false);
 });
 
+test('a permission request that rejects counts as denied', async () => {
+  jest.spyOn(notifier, 'requestPermission').mockRejectedValue(new Error('E_INVALID_ACTIVITY'));
+  expect(await phone.dispatch(enableNotifications())).toBe(false);
+});
+
 describe('with reminders on', () => {
   beforeEach(async () => {
     await phone.dispatch(enableNotifications());

@@ -30,7 +30,7 @@ export function startNotifications(store: AppStore, { clock, notifier }: Ports):
   // A new phone restores `notificationsOn`, but the permission belongs to each phone.
   function requestRestoredPermission(): void {
     if (!getSetting(store.getState().facts, 'reminders').notificationsOn) return;
-    store.dispatch(enableNotifications()).catch(ignoreFailure);
+    void store.dispatch(enableNotifications());
   }
 
   function scheduleReminders(): void {
