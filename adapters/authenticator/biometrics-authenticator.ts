@@ -6,7 +6,12 @@ type BiometricsLibrary = Pick<typeof Biometrics, 'authenticateWithOptions' | 'is
 export function createBiometricsAuthenticator(biometrics: BiometricsLibrary): DeviceAuthenticator {
   return {
     // Not `available`, which is false on a phone that has a passcode and no enrolled biometrics.
-    isAvailable: async () => (await biometrics.isSensorAvailable()).isDeviceSecure,
+    // A failed check counts as available, because false would bypass the app lock.
+    isAvailable: () =>
+      biometrics.isSensorAvailable().then(
+        ({ isDeviceSecure }) => isDeviceSecure,
+        () => true,
+      ),
 
     // The library reports a failed prompt with either a result or a rejection.
     authenticate: (title) =>
