@@ -1,6 +1,6 @@
 import { buildAnnotations } from '../../charts/annotations';
 import { isClosedCycle, isCountedCycle, MAX_COUNTED_CYCLE_LENGTH } from '../../cycles/cycle-length';
-import { getCycleDay } from '../../cycles/cycle-spans';
+import { getCycleDay, MIN_CYCLE_LENGTH } from '../../cycles/cycle-spans';
 import { formatDay } from '../../format/dates';
 import { formatCount } from '../../format/text';
 import { getScaleDayCount } from '../cycle-bar';
@@ -88,7 +88,7 @@ export function writeCycleTable(writer: PdfWriter, cycles: CycleSummary[]): void
   );
   if (cycles.some(isUncounted)) {
     writer.writeParagraph(
-      `* Not in the figures above: marked as not typical, or longer than ${MAX_COUNTED_CYCLE_LENGTH} days.`,
+      `* Not in the figures above: marked as not typical, shorter than ${MIN_CYCLE_LENGTH} days or longer than ${MAX_COUNTED_CYCLE_LENGTH} days.`,
       TEXT_STYLES.caption,
     );
   }

@@ -55,6 +55,12 @@ test('a cycle that she left out is listed, marked and not counted', async () => 
   expect(text).toContain('27–28 in 2 cycles');
 });
 
+test('the footnote explains why a 7-day cycle is not counted', async () => {
+  const override = { kind: 'periodOverride', id: '2026-01-01', value: 'period' };
+  const { text } = await exportPdf([buildFlowEdit('2025-12-25'), override, ...CYCLE_EDITS]);
+  expect(text).toMatch(/25 Dec 2025 \* 7 days.*shorter than 10 days/);
+});
+
 test('cycles without nights say so and have no chart', async () => {
   const { text } = await exportPdf(buildCycleEdits([28, 29], '2026-03-29'));
   expect(text.match(/Day \d+, too few nights/g)).toHaveLength(2);
