@@ -10,6 +10,7 @@ import { getCycleDay, getOpenCycleSpan } from '../cycles/cycle-spans';
 import { isFutureObservation } from '../facts/fact-schema';
 import { EMPTY_FACT_TABLE, listFacts } from '../facts/fact-table';
 import { toDay } from '../time/day';
+import { createPeriodStartEdit } from './confirmation-edits';
 import { createFlowEdits, createPeriodOverrideEdits, createPeriodRangeEdits } from './period-edits';
 
 const APRIL_PERIOD = buildFlowEdits('2026-04-01', '2026-04-03');
@@ -132,6 +133,15 @@ describe('logging a whole period', () => {
       'medium',
       'heavy',
       'medium',
+    ]);
+  });
+
+  test('replaces the intensity that a confirmation assumed', () => {
+    const facts = buildFactTable([createPeriodStartEdit(toDay('2026-04-01'))]);
+    const edits = createPeriodRangeEdits(facts, toDayRange('2026-04-01', '2026-04-02'), 'light');
+    expect(edits).toEqual([
+      buildFlowEdit('2026-04-01', 'light'),
+      buildFlowEdit('2026-04-02', 'light'),
     ]);
   });
 

@@ -1,6 +1,12 @@
 import { findBleed, listBleeds } from '../cycles/bleeds';
 import { MIN_CYCLE_LENGTH } from '../cycles/cycle-spans';
-import { getFlow, isBleeding, isPeriodFlow, type Flow } from '../cycles/flow';
+import {
+  getFlow,
+  isBleeding,
+  isFlowIntensityAssumed,
+  isPeriodFlow,
+  type Flow,
+} from '../cycles/flow';
 import type { FactEdit, FactValue } from '../facts/fact';
 import { getValue, listFacts, type FactTable } from '../facts/fact-table';
 import { findPregnancyOnDay, isRecoveryDay, listPregnancies } from '../pregnancy/pregnancy';
@@ -39,11 +45,11 @@ export function createFlowEdits(facts: FactTable, day: Day, flow: Flow | null): 
   return [...edits, createOverrideEdit(day, null)];
 }
 
-/** Logs a whole period. A day that already has light, medium or heavy flow keeps it. */
+/** Logs a whole period. Light, medium or heavy flow that she has already entered is kept. */
 export function createPeriodRangeEdits(facts: FactTable, range: DayRange, flow: Flow): FactEdit[] {
   const days = listDays(range);
   const flowEdits = days
-    .filter((day) => !isPeriodFlow(getFlow(facts, day)))
+    .filter((day) => !isPeriodFlow(getFlow(facts, day)) || isFlowIntensityAssumed(facts, day))
     .map((day) => createFlowEdit(day, flow));
   // An explicitly logged period overrules a "not_period" override and the recovery rule.
   const needsOverride =
