@@ -2,13 +2,15 @@ import { DateTime, Duration } from 'luxon';
 import type { FactValue } from '../facts/fact';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
+import type { Day } from '../time/day';
 import type { TimeOfDay } from '../time/zone';
-import { MIN_VALID_HOURS, type Night } from './nights';
+import { listNights, MIN_VALID_HOURS, type Night } from './nights';
 
 const HOURS_PER_DAY = 24;
 
 /** The length of the default window, 20:00 to 12:00. */
 const SUGGESTED_WINDOW_HOURS = 16;
+const SUGGESTION_DAY_COUNT = 14;
 
 export type SleepWindow = FactValue<'sleepWindow'>;
 
@@ -64,4 +66,12 @@ export function getInsufficientReason(facts: FactTable, night: Night): Insuffici
   return isOutsideWindow
     ? { code: 'outside_sleep_window', suggestedWindow: createCenteredWindow(sleep) }
     : { code: 'too_few_hours' };
+}
+
+/** One for each recent night that fell outside her sleep window, oldest first. */
+export function listSuggestedWindows(facts: FactTable, today: Day): SleepWindow[] {
+  return listNights(facts, { first: today - SUGGESTION_DAY_COUNT + 1, last: today })
+    .map((night) => getInsufficientReason(facts, night))
+    .filter((reason) => reason?.code === 'outside_sleep_window')
+    .map((reason) => reason.suggestedWindow);
 }

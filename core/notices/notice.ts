@@ -1,6 +1,5 @@
 import type { FactEdit } from '../facts/fact';
 import { getValue, type FactTable } from '../facts/fact-table';
-import type { SleepWindow } from '../nights/sleep-window';
 import type { Day, DayRange } from '../time/day';
 
 /** The organisations whose published guidance the health notices follow, worded for display. */
@@ -26,7 +25,7 @@ export type Notice = {
   | { code: 'unusual_cycle_lengths'; unusualCount: number; cycleCount: number }
   | { code: 'long_bleed'; bleed: DayRange; dayCount: number }
   | { code: 'trying_duration'; monthCount: number; thresholdMonths: number }
-  | { code: 'sleep_window'; nightCount: number; suggestedWindow: SleepWindow }
+  | { code: 'sleep_window'; nightCount: number }
 );
 
 export function isDismissed(facts: FactTable, notice: Notice): boolean {

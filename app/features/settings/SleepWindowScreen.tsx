@@ -5,9 +5,12 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
 import { createSettingEdit, DEFAULT_SETTINGS, getSetting } from '../../../core/facts/settings';
 import { formatSleepWindow } from '../../../core/format/dates';
-import { listNightSummaries } from '../../../core/nights/night-summary';
 import { MIN_VALID_HOURS } from '../../../core/nights/nights';
-import { getSleepWindowHours, type SleepWindow } from '../../../core/nights/sleep-window';
+import {
+  getSleepWindowHours,
+  listSuggestedWindows,
+  type SleepWindow,
+} from '../../../core/nights/sleep-window';
 import type { MainScreenProps } from '../../navigation/routes';
 import { useFacts, useSaveEdits, useToday } from '../../state/hooks';
 import { Button } from '../../ui/Button';
@@ -23,24 +26,17 @@ const PRESETS = [
   { label: 'My shifts rotate', icon: SunMoon, value: { start: '00:00', end: '00:00' } },
 ];
 
-/** The window that fits the latest sleep of the past week that fell outside the current one. */
-function useSuggestedWindow(): SleepWindow | undefined {
-  const today = useToday();
-  return listNightSummaries(useFacts(), { first: today - 6, last: today })
-    .map((summary) => summary.insufficientReason)
-    .findLast((reason) => reason?.code === 'outside_sleep_window')?.suggestedWindow;
-}
-
 function isSameWindow(left: SleepWindow, right: SleepWindow): boolean {
   return left.start === right.start && left.end === right.end;
 }
 
 export function SleepWindowScreen({ navigation }: MainScreenProps<'SleepWindow'>) {
+  const facts = useFacts();
   const saveEdits = useSaveEdits();
-  const [sleepWindow, setSleepWindow] = useState(getSetting(useFacts(), 'sleepWindow'));
+  const [sleepWindow, setSleepWindow] = useState(getSetting(facts, 'sleepWindow'));
   const isTooShort = getSleepWindowHours(sleepWindow) < MIN_VALID_HOURS;
 
-  const suggestion = useSuggestedWindow();
+  const suggestion = listSuggestedWindows(facts, useToday()).at(-1);
   const options =
     suggestion && !PRESETS.some(({ value }) => isSameWindow(value, suggestion))
       ? [{ label: 'Fit my recent sleep', icon: BedDouble, value: suggestion }, ...PRESETS]
