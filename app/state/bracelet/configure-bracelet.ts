@@ -1,7 +1,7 @@
-import { getSetting } from '../../../core/facts/settings';
 import type { BraceletConnection } from '../../ports/bracelet';
 import type { AppThunk } from '../app-thunk';
 import { estimateServerTime } from '../time/server-time';
+import { selectSleepWindow } from './selectors';
 
 /** Sends what the bracelet needs in order to date and count her next night. */
 export function configureBracelet(connection: BraceletConnection): AppThunk<Promise<void>> {
@@ -10,6 +10,6 @@ export function configureBracelet(connection: BraceletConnection): AppThunk<Prom
       // A night's date never changes, so it must not depend on the phone's clock being right.
       now: dispatch(estimateServerTime()),
       timeZone: clock.getTimeZone(),
-      sleepWindow: getSetting(getState().facts, 'sleepWindow'),
+      sleepWindow: selectSleepWindow(getState()),
     });
 }

@@ -11,7 +11,12 @@ import { selectSubject } from '../selectors';
 import { braceletActions, toBraceletFailure, type BraceletFailure } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
 import { isNightNeeded } from './needed-nights';
-import { selectBraceletSync, selectPairedDevice, selectPairing } from './selectors';
+import {
+  selectBraceletSync,
+  selectPairedDevice,
+  selectPairing,
+  selectSleepWindow,
+} from './selectors';
 
 type SyncStep = AppThunk<Promise<BraceletFailure | null>>;
 
@@ -111,7 +116,14 @@ export function syncBracelet({ isAutomatic = false } = {}): AppThunk<Promise<voi
       return;
     }
     const target = { serial: device.serial, ownerId };
+    const sleepWindow = selectSleepWindow(getState());
     const failure = await dispatch(runSync(target, !isAutomatic)).catch(toBraceletFailure);
-    if (selectSubject(getState()) === ownerId) dispatch(braceletActions.syncEnded(failure));
+    if (selectSubject(getState()) !== ownerId) return;
+    dispatch(braceletActions.syncEnded(failure));
+
+    // The bracelet may have been configured before the window changed.
+    if (failure === null && selectSleepWindow(getState()) !== sleepWindow) {
+      await dispatch(syncBracelet({ isAutomatic: true }));
+    }
   };
 }

@@ -58,6 +58,15 @@ test('sends a new sleep window at once', async () => {
   expect(simulator.getState().settings.sleepWindow).toEqual({ startMinute: 240, endMinute: 1200 });
 });
 
+test('sends a sleep window that is saved during a transfer', async () => {
+  simulator.addNight(buildNight('2026-05-10'));
+  const sync = phone.dispatch(syncBracelet());
+  await phone.waitUntil((state) => selectBraceletSync(state).stage === 'transferring');
+  act(() => void phone.save(createSettingEdit('sleepWindow', { start: '04:00', end: '20:00' })));
+  await sync;
+  expect(simulator.getState().settings.sleepWindow).toEqual({ startMinute: 240, endMinute: 1200 });
+});
+
 describe.each(['inactive', 'background'])('after the %s state interrupts a sync', (status) => {
   beforeEach(async () => {
     const sync = phone.dispatch(syncBracelet());

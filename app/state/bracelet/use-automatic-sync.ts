@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { getSetting } from '../../../core/facts/settings';
 import { usePorts } from '../../ports/ports-context';
 import { useAppSelector, useAppStore } from '../hooks';
-import { selectBraceletSync } from './selectors';
+import { selectBraceletSync, selectSleepWindow } from './selectors';
 import { syncBracelet } from './sync-bracelet';
 
 /**
@@ -19,7 +18,7 @@ export const INTERRUPTION_COOLDOWN_MS = 60_000;
 export function useAutomaticSync(): void {
   const store = useAppStore();
   const { clock } = usePorts();
-  const { start, end } = useAppSelector(({ facts }) => getSetting(facts, 'sleepWindow'));
+  const { start, end } = useAppSelector(selectSleepWindow);
   useEffect(() => {
     let cooldownEnd = 0;
     const startSync = () => void store.dispatch(syncBracelet({ isAutomatic: true }));
