@@ -1,5 +1,5 @@
 import type { Cycle, CycleSpan } from '../cycles/cycle';
-import { isCountedCycle } from '../cycles/cycle-length';
+import { isCountableCycle } from '../cycles/cycle-length';
 import { listCycleSpans } from '../cycles/cycle-spans';
 import { listFacts, type FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
@@ -71,7 +71,7 @@ function getFinalWindow(cycle: Cycle): Timeline {
   if (fertileStart === null || fertileEnd === null || ovulationEstimate === null)
     return EMPTY_TIMELINE;
   // An unconfirmed estimate is unreliable for a span too long or too short to be one cycle.
-  if (!fertileConfirmed && !isCountedCycle({ ...cycle, isExcluded: false })) return EMPTY_TIMELINE;
+  if (!fertileConfirmed && !isCountableCycle(cycle)) return EMPTY_TIMELINE;
 
   const ovulation = { day: ovulationEstimate, isConfirmed: fertileConfirmed };
   return createWindowTimeline({ first: fertileStart, last: fertileEnd }, ovulation, Infinity);

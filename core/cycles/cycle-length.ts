@@ -23,12 +23,17 @@ export function getCycleLength(span: ClosedCycleSpan): number {
   return span.end - span.start + 1;
 }
 
-/** Whether a cycle enters her averages. */
-export function isCountedCycle<Span extends CycleSpan>(span: Span): span is Span & ClosedCycleSpan {
-  if (span.isExcluded || span.isPregnancy || !isClosedCycle(span)) return false;
+/** Whether a cycle would enter her averages if she had not excluded it. */
+export function isCountableCycle(span: CycleSpan): boolean {
+  if (span.isPregnancy || !isClosedCycle(span)) return false;
   // Only an override starts a cycle sooner than MIN_CYCLE_LENGTH, which leaves no time to ovulate.
   const length = getCycleLength(span);
   return length >= MIN_CYCLE_LENGTH && length <= MAX_COUNTED_CYCLE_LENGTH;
+}
+
+/** Whether a cycle enters her averages. */
+export function isCountedCycle<Span extends CycleSpan>(span: Span): span is Span & ClosedCycleSpan {
+  return !span.isExcluded && isCountableCycle(span);
 }
 
 /** Returns the last `count` counted cycles that ended before `day`, oldest first. */

@@ -32,6 +32,12 @@ export function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) throw new ImportError('too_large');
 }
 
+function isArchive(bytes: Uint8Array): boolean {
+  return ARCHIVE_SIGNATURES.some((signature) =>
+    signature.every((byte, index) => bytes[index] === byte),
+  );
+}
+
 /** Excel's plain "CSV" format is Windows-1252, which has no byte order mark. */
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -63,11 +69,7 @@ function readTableText(text: string, { today, dateOrder }: ReadOptions): ImportC
 /** Recognises a file by its content. Throws `ImportError` or `AmbiguousDatesError`. */
 export function readImportFile(bytes: Uint8Array, options: ReadOptions): ImportContents {
   assertFileSize(bytes.length);
-  if (
-    ARCHIVE_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte))
-  ) {
-    throw new ImportError('archive');
-  }
+  if (isArchive(bytes)) throw new ImportError('archive');
   const text = decodeText(bytes);
   if (text.trim() === '') throw new ImportError('empty');
   return isJsonText(text) ? readJsonText(text, options) : readTableText(text, options);

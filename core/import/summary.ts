@@ -1,5 +1,5 @@
 import { listCycleSpans } from '../cycles/cycle-spans';
-import type { FactEdit, FactKind } from '../facts/fact';
+import type { FactEdit } from '../facts/fact';
 import { EMPTY_FACT_TABLE, previewEdits } from '../facts/fact-table';
 import { getCoveringRange, type DayRange } from '../time/day';
 import { getEditDate } from './edit-labels';
@@ -10,7 +10,7 @@ export interface EditSummary {
   dayCount: number;
   /** Oldest first. */
   periods: DayRange[];
-  countsByKind: Partial<Record<FactKind, number>>;
+  countsByKind: Record<string, number>;
   /** The number of period days whose intensity is assumed. */
   assumedFlowCount: number;
 }

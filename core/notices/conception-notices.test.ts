@@ -51,9 +51,9 @@ describe('a pregnancy test', () => {
 describe('a positive test', () => {
   const edits = [PERIOD, CONCEIVE, buildTestEdit('2026-06-30', 'positive')];
 
-  test('offers pregnancy mode from the last period, and raises nothing else', () => {
+  test('supersedes every other notice', () => {
     expect(listNotices(buildFactTable(edits), toDay('2026-09-01'))).toMatchObject([
-      { code: 'positive_pregnancy_test', lastPeriodDay: toDay('2026-06-01') },
+      { code: 'positive_pregnancy_test' },
     ]);
   });
 

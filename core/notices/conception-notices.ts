@@ -30,12 +30,7 @@ export function findPositiveTestNotice(facts: FactTable, today: Day): Notice | n
   );
   const latestTest = listFacts(facts, 'pregnancyTest', { first, last: today }).at(-1);
   if (latestTest?.value !== 'positive') return null;
-  return {
-    code: 'positive_pregnancy_test',
-    id: `positive_pregnancy_test/${latestTest.id}`,
-    testDay: getFactDay(latestTest),
-    lastPeriodDay,
-  };
+  return { code: 'positive_pregnancy_test', id: `positive_pregnancy_test/${latestTest.id}` };
 }
 
 export function findTestDueNotice(facts: FactTable, outlook: Outlook, today: Day): Notice | null {

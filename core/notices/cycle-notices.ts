@@ -90,12 +90,10 @@ export function findLongBleedNotice(
     (candidate) => getRangeLength(candidate) > MAX_USUAL_BLEED_DAYS,
   );
   if (!bleed) return null;
-  const { first, last } = bleed;
   return {
     code: 'long_bleed',
-    id: `long_bleed/${toIsoDate(first)}`,
+    id: `long_bleed/${toIsoDate(bleed.first)}`,
     source: GUIDANCE_SOURCES.figo,
-    bleed: { first, last },
     dayCount: getRangeLength(bleed),
   };
 }

@@ -17,13 +17,13 @@ export type Notice = {
   /** Absent when the notice is about her log or settings and not her health. */
   source?: string;
 } & (
-  | { code: 'positive_pregnancy_test'; testDay: Day; lastPeriodDay: Day | null }
+  | { code: 'positive_pregnancy_test' }
   | { code: 'pregnancy_test_due'; daysLate: number }
   | { code: 'missing_periods'; lastPeriodDay: Day }
   | { code: 'no_recent_period'; dayCount: number }
   | { code: 'unlogged_period'; cycle: DayRange; usualLength: number; likelyStart: Day }
   | { code: 'unusual_cycle_lengths'; unusualCount: number; cycleCount: number }
-  | { code: 'long_bleed'; bleed: DayRange; dayCount: number }
+  | { code: 'long_bleed'; dayCount: number }
   | { code: 'trying_duration'; monthCount: number; thresholdMonths: number }
   | { code: 'sleep_window'; nightCount: number }
 );

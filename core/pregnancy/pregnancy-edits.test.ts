@@ -12,6 +12,7 @@ import {
   createEndPregnancyEdits,
   createRedatePregnancyEdits,
   createStartPregnancyEdits,
+  suggestDating,
 } from './pregnancy-edits';
 import { getPregnancyProgress } from './pregnancy-progress';
 
@@ -66,4 +67,12 @@ test('deleting a mistaken pregnancy restores the cycles', () => {
   expect(listCycleSpans(buildFactTable(createDeletePregnancyEdits(facts), facts))).toEqual(
     listCycleSpans(cycleFacts),
   );
+});
+
+test.each([
+  [280, { lastPeriodDay: LAST_PERIOD_DAY }],
+  [281, null],
+])('%d days into a cycle, suggestDating returns %j', (dayCount, expected) => {
+  const facts = buildFactTable([buildFlowEdit('2026-01-01')]);
+  expect(suggestDating(facts, LAST_PERIOD_DAY + dayCount)).toEqual(expected);
 });

@@ -1,6 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Droplet from 'lucide-react-native/icons/droplet';
-import type { FactKind } from '../../../core/facts/fact';
 import { DATED_KIND_LABELS } from '../../../core/format/labels';
 import type { EditSummary } from '../../../core/import/summary';
 import { Stack } from '../../ui/layout';
@@ -17,7 +16,7 @@ export function ContentsSummary({
 }) {
   if (summary.dayCount === 0) return null;
   const rows = Object.entries(DATED_KIND_LABELS)
-    .map(([kind, label]) => ({ label, count: summary.countsByKind[kind as FactKind] ?? 0 }))
+    .map(([kind, label]) => ({ label, count: summary.countsByKind[kind] ?? 0 }))
     .filter(({ count }) => count > 0);
   return (
     <Stack>

@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useMemo } from 'react';
 import type { CycleSpan } from '../../../core/cycles/cycle';
 import { createCycleExclusionEdits } from '../../../core/cycles/cycle-edits';
-import { isCountedCycle } from '../../../core/cycles/cycle-length';
+import { isCountableCycle } from '../../../core/cycles/cycle-length';
 import { findCycleSpan } from '../../../core/cycles/cycle-spans';
 import { formatDayRange } from '../../../core/format/dates';
 import { MEDICAL_NOTE } from '../../../core/format/medical-note';
@@ -26,7 +26,7 @@ import { useReportExport } from './use-report-export';
 
 function CycleExclusionSwitch({ span }: { span: CycleSpan }) {
   const saveEdits = useSaveEdits();
-  if (!isCountedCycle({ ...span, isExcluded: false })) return null;
+  if (!isCountableCycle(span)) return null;
   return (
     <ListSection>
       <SwitchRow

@@ -5,7 +5,7 @@ export type SaveFailure = 'future_date' | 'invalid_value' | 'write_failed';
 
 export const saveFailureSlice = createSlice({
   name: 'saveFailure',
-  initialState: null as SaveFailure | null,
+  initialState: (): SaveFailure | null => null,
   reducers: {
     saveFailed: (_, { payload }: PayloadAction<SaveFailure>) => payload,
     saveFailureDismissed: () => null,
