@@ -4,7 +4,7 @@ import { listDays, toDay, toIsoDate, type Day } from '../../core/time/day';
 import { getHormonalEffect } from '../bracelet/physiology';
 import type { Group } from './groups';
 import { DEFAULT_SERIAL, type History } from './history';
-import { createRandom, type Random } from './random';
+import { createRandom, type Random } from '../random';
 
 const FIRST_DAY = toDay('2025-01-06');
 const PERIOD_LENGTH = 5;

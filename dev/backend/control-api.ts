@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { z } from 'zod';
-import type { Observable } from '../simulation/observable';
+import { updateFields, type Observable } from '../observable';
 import type { BackendState } from './backend-state';
 
 const clockBodySchema = z.object({ clockOffsetMs: z.int() });
@@ -20,14 +20,14 @@ export function createControlApi(state: Observable<BackendState>, runDueJobs: ()
 
   app.post('/initial-clock', async (request) => {
     const { clockOffsetMs } = clockBodySchema.parse(request.body);
-    if (state.get().clockOffsetMs === null) state.set({ ...state.get(), clockOffsetMs });
+    if (state.get().clockOffsetMs === null) updateFields(state, { clockOffsetMs });
     return {};
   });
 
   app.post('/clock', async (request) => {
     // Recent writes are derived at the old time, as they would be had the time really passed.
     await runDueJobs();
-    state.set({ ...state.get(), ...clockBodySchema.parse(request.body) });
+    updateFields(state, clockBodySchema.parse(request.body));
     await runDueJobs();
     return {};
   });
@@ -35,7 +35,7 @@ export function createControlApi(state: Observable<BackendState>, runDueJobs: ()
   app.post('/claim-pushes', async (request) => {
     const { pushToken } = claimBodySchema.parse(request.body);
     const { pushes } = state.get();
-    state.set({ ...state.get(), pushes: pushes.filter(({ to }) => to !== pushToken) });
+    updateFields(state, { pushes: pushes.filter(({ to }) => to !== pushToken) });
     return pushes.filter(({ to }) => to === pushToken);
   });
 

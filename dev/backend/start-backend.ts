@@ -4,7 +4,7 @@ import type { PushSender } from '../../server/push/push-sender';
 import { parseSettings } from '../../server/settings';
 import { startServer } from '../../server/start-server';
 import { startSmtpInbox } from '../inbox/smtp-inbox';
-import { createObservable } from '../simulation/observable';
+import { createObservable, updateFields } from '../observable';
 import { API_PREFIX, CONTROL_PREFIX, type BackendState } from './backend-state';
 import { createControlApi } from './control-api';
 
@@ -22,11 +22,11 @@ function createProxyEntry(prefix: string, target: string): Record<string, ProxyO
 export async function startBackend(databaseUrl: string): Promise<Backend> {
   const state = createObservable<BackendState>({ clockOffsetMs: null, mails: [], pushes: [] });
   const inbox = await startSmtpInbox((mail) => {
-    state.set({ ...state.get(), mails: [...state.get().mails, mail] });
+    updateFields(state, { mails: [...state.get().mails, mail] });
   });
   const pushSender: PushSender = {
     async send(message) {
-      state.set({ ...state.get(), pushes: [...state.get().pushes, message] });
+      updateFields(state, { pushes: [...state.get().pushes, message] });
       return { status: 'sent' };
     },
   };

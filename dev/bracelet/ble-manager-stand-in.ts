@@ -32,6 +32,7 @@ export function createBleError(name: BleErrorName): Error {
 export function createBleManagerStandIn(store: SimulatorStore, frameDelayMs: number): BleCentral {
   let scanListener: ScanListener | null = null;
   let connection: Connection | null = null;
+  let advertisementCount = 0;
 
   // Without a delay no timer is used, so tests with fake timers need not advance them.
   async function waitForRadio(): Promise<void> {
@@ -64,7 +65,8 @@ export function createBleManagerStandIn(store: SimulatorStore, frameDelayMs: num
     const radioError = getRadioError();
     if (radioError) return scanListener(createBleError(radioError), null);
     if (!store.getState().isInRange) return;
-    const nonce = Uint8Array.from({ length: 4 }, () => Math.random() * 256);
+    advertisementCount += 1;
+    const nonce = new Uint8Array(Uint32Array.of(advertisementCount).buffer);
     const value = encodeServiceData(store.getState(), nonce).toString('base64');
     scanListener(null, { id: PERIPHERAL_ID, serviceData: { [NIGHT_SERVICE_UUID]: value } });
   }

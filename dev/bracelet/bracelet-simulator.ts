@@ -1,11 +1,11 @@
 import { createBleBracelet } from '../../adapters/bracelet/ble-bracelet';
 import type { BleCentral } from '../../adapters/bracelet/ble-central';
 import type { Bracelet } from '../../app/ports/bracelet';
+import { createObservable, updateFields } from '../observable';
 import { createBleManagerStandIn } from './ble-manager-stand-in';
 import { putNight, recordSleep } from './night-memory';
 import type { RecordedValues, Sleep } from './night-recorder';
 import {
-  createSimulatorStore,
   INITIAL_SIMULATOR_STATE,
   type SimulatorState,
   type SimulatorStore,
@@ -33,7 +33,12 @@ export function createBraceletSimulator({
   frameDelayMs = 0,
   decorateManager = (manager) => manager,
 }: SimulatorOptions = {}): BraceletSimulator {
-  const store = createSimulatorStore({ ...INITIAL_SIMULATOR_STATE, ...state });
+  const observable = createObservable({ ...INITIAL_SIMULATOR_STATE, ...state });
+  const store: SimulatorStore = {
+    getState: observable.get,
+    setState: (changes) => updateFields(observable, changes),
+    subscribe: observable.subscribe,
+  };
   const manager = decorateManager(createBleManagerStandIn(store, frameDelayMs));
   const isGranted = async () => store.getState().isPermissionGranted;
 

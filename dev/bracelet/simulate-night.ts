@@ -1,12 +1,11 @@
 import CRC32 from 'crc-32';
 import { DateTime } from 'luxon';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import type { FactValue } from '../../core/facts/fact';
 import { DEFAULT_SETTINGS } from '../../core/facts/settings';
 import type { Measurements, NightRecord } from '../../core/nights/night-record';
 import { toIsoDate, type Day } from '../../core/time/day';
 import { getInstantAt, type Instant, type TimeOfDay } from '../../core/time/zone';
+import { createRandom } from '../random';
 import { countSleep, summarizeSleeps, toMinuteWindow, type Sleep } from './night-recorder';
 import { getHormonalEffect, type BodyState, type HormonalEffect } from './physiology';
 
@@ -27,13 +26,9 @@ interface SleepOptions {
 
 type DrawNoise = (standardDeviation: number) => number;
 
-/** Normally distributed, by the Box-Muller transform. */
 function createNoiseSource(key: string, scale: number): DrawNoise {
-  const generator = mersenne(CRC32.str(key));
-  return (standardDeviation) => {
-    const radius = Math.sqrt(-2 * Math.log(1 - uniformFloat64(generator)));
-    return scale * standardDeviation * radius * Math.cos(2 * Math.PI * uniformFloat64(generator));
-  };
+  const random = createRandom(CRC32.str(key));
+  return (standardDeviation) => random.drawNormal(0, scale * standardDeviation);
 }
 
 function simulateSensors(seed: number, effect: HormonalEffect, drawNoise: DrawNoise): Measurements {

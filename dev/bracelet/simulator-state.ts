@@ -43,19 +43,3 @@ export interface SimulatorStore {
   setState(changes: Partial<SimulatorState>): void;
   subscribe(listener: () => void): () => void;
 }
-
-export function createSimulatorStore(initialState: SimulatorState): SimulatorStore {
-  const listeners = new Set<() => void>();
-  let state = initialState;
-  return {
-    getState: () => state,
-    setState(changes) {
-      state = { ...state, ...changes };
-      listeners.forEach((listener) => listener());
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}

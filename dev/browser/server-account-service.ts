@@ -1,6 +1,7 @@
 import { createHttpAuthProvider } from '../../adapters/http/auth-provider';
 import { createHttpSyncClient } from '../../adapters/http/sync-client';
 import { API_PREFIX, CONTROL_PREFIX, type BackendState } from '../backend/backend-state';
+import { waitForResult } from '../observable';
 import type { AccountService, AccountServiceContext } from '../simulation/account-service';
 import { createSimulatedFetch } from '../stand-ins/simulated-connectivity';
 
@@ -14,8 +15,8 @@ async function postControl(path: string, body: object): Promise<Response> {
   return response;
 }
 
-/** Keeps this page's inbox, clock and notifications in step with the backend. */
-function followBackend({ state, notifier }: AccountServiceContext): void {
+/** Copies the backend's mails, clock offset and pushes into this page's state. */
+function subscribeToBackend({ state, notifier }: AccountServiceContext): void {
   async function claimPushes(): Promise<void> {
     const { pushToken } = state.notifier.get();
     if (pushToken === null || !state.isOnline.get()) return;
@@ -42,13 +43,18 @@ function followBackend({ state, notifier }: AccountServiceContext): void {
 export const serverAccountService: AccountService = {
   isRemote: true,
   connect(context) {
-    followBackend(context);
-    const http = { baseUrl: API_PREFIX, fetch: createSimulatedFetch(context.state.isOnline) };
+    subscribeToBackend(context);
+    const { clock, isOnline } = context.state;
+    const http = { baseUrl: API_PREFIX, fetch: createSimulatedFetch(isOnline) };
     return {
       auth: createHttpAuthProvider(http),
       syncClient: createHttpSyncClient(http),
       async setClockOffset(clockOffsetMs) {
-        await postControl('/clock', { clockOffsetMs });
+        // The event stream can lag behind the response, and would then restore an earlier offset.
+        await Promise.all([
+          waitForResult(clock, 'the clock event', ({ offsetMs }) => offsetMs === clockOffsetMs),
+          postControl('/clock', { clockOffsetMs }),
+        ]);
       },
     };
   },

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import type { Observable } from '../simulation/observable';
+import type { Observable } from '../observable';
 import type { Simulation } from '../simulation/simulation';
 
 const MS_PER_MINUTE = 60_000;

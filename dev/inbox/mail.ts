@@ -4,6 +4,12 @@ export interface Mail {
   text: string;
 }
 
-export function findMailedCode(mail: Mail): string | undefined {
-  return /\b\d{6,8}\b/.exec(mail.text)?.[0];
+export function extractCode(mail: Mail): string | undefined {
+  return /\b\d{6}\b/.exec(mail.text)?.[0];
+}
+
+/** Returns the code in the latest mail to `email`, if it has one. */
+export function findMailedCode(mails: Mail[], email: string): string | undefined {
+  const mail = mails.findLast(({ to }) => to === email);
+  return mail && extractCode(mail);
 }

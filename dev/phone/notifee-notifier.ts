@@ -5,7 +5,7 @@ import { createTapSubscriber } from '../../adapters/push/notification-taps';
 import type { Clock } from '../../app/ports/clock';
 import type { Notifier } from '../../app/ports/notifier';
 import type { Reminder } from '../../core/reminders/reminder';
-import { createObservable } from '../simulation/observable';
+import { createObservable } from '../observable';
 import type { Notification } from '../stand-ins/simulated-notifier';
 
 const AUTHORIZED: AuthorizationStatus.AUTHORIZED = 1;

@@ -4,7 +4,7 @@ import { INITIAL_SIMULATOR_STATE } from '../bracelet/simulator-state';
 import type { Mail } from '../inbox/mail';
 import type { ClockSettings } from '../stand-ins/simulated-clock';
 import { INITIAL_NOTIFIER_STATE } from '../stand-ins/simulated-notifier';
-import { createPersistedObservable } from './observable';
+import { createPersistedObservable } from '../observable';
 
 interface Wearer {
   noiseScale: number;

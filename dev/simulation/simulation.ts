@@ -9,7 +9,7 @@ import { createSimulatedNotifier, type SimulatedNotifier } from '../stand-ins/si
 import { createSimulatedSystemSettings } from '../stand-ins/simulated-system-settings';
 import type { ShowSystemDialog } from '../stand-ins/system-dialog';
 import type { AccountConnection, AccountService } from './account-service';
-import { createObservable, type Observable } from './observable';
+import { createObservable, updateFields, type Observable } from '../observable';
 import { openSimulationState, type SimulationState } from './simulation-state';
 
 const CLOCK_TICK_INTERVAL_MS = 30_000;
@@ -58,7 +58,7 @@ export function createSimulation(options: SimulationOptions): Simulation {
 
   function grantPermissions(): void {
     bracelet.setState({ isPermissionGranted: true });
-    state.notifier.set({ ...state.notifier.get(), permission: 'granted' });
+    updateFields(state.notifier, { permission: 'granted' });
     // A phone's clock notifies on a return to the foreground, when the app rereads permissions.
     tickClock();
   }

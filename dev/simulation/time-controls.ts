@@ -3,6 +3,7 @@ import { syncWithServer } from '../../app/state/sync/sync-account';
 import { listReminders } from '../../core/reminders/list-reminders';
 import { listDays, type Day } from '../../core/time/day';
 import { getInstantAt, getLocalDay, type Instant, type TimeOfDay } from '../../core/time/zone';
+import { updateFields } from '../observable';
 import { getBodyState } from './body-state';
 import type { Simulation } from './simulation';
 import { createSleep, getWakeTime, WAKE_TIME, type SleepKind } from './sleep';
@@ -22,7 +23,7 @@ export async function moveToInstant(simulation: Simulation, instant: Instant): P
   }
   const offsetMs = instant - Date.now();
   await accounts.setClockOffset?.(offsetMs);
-  state.clock.set({ ...state.clock.get(), offsetMs });
+  updateFields(state.clock, { offsetMs });
 }
 
 export function moveToTime(simulation: Simulation, day: Day, time: TimeOfDay): Promise<void> {

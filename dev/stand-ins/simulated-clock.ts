@@ -1,6 +1,6 @@
 import { watchDateAndZone } from '../../adapters/clock/watch-date';
 import type { Clock } from '../../app/ports/clock';
-import type { Observable } from '../simulation/observable';
+import type { Observable } from '../observable';
 
 export interface ClockSettings {
   /** The simulated time minus the real time. */

@@ -1,5 +1,5 @@
 import type { Connectivity } from '../../app/ports/connectivity';
-import type { Observable } from '../simulation/observable';
+import type { Observable } from '../observable';
 
 export function createSimulatedConnectivity(isOnline: Observable<boolean>): Connectivity {
   return {

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { Notifier } from '../../app/ports/notifier';
 import type { Clock } from '../../app/ports/clock';
 import type { Reminder, ReminderData } from '../../core/reminders/reminder';
-import type { Observable } from '../simulation/observable';
+import { updateFields, type Observable } from '../observable';
 import type { ShowSystemDialog } from './system-dialog';
 
 export type Notification = Omit<Reminder, 'sendAt'>;
@@ -39,27 +39,25 @@ interface NotifierOptions {
 export function createSimulatedNotifier(options: NotifierOptions): SimulatedNotifier {
   const { state, clock, showDialog, hasLocalSchedule } = options;
   const tapListeners = new Set<(data: ReminderData) => void>();
-  const updateState = (changes: Partial<NotifierState>) =>
-    state.set({ ...state.get(), ...changes });
-  const listOthers = ({ id }: Notification) =>
+  const listOtherNotifications = ({ id }: Notification) =>
     state.get().displayed.filter((notification) => notification.id !== id);
 
   function displayNotification(notification: Notification): void {
     if (state.get().permission !== 'granted') return;
-    updateState({ displayed: [...listOthers(notification), notification] });
+    updateFields(state, { displayed: [...listOtherNotifications(notification), notification] });
   }
 
   function displayDueReminders(): void {
     const { scheduled } = state.get();
     const due = scheduled.filter(({ sendAt }) => sendAt <= clock.now());
-    updateState({ scheduled: scheduled.filter((reminder) => !due.includes(reminder)) });
+    updateFields(state, { scheduled: scheduled.filter((reminder) => !due.includes(reminder)) });
     due.forEach(displayNotification);
   }
 
   async function scheduleReminders(scheduled: Reminder[]): Promise<void> {
     // A reminder that became due since the last clock tick must not be replaced unseen.
     displayDueReminders();
-    updateState({ scheduled });
+    updateFields(state, { scheduled });
   }
 
   clock.subscribe(displayDueReminders);
@@ -74,17 +72,17 @@ export function createSimulatedNotifier(options: NotifierOptions): SimulatedNoti
           confirmLabel: 'Allow',
           cancelLabel: 'Don’t allow',
         });
-        updateState({ permission: isGranted ? 'granted' : 'denied' });
+        updateFields(state, { permission: isGranted ? 'granted' : 'denied' });
       }
       return state.get().permission === 'granted';
     },
     register(listener) {
       const pushToken = state.get().pushToken ?? nanoid();
-      updateState({ pushToken });
+      updateFields(state, { pushToken });
       const timer = setTimeout(() => listener({ service: 'fcm', token: pushToken }), 0);
       return () => clearTimeout(timer);
     },
-    unregister: async () => updateState({ pushToken: null, scheduled: [], displayed: [] }),
+    unregister: async () => updateFields(state, { pushToken: null, scheduled: [], displayed: [] }),
     scheduleReminders: hasLocalSchedule ? scheduleReminders : undefined,
     subscribeToTaps(listener) {
       tapListeners.add(listener);
@@ -92,7 +90,7 @@ export function createSimulatedNotifier(options: NotifierOptions): SimulatedNoti
     },
     displayNotification,
     tapNotification(notification) {
-      updateState({ displayed: listOthers(notification) });
+      updateFields(state, { displayed: listOtherNotifications(notification) });
       tapListeners.forEach((listener) => listener(notification.data));
     },
   };

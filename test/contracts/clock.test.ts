@@ -1,7 +1,7 @@
 import { createSystemClock } from '../../adapters/clock/system-clock';
 import { toIsoDate } from '../../core/time/day';
 import { getLocalDay } from '../../core/time/zone';
-import { createObservable } from '../../dev/simulation/observable';
+import { createObservable } from '../../dev/observable';
 import { createSimulatedClock } from '../../dev/stand-ins/simulated-clock';
 
 const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();

@@ -1,5 +1,5 @@
 import { createNetInfoConnectivity } from '../../adapters/connectivity/netinfo-connectivity';
-import { createObservable } from '../../dev/simulation/observable';
+import { createObservable } from '../../dev/observable';
 import { createSimulatedConnectivity } from '../../dev/stand-ins/simulated-connectivity';
 
 function createNetInfoLibrary(isOnline) {

@@ -3,7 +3,7 @@ import { createAndroidPermission } from '../../adapters/push/android-permission'
 import { createApnsNotifier } from '../../adapters/push/apns-notifier';
 import { createFcmNotifier } from '../../adapters/push/fcm-notifier';
 import { createNotifeeNotifier } from '../../dev/phone/notifee-notifier';
-import { createObservable } from '../../dev/simulation/observable';
+import { createObservable } from '../../dev/observable';
 import {
   createSimulatedNotifier,
   INITIAL_NOTIFIER_STATE,

@@ -1,11 +1,10 @@
 import { Buffer } from 'buffer';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import { selectBraceletSync } from '../../app/state/bracelet/selectors';
 import { syncBracelet } from '../../app/state/bracelet/sync-bracelet';
 import { toDay } from '../../core/time/day';
 import { createBraceletSimulator } from '../../dev/bracelet/bracelet-simulator';
 import { simulateNight } from '../../dev/bracelet/simulate-night';
+import { createRandom } from '../../dev/random';
 import { interceptNotifications, removeByte } from '../support/bluetooth';
 import { createBraceletPhone } from '../support/bracelet-phone';
 import { SEED, selectSize } from './fault-scale';
@@ -138,8 +137,7 @@ describe.each([23, 185, 517])('at MTU %i', (mtu) => {
   });
 
   it(`stores no wrong night across ${FUZZED_FRAME_COUNT} fuzzed frames`, async () => {
-    const generator = mersenne(SEED * 1000 + mtu);
-    const drawIndex = (length) => uniformInt(generator, 0, length - 1);
+    const { drawIndex } = createRandom(SEED * 1000 + mtu);
     const mutations = Object.values(MUTATIONS);
     // Scaled to the frame size, so that most syncs get past the handshake at every MTU.
     const meanFaultInterval = Math.max(3, Math.round(800 / mtu));

@@ -1,8 +1,7 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import { selectPhase } from '../../app/state/selectors';
 import { signIn, signOut } from '../../app/state/session/account-thunks';
 import { getFactKey } from '../../core/facts/fact';
+import { createRandom } from '../../dev/random';
 import {
   createAccount,
   createReadyPhone,
@@ -23,10 +22,9 @@ const DATES = ['2026-05-01', '2026-05-02', '2026-05-03'];
  * account's `savedVersions` lists every version that any phone saved for it.
  */
 export async function runSyncHistory(backend, seed) {
-  const generator = mersenne(seed);
-  const getRandomInt = (count) => uniformInt(generator, 0, count - 1);
-  const pickItem = (items) => items[getRandomInt(items.length)];
-  const network = createUnreliableNetwork(getRandomInt);
+  const { drawIndex } = createRandom(seed);
+  const pickItem = (items) => items[drawIndex(items.length)];
+  const network = createUnreliableNetwork(drawIndex);
 
   const accounts = await Promise.all(
     ['BR-FIRST', 'BR-SECOND'].map(async (serial) => ({
@@ -37,7 +35,7 @@ export async function runSyncHistory(backend, seed) {
   );
   const phones = [];
   for (const account of [accounts[0], ...accounts]) {
-    const skewMs = (getRandomInt(97) - 48) * HOUR_MS;
+    const skewMs = (drawIndex(97) - 48) * HOUR_MS;
     const clock = { ...createTestClock(), now: () => backend.clock.now() + skewMs };
     const phone = {
       ...(await createReadyPhone(backend, account, { clock })),
@@ -75,7 +73,7 @@ export async function runSyncHistory(backend, seed) {
   }
 
   function saveNight(phone) {
-    const reading = { deviceId: phone.account.serial, validHours: getRandomInt(100_000) / 10_000 };
+    const reading = { deviceId: phone.account.serial, validHours: drawIndex(100_000) / 10_000 };
     saveEdits(phone, buildNightEdit(pickItem(DATES), reading));
   }
 
@@ -102,7 +100,7 @@ export async function runSyncHistory(backend, seed) {
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
     // Some steps share an instant, so that stamps tie.
-    backend.advanceTime(getRandomInt(2));
+    backend.advanceTime(drawIndex(2));
     await pickItem(weightedSteps)(pickItem(phones));
     await flushPromises();
   }

@@ -5,15 +5,12 @@ const LOSS_PERCENT = 20;
 const DUPLICATION_PERCENT = 10;
 const SYNC_METHOD_NAMES = ['uploadFacts', 'pullFacts'];
 
-/**
- * Holds each sync request and response until `deliverNext` picks it at random. `getRandomInt(n)`
- * returns an integer from 0 to n - 1.
- */
-export function createUnreliableNetwork(getRandomInt) {
+/** Queues each sync request and response until `deliverNext` picks it at random. */
+export function createUnreliableNetwork(drawIndex) {
   const messages = [];
   let isReliable = false;
 
-  const isDrawn = (percent) => !isReliable && getRandomInt(100) < percent;
+  const isDrawn = (percent) => !isReliable && drawIndex(100) < percent;
 
   function sendRequest(call) {
     return new Promise((resolve, reject) => {
@@ -30,7 +27,7 @@ export function createUnreliableNetwork(getRandomInt) {
 
   async function deliverNext() {
     if (messages.length === 0) return;
-    const [message] = messages.splice(getRandomInt(messages.length), 1);
+    const [message] = messages.splice(drawIndex(messages.length), 1);
     await (isDrawn(LOSS_PERCENT) ? message.drop() : message.deliver());
     await flushPromises();
   }

@@ -1,3 +1,4 @@
+import { findMailedCode } from '../../dev/inbox/mail';
 import { createLocalBackend } from '../../dev/stand-ins/local-backend';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createTestClock } from './test-phone';
@@ -14,7 +15,7 @@ export function createLocalTestBackend() {
       sendMail: (mail) => mails.push(mail),
     }),
     clock,
-    findMailedCode: (email) => mails.findLast(({ to }) => to === email)?.text.match(/\d{6}/)?.[0],
+    findMailedCode: (email) => findMailedCode(mails, email),
     advanceTime: (durationMs) => clock.update({ now: clock.now() + durationMs }),
     async close() {},
   };

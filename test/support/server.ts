@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SessionResponse } from '../../core/api/auth';
-import type { Mail } from '../../dev/inbox/mail';
+import { findMailedCode, type Mail } from '../../dev/inbox/mail';
 import { startSmtpInbox } from '../../dev/inbox/smtp-inbox';
 import type { PushMessage, PushSender, PushSenders } from '../../server/push/push-sender';
 import { parseSettings, type Environment } from '../../server/settings';
@@ -74,11 +74,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const { url } = primary;
   const request = (route: string, init?: RequestOptions) => sendRequest(url, route, init);
 
-  /** Returns the code in the latest mail to `email`, if it has one. */
-  function findMailedCode(email: string): string | undefined {
-    return mails.findLast((mail) => mail.to === email)?.text.match(/\b\d{6}\b/)?.[0];
-  }
-
   return {
     url,
     environment,
@@ -88,7 +83,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     pushes,
     logLines,
     request,
-    findMailedCode,
+    findMailedCode: (email: string) => findMailedCode(mails, email),
     runDueJobs: () => primary.runDueJobs(),
 
     setTime(time: string | number) {
@@ -100,7 +95,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       const credentials = { email, password: TEST_PASSWORD };
       await request('POST /auth/sign-up', { body: credentials });
       const { status, body } = await request('POST /auth/verify-email', {
-        body: { ...credentials, code: findMailedCode(email) },
+        body: { ...credentials, code: findMailedCode(mails, email) },
       });
       if (status !== 200) throw new Error(`POST /auth/verify-email responded with ${status}`);
       return body;

@@ -1,4 +1,4 @@
-import { createObservable, type Observable } from '../../simulation/observable';
+import { createObservable, type Observable } from '../../observable';
 import type { ShowSystemDialog, SystemDialog } from '../../stand-ins/system-dialog';
 
 interface OpenDialog extends SystemDialog {

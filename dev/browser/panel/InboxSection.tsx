@@ -1,4 +1,4 @@
-import { findMailedCode } from '../../inbox/mail';
+import { extractCode } from '../../inbox/mail';
 import { useObservable, useSimulation } from '../simulation-hooks';
 import { PanelSection } from './controls';
 
@@ -15,7 +15,7 @@ export function InboxSection() {
           <summary>
             <strong>{mail.subject}</strong>
             <span className="panel-hint">To {mail.to}</span>
-            <code>{findMailedCode(mail)}</code>
+            <code>{extractCode(mail)}</code>
           </summary>
           {mail.text}
         </details>

@@ -2,10 +2,11 @@ import type { Clock } from '../../../app/ports/clock';
 import { ServiceError } from '../../../app/ports/service-error';
 import type { StorageProvider } from '../../../app/ports/storage';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '../../../core/api/limits';
+import type { Mail } from '../../inbox/mail';
 import { openJsonTable } from './json-table';
 import { generateDigits } from './random-values';
 
-export type SendMail = (mail: { to: string; subject: string; text: string }) => void;
+export type SendMail = (mail: Mail) => void;
 
 export type LocalCodes = ReturnType<typeof createLocalCodes>;
 

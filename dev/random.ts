@@ -5,6 +5,8 @@ export interface Random {
   /** From 0 inclusive to 1 exclusive. */
   drawUniform(): number;
   drawNormal(mean: number, standardDeviation: number): number;
+  /** An integer from 0 to `length` - 1. */
+  drawIndex(length: number): number;
 }
 
 export function createRandom(seed: number): Random {
@@ -12,6 +14,7 @@ export function createRandom(seed: number): Random {
   const drawUniform = () => uniformFloat64(generator);
   return {
     drawUniform,
+    drawIndex: (length) => Math.floor(drawUniform() * length),
     drawNormal(mean, standardDeviation) {
       // The Box-Muller transform.
       const radius = Math.sqrt(-2 * Math.log(1 - drawUniform()));
