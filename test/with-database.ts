@@ -15,8 +15,8 @@ function runCommand(databaseUrl) {
 async function main() {
   if (process.env.DATABASE_URL) return runCommand(process.env.DATABASE_URL);
 
-  // Ctrl-C also reaches the command. Outliving it lets the cluster be removed.
-  process.on('SIGINT', () => {});
+  // These signals also reach the command. Ignoring them here lets the cluster be removed.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => {});
   const cluster = await startTemporaryCluster();
   try {
     return runCommand(cluster.url);

@@ -8,7 +8,13 @@ import { loadScenario } from './load-scenario';
 import { SCENARIOS } from './scenarios';
 
 let stopApp;
-afterEach(() => stopApp());
+
+// A simulation's clock timers never end, and real ones would keep Jest from exiting.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => {
+  stopApp();
+  jest.useRealTimers();
+});
 
 async function openScenario(name, date = '2026-05-12') {
   const simulation = createHeadlessSimulation(date);

@@ -115,7 +115,6 @@ async function cutAtEveryFrame(mtu, stateAfterCut) {
   return results;
 }
 
-jest.setTimeout(selectSize(30_000, 120_000));
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

@@ -11,8 +11,6 @@ import { SEED, selectSize } from './fault-scale';
 
 const WRITER_COUNT = 8;
 
-jest.setTimeout(selectSize(120_000, 240_000));
-
 let server;
 let sessions;
 let serverProcess;

@@ -3,8 +3,6 @@ import { signUpInstallation } from '../support/server-accounts';
 import { waitUntil } from '../support/server-wait';
 import { startTemporaryCluster } from '../support/temporary-cluster';
 
-jest.setTimeout(90_000);
-
 let cluster;
 let server;
 

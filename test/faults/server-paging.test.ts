@@ -7,8 +7,6 @@ import { selectSize } from './fault-scale';
 const WRITER_COUNT = 16;
 const WRITE_COUNT = selectSize(800, 10_000);
 
-jest.setTimeout(selectSize(60_000, 240_000));
-
 let server;
 
 beforeAll(async () => {

@@ -22,8 +22,6 @@ const TOKEN_ROUTES = ROUTES.filter(
 const FUZZ_OPTIONS = { seed: SEED, numRuns: selectSize(20, 200) };
 const VALID_FACT = { ...buildFlowEdit('2026-05-01', 'heavy'), stamp: 99 };
 
-jest.setTimeout(selectSize(30_000, 120_000));
-
 let server;
 let owner;
 let invalidSessions;

@@ -28,8 +28,6 @@ const TODAY = toDay('2026-05-10');
 const PAST_DATES = Array.from({ length: 3 }, (_, age) => toIsoDate(TODAY - 60 - age));
 const NIGHT_EDITS = PAST_DATES.map((date) => buildNightEdit(date));
 
-jest.setTimeout(120_000);
-
 let backend;
 
 beforeAll(async () => {

@@ -6,7 +6,6 @@ import { createLocalTestBackend } from '../support/local-test-backend';
 import { SEED, selectSize } from './fault-scale';
 import { runSyncHistory, switchAccount } from './sync-history';
 
-const TIMEOUT_MS = 240_000;
 const SETUP_KEYS = ['profile/current', 'timeZone/current'];
 
 // Written apart from the merge rule, so that a fault in that rule does not hide itself.
@@ -53,13 +52,9 @@ describe.each([
   });
   afterAll(() => backend.close());
 
-  test(
-    `converge in ${historyCount} histories of lost, duplicated and reordered messages`,
-    async () => {
-      for (let index = firstIndex; index < firstIndex + historyCount; index += 1) {
-        await expectHistoryToConverge(backend, SEED * 1000 + index);
-      }
-    },
-    TIMEOUT_MS,
-  );
+  test(`converge in ${historyCount} histories of lost, duplicated and reordered messages`, async () => {
+    for (let index = firstIndex; index < firstIndex + historyCount; index += 1) {
+      await expectHistoryToConverge(backend, SEED * 1000 + index);
+    }
+  });
 });
