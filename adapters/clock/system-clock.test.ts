@@ -1,6 +1,6 @@
 import { createSystemClock } from './system-clock';
 
-const MINUTE_MS = 60_000;
+const MS_PER_MINUTE = 60_000;
 
 let appStateListeners, listener, unsubscribe;
 
@@ -20,7 +20,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('notifies at local midnight and not before', () => {
-  jest.advanceTimersByTime(30 * MINUTE_MS - 1);
+  jest.advanceTimersByTime(30 * MS_PER_MINUTE - 1);
   expect(listener).not.toHaveBeenCalled();
   jest.advanceTimersByTime(1);
   expect(listener).toHaveBeenCalledTimes(1);
@@ -28,7 +28,7 @@ test('notifies at local midnight and not before', () => {
 
 test('notifies once after the system date is changed', () => {
   jest.setSystemTime(new Date(2026, 4, 1, 12));
-  jest.advanceTimersByTime(5 * MINUTE_MS);
+  jest.advanceTimersByTime(5 * MS_PER_MINUTE);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 

@@ -28,7 +28,7 @@ beforeEach(async () => {
   await configureBracelet('UTC');
 });
 
-it('keeps the 10 latest nights', async () => {
+test('keeps the 10 latest nights', async () => {
   for (let offset = 0; offset < 12; offset++) {
     simulator.addNight(buildNight(toIsoDate(toDay('2026-05-01') + offset)));
   }
@@ -37,12 +37,12 @@ it('keeps the 10 latest nights', async () => {
 });
 
 describe('the sleep window', () => {
-  it('counts a night across midnight under the date on which it ended', async () => {
+  test('counts a night across midnight under the date on which it ended', async () => {
     addSleep('2026-05-09T23:00:00Z', '2026-05-10T07:00:00Z');
     expect(await listValidHours()).toEqual({ '2026-05-10': 8 });
   });
 
-  it('counts 3.5 hours of a sleep from 08:30 to 15:30 by default, and reports its whole span', async () => {
+  test('counts 3.5 hours of a sleep from 08:30 to 15:30 by default, and reports its whole span', async () => {
     addSleep('2026-05-10T08:30:00Z', '2026-05-10T15:30:00Z');
     expect(await connection.getNight('2026-05-10')).toMatchObject({
       validHours: 3.5,
@@ -51,26 +51,26 @@ describe('the sleep window', () => {
     });
   });
 
-  it('counts all of a day sleep inside a moved window', async () => {
+  test('counts all of a day sleep inside a moved window', async () => {
     await configureBracelet('UTC', DAY_WINDOW);
     addSleep('2026-05-10T08:30:00Z', '2026-05-10T15:30:00Z');
     expect(await listValidHours()).toEqual({ '2026-05-10': 7 });
   });
 
-  it('recovers a stored day sleep when it moves', async () => {
+  test('recovers a stored day sleep when it moves', async () => {
     addSleep('2026-05-10T08:30:00Z', '2026-05-10T15:30:00Z');
     await configureBracelet('UTC', DAY_WINDOW);
     expect(await listValidHours()).toEqual({ '2026-05-10': 7 });
   });
 
-  it('shortens no stored night when it moves', async () => {
+  test('shortens no stored night when it moves', async () => {
     addSleep('2026-05-09T01:00:00Z', '2026-05-09T04:00:00Z');
     addSleep('2026-05-09T23:00:00Z', '2026-05-10T07:00:00Z');
     await configureBracelet('UTC', DAY_WINDOW);
     expect(await listValidHours()).toEqual({ '2026-05-09': 3, '2026-05-10': 8 });
   });
 
-  it('covers the whole day when its start equals its end', async () => {
+  test('covers the whole day when its start equals its end', async () => {
     await configureBracelet('UTC', { start: '12:00', end: '12:00' });
     addSleep('2026-05-10T08:30:00Z', '2026-05-10T15:30:00Z');
     expect(await listValidHours()).toEqual({ '2026-05-10': 7 });
@@ -78,7 +78,7 @@ describe('the sleep window', () => {
 });
 
 describe('two sleeps that end on one date', () => {
-  it('add their durations and weight their other values by valid hours', async () => {
+  test('add their durations and weight their other values by valid hours', async () => {
     addSleep('2026-05-09T23:00:00Z', '2026-05-10T02:00:00Z', { sleepMinutes: 170, pulseBpm: 60 });
     addSleep('2026-05-10T05:00:00Z', '2026-05-10T07:00:00Z', { sleepMinutes: 110, pulseBpm: 55 });
     expect(await connection.getNight('2026-05-10')).toMatchObject({
@@ -88,7 +88,7 @@ describe('two sleeps that end on one date', () => {
     });
   });
 
-  it('take only the duration from a nap outside the window', async () => {
+  test('take only the duration from a nap outside the window', async () => {
     addSleep('2026-05-09T23:00:00Z', '2026-05-10T07:00:00Z', { sleepMinutes: 450, pulseBpm: 58 });
     addSleep('2026-05-10T14:00:00Z', '2026-05-10T15:00:00Z', { sleepMinutes: 50, pulseBpm: 70 });
     expect(await connection.getNight('2026-05-10')).toMatchObject({
@@ -100,7 +100,7 @@ describe('two sleeps that end on one date', () => {
 });
 
 describe('travel', () => {
-  it('keeps both sleeps of a date that repeats after crossing the date line eastwards', async () => {
+  test('keeps both sleeps of a date that repeats after crossing the date line eastwards', async () => {
     await configureBracelet('Pacific/Auckland');
     addSleep('2026-05-09T23:00:00+12:00', '2026-05-10T04:00:00+12:00');
     await configureBracelet('America/Los_Angeles');
@@ -108,7 +108,7 @@ describe('travel', () => {
     expect(await listValidHours()).toEqual({ '2026-05-10': 12 });
   });
 
-  it('keeps both sleeps around a date skipped by crossing the date line westwards', async () => {
+  test('keeps both sleeps around a date skipped by crossing the date line westwards', async () => {
     await configureBracelet('America/Los_Angeles');
     addSleep('2026-05-09T23:00:00-07:00', '2026-05-10T07:00:00-07:00');
     await configureBracelet('Pacific/Auckland');
@@ -116,7 +116,7 @@ describe('travel', () => {
     expect(await listValidHours()).toEqual({ '2026-05-10': 8, '2026-05-12': 8 });
   });
 
-  it('recovers a night slept before the bracelet learned the new offset', async () => {
+  test('recovers a night slept before the bracelet learned the new offset', async () => {
     await configureBracelet('Europe/Moscow');
     addSleep('2026-05-09T23:00:00-07:00', '2026-05-10T07:00:00-07:00');
     expect(await listValidHours()).toEqual({ '2026-05-10': 3 });

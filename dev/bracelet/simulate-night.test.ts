@@ -14,38 +14,38 @@ function getSteadyChange(measurement, body) {
   return simulateNight({ ...OPTIONS, noiseScale: 0, body })[measurement] - baseline[measurement];
 }
 
-it('gives the same night for the same options', () => {
+test('gives the same night for the same options', () => {
   const options = { ...OPTIONS, body: buildCycleBody(4) };
   expect(simulateNight(options)).toEqual(simulateNight(options));
 });
 
-it('varies from one date to the next', () => {
+test('varies from one date to the next', () => {
   const options = { ...OPTIONS, body: buildCycleBody(4) };
   const nextNight = simulateNight({ ...options, day: options.day + 1 });
   expect(nextNight.pulseBpm).not.toBe(simulateNight(options).pulseBpm);
 });
 
-it('raises the pulse by 2.1 bpm from five days before ovulation', () => {
+test('raises the pulse by 2.1 bpm from five days before ovulation', () => {
   expect(getSteadyChange('pulseBpm', buildCycleBody(9))).toBe(0);
   expect(getSteadyChange('pulseBpm', buildCycleBody(10))).toBeCloseTo(2.1);
 });
 
-it('raises the temperature by 0.33 °C on the day after ovulation', () => {
+test('raises the temperature by 0.33 °C on the day after ovulation', () => {
   expect(getSteadyChange('skinTempC', buildCycleBody(16))).toBeCloseTo(0.33);
 });
 
-it('has no temperature rise in a cycle without ovulation', () => {
+test('has no temperature rise in a cycle without ovulation', () => {
   expect(getSteadyChange('skinTempC', buildCycleBody(22, null))).toBe(0);
 });
 
-it('raises the pulse as pregnancy advances', () => {
+test('raises the pulse as pregnancy advances', () => {
   const firstTrimester = getSteadyChange('pulseBpm', { kind: 'pregnant', week: 8 });
   expect(getSteadyChange('pulseBpm', { kind: 'pregnant', week: 32 })).toBeGreaterThan(
     firstTrimester,
   );
 });
 
-it('counts a day sleep against the given sleep window', () => {
+test('counts a day sleep against the given sleep window', () => {
   const options = {
     ...OPTIONS,
     body: buildCycleBody(4),
@@ -59,7 +59,7 @@ it('counts a day sleep against the given sleep window', () => {
   ).toBe(7);
 });
 
-it('produces only physically possible values', () => {
+test('produces only physically possible values', () => {
   const bodies = fc.oneof(
     fc.integer({ min: 1, max: 99 }).map((cycleDay) => buildCycleBody(cycleDay)),
     fc.integer({ min: 1, max: 42 }).map((week) => ({ kind: 'pregnant', week })),

@@ -2,9 +2,9 @@ import {
   createNotifeeLibrary,
   createNotificationSystem,
 } from '../../test/support/notification-libraries';
+import { MS_PER_HOUR } from '../../test/support/test-clock';
 import { createNotifeeNotifier } from './notifee-notifier';
 
-const MS_PER_HOUR = 3_600_000;
 const SYSTEM_TIME = Date.parse('2026-01-01T12:00Z');
 const REMINDER = {
   id: 'a1b2',

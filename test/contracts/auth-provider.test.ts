@@ -1,6 +1,6 @@
-import { buildCredentials, createAccount, HOUR_MS } from '../support/connected-phone';
 import { startHttpTestBackend } from '../support/http-test-backend';
-import { createLocalTestBackend } from '../support/local-test-backend';
+import { buildCredentials, createAccount, createLocalTestBackend } from '../support/test-backend';
+import { MS_PER_HOUR } from '../support/test-clock';
 
 const NEW_PASSWORD = 'amber meadow compass';
 
@@ -72,7 +72,7 @@ describe.each([
 
   test('a code expires', async () => {
     const redemption = await requestResetCode();
-    backend.advanceTime(HOUR_MS);
+    backend.advanceTime(MS_PER_HOUR);
     await expectFailure(auth.resetPassword(redemption), 'invalid_code');
   });
 

@@ -38,38 +38,38 @@ describe.each([23, 185, 517])('Bracelet at MTU %i', (mtu) => {
   }
 
   describe('scan', () => {
-    it('reports the serial and battery level', async () => {
+    test('reports the serial and battery level', async () => {
       const { events } = await collectScanEvents();
       expect(events).toEqual([{ serial: 'BR-00A1', batteryPct: 64 }]);
     });
 
-    it('reports a bracelet once, however often it advertises', async () => {
+    test('reports a bracelet once, however often it advertises', async () => {
       const { events } = await collectScanEvents();
       simulator.setState({ batteryPct: 65 });
       expect(events).toHaveLength(1);
     });
 
-    it('reports nothing after it is stopped', async () => {
+    test('reports nothing after it is stopped', async () => {
       const { events, stopScan } = await collectScanEvents();
       stopScan();
       simulator.setState({ serial: 'BR-00B2' });
       expect(events).toHaveLength(1);
     });
 
-    it('reports nothing when it is stopped before the radio is ready', async () => {
+    test('reports nothing when it is stopped before the radio is ready', async () => {
       const listener = jest.fn();
       bracelet.scan(listener, listener)();
       await jest.runAllTimersAsync();
       expect(listener).not.toHaveBeenCalled();
     });
 
-    it('omits an owned bracelet that is off its charger', async () => {
+    test('omits an owned bracelet that is off its charger', async () => {
       await pairAndClose();
       simulator.setState({ isOnCharger: false });
       expect((await collectScanEvents()).events).toEqual(['not_found']);
     });
 
-    it('continues while a connection is opened and closed', async () => {
+    test('continues while a connection is opened and closed', async () => {
       const { events } = await collectScanEvents();
       const pairing = pairAndClose();
       await jest.advanceTimersByTimeAsync(0);
@@ -79,39 +79,39 @@ describe.each([23, 185, 517])('Bracelet at MTU %i', (mtu) => {
       expect(events.map(({ serial }) => serial)).toEqual(['BR-00A1', 'BR-00B2']);
     });
 
-    it.each(RADIO_FAILURES)('fails with %s', async (code, state) => {
+    test.each(RADIO_FAILURES)('fails with %s', async (code, state) => {
       simulator.setState(state);
       expect((await collectScanEvents()).events).toEqual([code]);
     });
   });
 
   describe('pair', () => {
-    it('reads the firmware version and battery level', async () => {
+    test('reads the firmware version and battery level', async () => {
       const { info } = await bracelet.pair(TARGET);
       expect(info).toEqual({ serial: 'BR-00A1', firmware: '2.4.1', batteryPct: 64 });
     });
 
-    it('keeps nights recorded before the first pairing', async () => {
+    test('keeps nights recorded before the first pairing', async () => {
       simulator.addNight(buildNight('2026-03-01'));
       const connection = await bracelet.pair(TARGET);
       expect(await connection.listNights()).toHaveLength(1);
     });
 
-    it('keeps the nights when the owner pairs again', async () => {
+    test('keeps the nights when the owner pairs again', async () => {
       await pairAndClose();
       simulator.addNight(buildNight('2026-03-01'));
       const connection = await bracelet.pair(TARGET);
       expect(await connection.listNights()).toHaveLength(1);
     });
 
-    it("erases the previous owner's nights", async () => {
+    test("erases the previous owner's nights", async () => {
       await pairAndClose();
       simulator.addNight(buildNight('2026-03-01'));
       const connection = await bracelet.pair(OTHER_TARGET);
       expect(await connection.listNights()).toEqual([]);
     });
 
-    it.each(RADIO_FAILURES)('fails with %s', async (code, state) => {
+    test.each(RADIO_FAILURES)('fails with %s', async (code, state) => {
       simulator.setState(state);
       const outcome = trackPromise(bracelet.pair(TARGET));
       await jest.runAllTimersAsync();
@@ -122,32 +122,32 @@ describe.each([23, 185, 517])('Bracelet at MTU %i', (mtu) => {
   describe('connect', () => {
     beforeEach(() => pairAndClose());
 
-    it("finds the owner's bracelet from a new phone, outside pairing mode", async () => {
+    test("finds the owner's bracelet from a new phone, outside pairing mode", async () => {
       const state = JSON.parse(JSON.stringify({ ...simulator.getState(), isOnCharger: false }));
       const newPhone = createBraceletSimulator({ state });
       const { info } = await newPhone.bracelet.connect(TARGET, OPTIONS);
       expect(info.serial).toBe('BR-00A1');
     });
 
-    it("does not recognise another account's bracelet outside pairing mode", async () => {
+    test("does not recognise another account's bracelet outside pairing mode", async () => {
       simulator.setState({ isOnCharger: false });
       const outcome = trackPromise(bracelet.connect(OTHER_TARGET, OPTIONS));
       await jest.runAllTimersAsync();
       expect(outcome.code).toBe('not_found');
     });
 
-    it("is refused by another account's bracelet in pairing mode", async () => {
+    test("is refused by another account's bracelet in pairing mode", async () => {
       await expect(bracelet.connect(OTHER_TARGET, OPTIONS)).rejects.toMatchObject({
         code: 'not_owner',
       });
     });
 
-    it('succeeds after a refused handshake', async () => {
+    test('succeeds after a refused handshake', async () => {
       await expect(bracelet.connect(OTHER_TARGET, OPTIONS)).rejects.toThrow();
       await expect(bracelet.connect(TARGET, OPTIONS)).resolves.toHaveProperty('info');
     });
 
-    it('waits until an open connection closes', async () => {
+    test('waits until an open connection closes', async () => {
       const first = await bracelet.connect(TARGET, OPTIONS);
       const second = trackPromise(bracelet.connect(TARGET, OPTIONS));
       await jest.runAllTimersAsync();
@@ -165,7 +165,7 @@ describe.each([23, 185, 517])('Bracelet at MTU %i', (mtu) => {
       connection = await bracelet.pair(TARGET);
     });
 
-    it('lists nights oldest first, with their sizes', async () => {
+    test('lists nights oldest first, with their sizes', async () => {
       simulator.addNight(buildNight('2026-03-02', { validHours: 3.2, sleepMinutes: 180 }));
       simulator.addNight(buildNight('2026-03-01', { validHours: 7.55, sleepMinutes: 430 }));
       expect(await connection.listNights()).toEqual([
@@ -174,36 +174,36 @@ describe.each([23, 185, 517])('Bracelet at MTU %i', (mtu) => {
       ]);
     });
 
-    it('returns a whole record', async () => {
+    test('returns a whole record', async () => {
       simulator.addNight(buildNight('2026-03-01'));
       expect(await connection.getNight('2026-03-01')).toEqual(buildNight('2026-03-01'));
     });
 
-    it('omits a physically impossible measurement', async () => {
+    test('omits a physically impossible measurement', async () => {
       simulator.addNight(buildNight('2026-03-01', { pulseBpm: 0 }));
       expect(await connection.getNight('2026-03-01')).not.toHaveProperty('pulseBpm');
     });
 
-    it('leaves a fetched night on the bracelet', async () => {
+    test('leaves a fetched night on the bracelet', async () => {
       simulator.addNight(buildNight('2026-03-01'));
       await connection.getNight('2026-03-01');
       expect(await connection.listNights()).toHaveLength(1);
     });
 
-    it('refuses a record that fails validation', async () => {
+    test('refuses a record that fails validation', async () => {
       simulator.addNight(buildNight('2026-03-01', { validHours: 30 }));
       await expect(connection.getNight('2026-03-01')).rejects.toMatchObject({
         code: 'invalid_response',
       });
     });
 
-    it('fails for a date that the bracelet does not hold', async () => {
+    test('fails for a date that the bracelet does not hold', async () => {
       await expect(connection.getNight('2026-03-01')).rejects.toMatchObject({
         code: 'invalid_response',
       });
     });
 
-    it.each([
+    test.each([
       ['disconnected', { isInRange: false }],
       ['bluetooth_off', { isBluetoothOn: false }],
     ])('fails with %s once the link is lost', async (code, state) => {
@@ -211,12 +211,12 @@ describe.each([23, 185, 517])('Bracelet at MTU %i', (mtu) => {
       await expect(connection.listNights()).rejects.toMatchObject({ code });
     });
 
-    it('can be closed after the link is lost', async () => {
+    test('can be closed after the link is lost', async () => {
       simulator.setState({ isInRange: false });
       await expect(connection.close()).resolves.toBeUndefined();
     });
 
-    it('leaves no timer running once closed', async () => {
+    test('leaves no timer running once closed', async () => {
       await connection.listNights();
       await connection.close();
       expect(jest.getTimerCount()).toBe(0);

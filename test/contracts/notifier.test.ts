@@ -15,9 +15,10 @@ import {
   createNotificationSystem,
   createPermissionsLibrary,
 } from '../support/notification-libraries';
+import { createTestClock } from '../support/test-clock';
 
 const CONFIRMATION = { type: 'period_confirm', confirmationId: 'a1b2' };
-const clock = { now: Date.now, subscribe() {} };
+const clock = createTestClock();
 
 const NOTIFIER_FACTORIES = {
   APNs: (system) => createApnsNotifier(createApnsLibrary(system)),

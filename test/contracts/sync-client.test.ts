@@ -1,9 +1,9 @@
 import { MAX_UPLOAD_BATCH_SIZE, PULL_PAGE_SIZE } from '../../core/api/limits';
 import { toDay, toIsoDate } from '../../core/time/day';
-import { createAccount, HOUR_MS, indexByKey } from '../support/connected-phone';
 import { buildFlowEdit, buildNightEdit } from '../support/fact-builders';
 import { startHttpTestBackend } from '../support/http-test-backend';
-import { createLocalTestBackend } from '../support/local-test-backend';
+import { createAccount, createLocalTestBackend, indexByKey } from '../support/test-backend';
+import { MS_PER_HOUR } from '../support/test-clock';
 
 const DATE = '2026-05-01';
 const FLOW = { ...buildFlowEdit(DATE), stamp: 5 };
@@ -87,7 +87,7 @@ describe.each([
   });
 
   test('an expired access token fails with invalid_access_token', async () => {
-    backend.advanceTime(HOUR_MS);
+    backend.advanceTime(MS_PER_HOUR);
     await expect(pullPage()).rejects.toMatchObject({ code: 'invalid_access_token' });
   });
 

@@ -65,9 +65,9 @@ async function syncThenRetry(mtu, injectFault) {
   const simulator = createBraceletSimulator({ state: { mtu }, decorateManager });
   NIGHTS.forEach(simulator.addNight);
   const phone = await createBraceletPhone(simulator);
-  await phone.pair();
+  await phone.pairBracelet();
   // Only Bluetooth timers remain, so running every timer ends the sync.
-  phone.stop();
+  phone.stopApp();
 
   async function runSync() {
     phone.dispatch(syncBracelet());
@@ -119,7 +119,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe.each([23, 185, 517])('at MTU %i', (mtu) => {
-  it.each([
+  test.each([
     ['disconnected', { isInRange: false }],
     ['timeout', {}],
   ])('stores no wrong night when any frame ends the sync as %s', async (failure, stateAfterCut) => {
@@ -129,13 +129,13 @@ describe.each([23, 185, 517])('at MTU %i', (mtu) => {
     }
   });
 
-  it('keeps each night that arrived before the cut', async () => {
+  test('keeps each night that arrived before the cut', async () => {
     const results = await cutAtEveryFrame(mtu, { isInRange: false });
     const storedCounts = new Set(results.map(({ faultySync }) => faultySync.nights.length));
     expect([...storedCounts]).toEqual([...NIGHTS.keys()]);
   });
 
-  it(`stores no wrong night across ${FUZZED_FRAME_COUNT} fuzzed frames`, async () => {
+  test(`stores no wrong night across ${FUZZED_FRAME_COUNT} fuzzed frames`, async () => {
     const { drawIndex } = createRandom(SEED * 1000 + mtu);
     const mutations = Object.values(MUTATIONS);
     // Scaled to the frame size, so that most syncs get past the handshake at every MTU.

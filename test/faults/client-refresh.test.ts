@@ -2,8 +2,10 @@ import { ServiceError } from '../../app/ports/service-error';
 import { createSessionStore } from '../../app/state/persistence/session-store';
 import { selectPhase, selectSignOutNotice } from '../../app/state/selectors';
 import { sendAuthorized } from '../../app/state/session/access-token';
-import { createAccount, createReadyPhone, HOUR_MS } from '../support/connected-phone';
 import { startHttpTestBackend } from '../support/http-test-backend';
+import { createAccount } from '../support/test-backend';
+import { MS_PER_HOUR } from '../support/test-clock';
+import { createReadyPhone } from '../support/test-phone';
 import { selectSize } from './fault-scale';
 
 const LOST_RESPONSE_COUNT = selectSize(10, 100);
@@ -19,7 +21,7 @@ beforeEach(async () => {
   phone = await createReadyPhone(backend, await createAccount(backend));
 });
 
-const expireAccessToken = () => backend.advanceTime(HOUR_MS);
+const expireAccessToken = () => backend.advanceTime(MS_PER_HOUR);
 const countRefreshes = () => phone.network.methodNames.filter((name) => name === 'refresh').length;
 
 async function syncLosingRefreshResponse() {
@@ -28,14 +30,14 @@ async function syncLosingRefreshResponse() {
     if (methodName === 'refresh') throw new ServiceError('unreachable');
     return response;
   };
-  expect(await phone.sync()).toBe(false);
+  expect(await phone.syncWithServer()).toBe(false);
   phone.network.intercept = (call) => call();
 }
 
 test(`${LOST_RESPONSE_COUNT} consecutive lost refresh responses do not sign her out`, async () => {
   expireAccessToken();
   for (let index = 0; index < LOST_RESPONSE_COUNT; index += 1) await syncLosingRefreshResponse();
-  expect(await phone.sync()).toBe(true);
+  expect(await phone.syncWithServer()).toBe(true);
   expect(phone.select(selectPhase)).toBe('ready');
   expect(countRefreshes()).toBe(LOST_RESPONSE_COUNT + 1);
 });
@@ -44,7 +46,7 @@ test(`${LOST_RESPONSE_COUNT} rotations that each lose a response do not sign her
   for (let index = 0; index < LOST_RESPONSE_COUNT; index += 1) {
     expireAccessToken();
     await syncLosingRefreshResponse();
-    expect(await phone.sync()).toBe(true);
+    expect(await phone.syncWithServer()).toBe(true);
   }
   expect(phone.select(selectPhase)).toBe('ready');
 });
@@ -65,7 +67,7 @@ test('a copy of her refresh token in use elsewhere revokes the session for both 
   copiedSession = await backend.auth.refresh(copiedSession.refreshToken);
 
   expireAccessToken();
-  await phone.sync();
+  await phone.syncWithServer();
   expect(phone.select(selectSignOutNotice)).toBe('session_revoked');
   await expect(backend.auth.refresh(copiedSession.refreshToken)).rejects.toMatchObject({
     code: 'session_revoked',

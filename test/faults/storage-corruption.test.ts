@@ -9,10 +9,11 @@ import {
 } from '../../app/state/selectors';
 import { dismissCorruptionNotice } from '../../app/state/sync/sync-metadata';
 import { openRawStore, readEncryptionKey } from '../support/account-storage';
-import { createAccount, createReadyPhone, readServerFacts } from '../support/connected-phone';
 import { buildFlowEdit, buildNightEdit } from '../support/fact-builders';
 import { createFaultyStorage } from '../support/faulty-storage';
 import { startHttpTestBackend } from '../support/http-test-backend';
+import { createAccount, readServerFacts } from '../support/test-backend';
+import { createReadyPhone } from '../support/test-phone';
 
 const FLOW_ENTRY_KEY = 'fact/flow/2026-05-01';
 
@@ -27,7 +28,7 @@ beforeEach(async () => {
   account = await createAccount(backend);
   storage = createFaultyStorage();
   phone = await createReadyPhone(backend, account, { storage });
-  phone.save(buildFlowEdit('2026-05-01'), buildNightEdit('2026-05-01'));
+  phone.saveEdits(buildFlowEdit('2026-05-01'), buildNightEdit('2026-05-01'));
   await phone.waitUntilIdle();
   store = await openRawStore(phone, account);
   expectedFacts = phone.readFacts();
@@ -36,7 +37,7 @@ beforeEach(async () => {
 const getKeyName = () => getEncryptionKeyName(account.session.subject);
 
 async function launchAndSync() {
-  await phone.launch();
+  await phone.launchApp();
   await phone.waitUntilIdle();
 }
 
@@ -84,7 +85,7 @@ describe('a corrupt store', () => {
 
   test('still uploads its readable unsent facts', async () => {
     phone.setOnline(false);
-    phone.save(buildFlowEdit('2026-05-02'));
+    phone.saveEdits(buildFlowEdit('2026-05-02'));
     expectedFacts = phone.readFacts();
     await phone.waitUntilIdle();
     store.set(FLOW_ENTRY_KEY, '');
@@ -145,9 +146,9 @@ describe.each([
 describe('a full disk', () => {
   test('fails a save visibly and changes nothing', async () => {
     storage.remainingWriteCount = 0;
-    expect(phone.save({ kind: 'flow', id: '2026-05-01', value: null })).toBe(false);
+    expect(phone.saveEdits({ kind: 'flow', id: '2026-05-01', value: null })).toBe(false);
     expect(phone.select(selectSaveFailure)).toBe('write_failed');
-    await phone.sync();
+    await phone.syncWithServer();
     await expectNothingLost();
   });
 
@@ -162,19 +163,19 @@ describe('a full disk', () => {
     await backend.syncClient.uploadFacts(account.session.accessToken, [fact]);
     expectedFacts['flow/2026-05-02'] = fact;
     storage.remainingWriteCount = 0;
-    await phone.sync();
+    await phone.syncWithServer();
     expect(phone.select(selectSyncFailure)).toBe('storage_error');
-    storage.repair();
-    await phone.sync();
+    storage.clearFault();
+    await phone.syncWithServer();
     await expectNothingLost();
   });
 
   test('that leaves a save in the journal does not let it overwrite a later edit', async () => {
     phone.setOnline(false);
     storage.remainingWriteCount = 1;
-    expect(phone.save(buildFlowEdit('2026-05-02'), buildFlowEdit('2026-05-03'))).toBe(true);
-    storage.repair();
-    phone.save(buildFlowEdit('2026-05-02', 'heavy'));
+    expect(phone.saveEdits(buildFlowEdit('2026-05-02'), buildFlowEdit('2026-05-03'))).toBe(true);
+    storage.clearFault();
+    phone.saveEdits(buildFlowEdit('2026-05-02', 'heavy'));
     expectedFacts = phone.readFacts();
     await launchAndSync();
     expect(phone.readFacts()).toEqual(expectedFacts);

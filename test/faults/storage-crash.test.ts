@@ -10,18 +10,12 @@ import { deleteAccount, signIn } from '../../app/state/session/account-thunks';
 import { createConfirmPeriodEdits } from '../../core/periods/confirmation-edits';
 import { toDay, toIsoDate } from '../../core/time/day';
 import { openRawStore, readEncryptionKey } from '../support/account-storage';
-import {
-  createAccount,
-  createConnectedPhone,
-  createReadyPhone,
-  HOUR_MS,
-  readServerFacts,
-  stopPhones,
-} from '../support/connected-phone';
 import { buildFlowEdit, buildNightEdit } from '../support/fact-builders';
 import { createFaultyStorage } from '../support/faulty-storage';
 import { startHttpTestBackend } from '../support/http-test-backend';
-import { createLocalTestBackend } from '../support/local-test-backend';
+import { createAccount, createLocalTestBackend, readServerFacts } from '../support/test-backend';
+import { MS_PER_HOUR } from '../support/test-clock';
+import { createSignedOutPhone, createReadyPhone, stopPhones } from '../support/test-phone';
 import { selectSize } from './fault-scale';
 
 const TODAY = toDay('2026-05-10');
@@ -54,13 +48,13 @@ async function crashAtEveryWrite({ createPhone = createReadyPhone, prepare, oper
     phone.network.intercept = (call) =>
       storage.hasFailed ? Promise.reject(new ServiceError('unreachable')) : call();
     await operate(phone, account);
-    await phone.sync();
+    await phone.syncWithServer();
     await phone.waitUntilIdle();
     hasCrashed = storage.hasFailed;
 
-    storage.repair();
+    storage.clearFault();
     phone.network.isOnline = false;
-    await phone.launch();
+    await phone.launchApp();
     await phone.waitUntilIdle();
     expect(phone.select(selectHasCorruptionNotice)).toBe(false);
     phone.network.isOnline = true;
@@ -72,7 +66,7 @@ async function crashAtEveryWrite({ createPhone = createReadyPhone, prepare, oper
 
 async function expectSyncToComplete(phone, account) {
   const factsAtLaunch = phone.readFacts();
-  expect(await phone.sync()).toBe(true);
+  expect(await phone.syncWithServer()).toBe(true);
   expect(phone.select(selectPhase)).toBe('ready');
   expect(phone.select(selectUnsentCount)).toBe(0);
   expect(phone.readFacts()).toMatchObject(factsAtLaunch);
@@ -84,7 +78,7 @@ const countFacts = (phone, predicate) => Object.values(phone.readFacts()).filter
 describe('after a crash at any write', () => {
   test('every night that was stored is uploaded', () =>
     crashAtEveryWrite({
-      operate: (phone) => NIGHT_EDITS.forEach((edit) => phone.save(edit)),
+      operate: (phone) => NIGHT_EDITS.forEach((edit) => phone.saveEdits(edit)),
       verify: expectSyncToComplete,
     }));
 
@@ -102,10 +96,11 @@ describe('after a crash at any write', () => {
     crashAtEveryWrite({
       // Flow that continues until today makes the confirmation write an override as well.
       prepare: (phone) =>
-        phone.save(
+        phone.saveEdits(
           ...Array.from({ length: 12 }, (_, age) => buildFlowEdit(toIsoDate(TODAY - 1 - age))),
         ),
-      operate: (phone) => phone.save(...createConfirmPeriodEdits(phone.select(selectFacts), TODAY)),
+      operate: (phone) =>
+        phone.saveEdits(...createConfirmPeriodEdits(phone.select(selectFacts), TODAY)),
       async verify(phone, account) {
         expect([0, 2]).toContain(countFacts(phone, ({ id }) => id === toIsoDate(TODAY)));
         await expectSyncToComplete(phone, account);
@@ -128,19 +123,19 @@ describe('after a crash at any write', () => {
 
   test('a token refresh leaves her signed in', () =>
     crashAtEveryWrite({
-      operate: () => backend.advanceTime(HOUR_MS),
+      operate: () => backend.advanceTime(MS_PER_HOUR),
       verify: expectSyncToComplete,
     }));
 
   test('a first sign-in never leads to onboarding for an account with a profile', () =>
     crashAtEveryWrite({
-      createPhone: (_backend, _account, overrides) => createConnectedPhone(backend, overrides),
+      createPhone: (_backend, _account, overrides) => createSignedOutPhone(backend, overrides),
       prepare: (_, account) => createReadyPhone(backend, account),
       operate: (phone, { credentials }) => phone.dispatch(signIn(credentials)),
       async verify(phone, account) {
         expect(['signed_out', 'restoring', 'ready']).toContain(phone.select(selectPhase));
         if (phone.select(selectPhase) === 'signed_out') await phone.signIn(account);
-        await phone.sync();
+        await phone.syncWithServer();
         await expectSyncToComplete(phone, account);
       },
     }));
@@ -153,7 +148,7 @@ describe('after a crash at any write', () => {
         if (phone.select(selectPhase) !== 'signed_out') return expectSyncToComplete(phone, account);
         expect(store.listKeys()).toEqual([]);
         expect(await readEncryptionKey(phone, account)).toBeNull();
-        await phone.sync();
+        await phone.syncWithServer();
         await expect(readServerFacts(backend, account)).rejects.toMatchObject({
           code: 'account_deleted',
         });

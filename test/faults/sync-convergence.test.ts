@@ -1,8 +1,8 @@
 import { selectUnsentCount } from '../../app/state/selectors';
 import { getFactKey } from '../../core/facts/fact';
-import { readServerFacts, stopPhones } from '../support/connected-phone';
 import { startHttpTestBackend } from '../support/http-test-backend';
-import { createLocalTestBackend } from '../support/local-test-backend';
+import { createLocalTestBackend, readServerFacts } from '../support/test-backend';
+import { stopPhones } from '../support/test-phone';
 import { SEED, selectSize } from './fault-scale';
 import { runSyncHistory, switchAccount } from './sync-history';
 
@@ -25,8 +25,10 @@ async function expectHistoryToConverge(backend, seed) {
   const startTime = backend.clock.now();
   const { accounts, phones } = await runSyncHistory(backend, seed);
   for (const account of accounts) {
-    await Promise.all(phones.map((phone) => switchAccount(phone, account).then(phone.sync)));
-    await Promise.all(phones.map((phone) => phone.sync()));
+    await Promise.all(
+      phones.map((phone) => switchAccount(phone, account).then(phone.syncWithServer)),
+    );
+    await Promise.all(phones.map((phone) => phone.syncWithServer()));
 
     const serverFacts = await readServerFacts(backend, account);
     expectLatestVersions(serverFacts, account.savedVersions);

@@ -2,14 +2,10 @@ import { selectPhase } from '../../app/state/selectors';
 import { signIn, signOut } from '../../app/state/session/account-thunks';
 import { getFactKey } from '../../core/facts/fact';
 import { createRandom } from '../../dev/random';
-import {
-  createAccount,
-  createReadyPhone,
-  flushPromises,
-  HOUR_MS,
-} from '../support/connected-phone';
 import { buildFlowEdit, buildNightEdit } from '../support/fact-builders';
-import { createTestClock } from '../support/test-phone';
+import { createAccount } from '../support/test-backend';
+import { createTestClock, MS_PER_HOUR } from '../support/test-clock';
+import { createReadyPhone, flushPromises } from '../support/test-phone';
 import { createUnreliableNetwork } from './sync-network';
 
 const STEP_COUNT = 120;
@@ -18,7 +14,7 @@ const STEP_COUNT = 120;
 const DATES = ['2026-05-01', '2026-05-02', '2026-05-03'];
 
 /**
- * Runs one seeded history of three phones that share two accounts, and repairs the network. Each
+ * Runs one seeded history of three phones that share two accounts, and stops the faults. Each
  * account's `savedVersions` lists every version that any phone saved for it.
  */
 export async function runSyncHistory(backend, seed) {
@@ -35,7 +31,7 @@ export async function runSyncHistory(backend, seed) {
   );
   const phones = [];
   for (const account of [accounts[0], ...accounts]) {
-    const skewMs = (drawIndex(97) - 48) * HOUR_MS;
+    const skewMs = (drawIndex(97) - 48) * MS_PER_HOUR;
     const clock = { ...createTestClock(), now: () => backend.clock.now() + skewMs };
     const phone = {
       ...(await createReadyPhone(backend, account, { clock })),
@@ -57,7 +53,7 @@ export async function runSyncHistory(backend, seed) {
   function saveEdits(phone, ...edits) {
     // No screen can save before the first pull has finished.
     if (phone.select(selectPhase) === 'restoring') return;
-    if (!phone.save(...edits)) throw new Error(`a save failed with seed ${seed}`);
+    if (!phone.saveEdits(...edits)) throw new Error(`a save failed with seed ${seed}`);
     const facts = phone.readFacts();
     phone.account.savedVersions.push(...edits.flatMap((edit) => facts[getFactKey(edit)] ?? []));
   }
@@ -84,11 +80,11 @@ export async function runSyncHistory(backend, seed) {
 
   function restartApp(phone) {
     phone.launchCount += 1;
-    return phone.launch();
+    return phone.launchApp();
   }
 
   const weightedSteps = [
-    [24, network.deliverNext],
+    [24, network.deliverRandomMessage],
     [4, saveFlow],
     [2, deleteFlow],
     [2, rewriteNote],
@@ -104,7 +100,7 @@ export async function runSyncHistory(backend, seed) {
     await pickItem(weightedSteps)(pickItem(phones));
     await flushPromises();
   }
-  await network.repair();
+  await network.stopFaults();
   return { accounts, phones };
 }
 

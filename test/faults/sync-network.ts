@@ -1,11 +1,11 @@
 import { ServiceError } from '../../app/ports/service-error';
-import { flushPromises } from '../support/connected-phone';
+import { flushPromises } from '../support/test-phone';
 
 const LOSS_PERCENT = 20;
 const DUPLICATION_PERCENT = 10;
 const SYNC_METHOD_NAMES = ['uploadFacts', 'pullFacts'];
 
-/** Queues each sync request and response until `deliverNext` picks it at random. */
+/** Queues each sync request and response until `deliverRandomMessage` picks it. */
 export function createUnreliableNetwork(drawIndex) {
   const messages = [];
   let isReliable = false;
@@ -25,7 +25,7 @@ export function createUnreliableNetwork(drawIndex) {
     });
   }
 
-  async function deliverNext() {
+  async function deliverRandomMessage() {
     if (messages.length === 0) return;
     const [message] = messages.splice(drawIndex(messages.length), 1);
     await (isDrawn(LOSS_PERCENT) ? message.drop() : message.deliver());
@@ -33,15 +33,15 @@ export function createUnreliableNetwork(drawIndex) {
   }
 
   return {
-    deliverNext,
+    deliverRandomMessage,
 
     intercept: (call, methodName) =>
       !isReliable && SYNC_METHOD_NAMES.includes(methodName) ? sendRequest(call) : call(),
 
-    /** Delivers the held messages, and every later one at once. */
-    async repair() {
+    /** Delivers the queued messages, and every later one at once. */
+    async stopFaults() {
       isReliable = true;
-      while (messages.length > 0) await deliverNext();
+      while (messages.length > 0) await deliverRandomMessage();
     },
   };
 }

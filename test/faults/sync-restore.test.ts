@@ -1,20 +1,16 @@
 import { selectPhase, selectSignOutNotice } from '../../app/state/selectors';
 import { deleteAccount } from '../../app/state/session/account-thunks';
-import {
-  createAccount,
-  createReadyPhone,
-  indexByKey,
-  readServerFacts,
-} from '../support/connected-phone';
 import { buildFlowEdit, buildNightEdit } from '../support/fact-builders';
 import { startHttpTestBackend } from '../support/http-test-backend';
+import { createAccount, indexByKey, readServerFacts } from '../support/test-backend';
+import { createReadyPhone } from '../support/test-phone';
 
 let backend, existing, created, deleted;
 
 async function createAccountWithPhone() {
   const account = await createAccount(backend);
   const phone = await createReadyPhone(backend, account);
-  phone.save(buildFlowEdit('2026-05-01'), buildFlowEdit('2026-05-02'));
+  phone.saveEdits(buildFlowEdit('2026-05-01'), buildFlowEdit('2026-05-02'));
   await phone.waitUntilIdle();
   return { account, phone };
 }
@@ -25,7 +21,7 @@ beforeAll(async () => {
   deleted = await createAccountWithPhone();
   const dump = await backend.server.database.dump();
 
-  existing.phone.save(
+  existing.phone.saveEdits(
     buildFlowEdit('2026-05-01', 'heavy'),
     { kind: 'flow', id: '2026-05-02', value: null },
     buildNightEdit('2026-05-03'),
@@ -52,7 +48,7 @@ describe('after the server is restored from an older dump', () => {
     await backend.syncClient.uploadFacts(account.session.accessToken, laterFacts);
     Object.assign(expectedFacts, indexByKey(laterFacts));
 
-    await phone.sync();
+    await phone.syncWithServer();
     expect(await readServerFacts(backend, account)).toEqual(expectedFacts);
     expect(phone.readFacts()).toEqual(expectedFacts);
   });
@@ -60,14 +56,14 @@ describe('after the server is restored from an older dump', () => {
   test('an account created after the dump stays signed in and is refilled', async () => {
     const { phone, account } = created;
     const expectedFacts = phone.readFacts();
-    await phone.sync();
+    await phone.syncWithServer();
     expect(phone.select(selectPhase)).toBe('ready');
     expect(await readServerFacts(backend, account)).toEqual(expectedFacts);
   });
 
   test('a second phone of an account deleted after the dump is erased and refills nothing', async () => {
     const { phone, account } = deleted;
-    await phone.sync();
+    await phone.syncWithServer();
     expect(phone.select(selectSignOutNotice)).toBe('account_deleted');
     const rows = await backend.server.database.query('SELECT FROM facts WHERE account_id = $1', [
       account.session.subject,

@@ -1,8 +1,8 @@
 import { pairBracelet } from '../../app/state/bracelet/pairing';
 import { selectFacts } from '../../app/state/selectors';
 import { listFacts } from '../../core/facts/fact-table';
-import { createAccount, createReadyPhone } from './connected-phone';
-import { createLocalTestBackend } from './local-test-backend';
+import { createAccount, createLocalTestBackend } from './test-backend';
+import { createReadyPhone } from './test-phone';
 
 /** A signed-in phone whose Bluetooth reaches `simulator`. */
 export async function createBraceletPhone(simulator, overrides = {}) {
@@ -12,7 +12,7 @@ export async function createBraceletPhone(simulator, overrides = {}) {
   return {
     ...phone,
     signInToNewAccount: async () => phone.signIn(await createAccount(backend)),
-    pair: () => phone.dispatch(pairBracelet(simulator.getState().serial)),
+    pairBracelet: () => phone.dispatch(pairBracelet(simulator.getState().serial)),
     listNights: () => listFacts(phone.select(selectFacts), 'night').map(({ value }) => value),
   };
 }

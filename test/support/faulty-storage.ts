@@ -28,7 +28,7 @@ export function createFaultyStorage() {
         clear: limitWrite(clear),
       };
     },
-    repair() {
+    clearFault() {
       Object.assign(storage, { remainingWriteCount: Infinity, hasFailed: false });
     },
   };

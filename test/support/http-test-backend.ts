@@ -1,7 +1,7 @@
 import { createHttpAuthProvider } from '../../adapters/http/auth-provider';
 import { createHttpSyncClient } from '../../adapters/http/sync-client';
 import { startTestServer } from './server';
-import { TEST_NOW } from './test-phone';
+import { TEST_NOW } from './test-clock';
 
 /** The real HTTP adapters, server and PostgreSQL, in the shape of `createLocalTestBackend`. */
 export async function startHttpTestBackend() {

@@ -1,7 +1,7 @@
 import { createBraceletSimulator } from '../../../dev/bracelet/bracelet-simulator';
 import { createBraceletPhone } from '../../../test/support/bracelet-phone';
 import { buildNight } from '../../../test/support/fact-builders';
-import { TEST_NOW } from '../../../test/support/test-phone';
+import { TEST_NOW } from '../../../test/support/test-clock';
 import { pairBracelet, startScan, stopScan, unpairBracelet } from './pairing';
 import { selectPairedDevice, selectPairing } from './selectors';
 import { syncBracelet } from './sync-bracelet';
@@ -45,7 +45,7 @@ describe('startScan', () => {
 
 describe('pairBracelet', () => {
   test('stores the device', async () => {
-    expect(await phone.pair()).toBe(true);
+    expect(await phone.pairBracelet()).toBe(true);
     expect(phone.getValue('device', 'BR-00A1')).toEqual({
       firmware: '2.4.1',
       batteryPct: 64,
@@ -56,24 +56,24 @@ describe('pairBracelet', () => {
 
   test('sets the UTC offset, so that her first night gets its local date', async () => {
     phone.ports.clock.update({ timeZone: 'Pacific/Auckland' });
-    await phone.pair();
+    await phone.pairBracelet();
     expect(simulator.getState().settings.utcOffsetMinutes).toBe(720);
   });
 
   test('pairs once on a double tap', async () => {
-    expect(await Promise.all([phone.pair(), phone.pair()])).toEqual([true, false]);
+    expect(await Promise.all([phone.pairBracelet(), phone.pairBracelet()])).toEqual([true, false]);
   });
 
   test('replaces the previous bracelet', async () => {
-    await phone.pair();
+    await phone.pairBracelet();
     simulator.setState({ serial: 'BR-00B2', ownerKey: null });
-    await phone.pair();
+    await phone.pairBracelet();
     expect(phone.select(selectPairedDevice).serial).toBe('BR-00B2');
     expect(phone.getValue('device', 'BR-00A1')).toBeNull();
   });
 
   test('keeps the previous bracelet when the new one is not found', async () => {
-    await phone.pair();
+    await phone.pairBracelet();
     phone.dispatch(pairBracelet('BR-00B2'));
     await jest.advanceTimersByTimeAsync(15_000);
     expect(phone.select(selectPairing).failure).toBe('not_found');
@@ -84,7 +84,7 @@ describe('pairBracelet', () => {
 describe('unpairBracelet', () => {
   beforeEach(async () => {
     simulator.addNight(buildNight('2026-05-10'));
-    await phone.pair();
+    await phone.pairBracelet();
     await phone.dispatch(syncBracelet());
     phone.dispatch(unpairBracelet());
   });
@@ -95,7 +95,7 @@ describe('unpairBracelet', () => {
   });
 
   test('duplicates no night when the bracelet is paired again', async () => {
-    await phone.pair();
+    await phone.pairBracelet();
     await phone.dispatch(syncBracelet());
     expect(phone.listNights()).toHaveLength(1);
   });

@@ -8,7 +8,7 @@ import { interceptNotifications, removeByte } from '../../../test/support/blueto
 import { createBraceletPhone } from '../../../test/support/bracelet-phone';
 import { buildNight } from '../../../test/support/fact-builders';
 import { createFaultyStorage } from '../../../test/support/faulty-storage';
-import { TEST_NOW } from '../../../test/support/test-phone';
+import { TEST_NOW } from '../../../test/support/test-clock';
 import { selectFacts } from '../selectors';
 import { signOut } from '../session/account-thunks';
 import { unpairBracelet } from './pairing';
@@ -28,7 +28,7 @@ async function setUpPairedPhone(simulatorOptions = {}, portOverrides = {}) {
   simulator = createBraceletSimulator(simulatorOptions);
   NIGHTS.forEach(simulator.addNight);
   phone = await createBraceletPhone(simulator, portOverrides);
-  phone.pair();
+  phone.pairBracelet();
   await jest.advanceTimersByTimeAsync(1_000);
 }
 
@@ -125,7 +125,7 @@ describe('a sleep from 08:30 to 15:30', () => {
   });
 
   test('is valid once the suggested window is synced', async () => {
-    phone.save(createSettingEdit('sleepWindow', getInsufficientReason().suggestedWindow));
+    phone.saveEdits(createSettingEdit('sleepWindow', getInsufficientReason().suggestedWindow));
     await runSync();
     expect(getNight(phone.select(selectFacts), day)).toMatchObject({
       quality: 'valid',

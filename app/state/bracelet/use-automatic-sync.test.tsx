@@ -22,7 +22,7 @@ beforeEach(async () => {
   simulator = createBraceletSimulator();
   simulator.addNight(buildNight('2026-05-09'));
   phone = await createBraceletPhone(simulator);
-  await phone.pair();
+  await phone.pairBracelet();
 
   renderHook(useAutomaticSync, {
     wrapper: ({ children }) => (
@@ -53,7 +53,7 @@ test('syncs on a return to the foreground', async () => {
 
 test('sends a new sleep window at once', async () => {
   const sleepWindow = { start: '04:00', end: '20:00' };
-  act(() => void phone.save(createSettingEdit('sleepWindow', sleepWindow)));
+  act(() => void phone.saveEdits(createSettingEdit('sleepWindow', sleepWindow)));
   await waitForSync();
   expect(simulator.getState().settings.sleepWindow).toEqual({ startMinute: 240, endMinute: 1200 });
 });
@@ -62,7 +62,9 @@ test('sends a sleep window that is saved during a transfer', async () => {
   simulator.addNight(buildNight('2026-05-10'));
   const sync = phone.dispatch(syncBracelet());
   await phone.waitUntil((state) => selectBraceletSync(state).stage === 'transferring');
-  act(() => void phone.save(createSettingEdit('sleepWindow', { start: '04:00', end: '20:00' })));
+  act(
+    () => void phone.saveEdits(createSettingEdit('sleepWindow', { start: '04:00', end: '20:00' })),
+  );
   await sync;
   expect(simulator.getState().settings.sleepWindow).toEqual({ startMinute: 240, endMinute: 1200 });
 });

@@ -6,10 +6,10 @@ import { planImport } from '../../../core/import/plan-import';
 import { createPeriodStartEdit } from '../../../core/periods/confirmation-edits';
 import { createStartPregnancyEdits } from '../../../core/pregnancy/pregnancy-edits';
 import { toDay } from '../../../core/time/day';
-import { createAccount, createReadyPhone } from '../../../test/support/connected-phone';
 import { buildFlowEdit } from '../../../test/support/fact-builders';
 import { readContents, readFixture } from '../../../test/support/import-files';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
+import { createReadyPhone } from '../../../test/support/test-phone';
 import { selectFacts } from '../selectors';
 import { saveImport, undoImport } from './import-thunks';
 
@@ -40,7 +40,9 @@ function undoLatestImport(targetPhone = phone) {
 
 describe('saveImport', () => {
   test('3 cycles and 2 older ones imported twice make 5', () => {
-    phone.save(...['2026-03-01', '2026-03-29', '2026-04-26'].map((date) => buildFlowEdit(date)));
+    phone.saveEdits(
+      ...['2026-03-01', '2026-03-29', '2026-04-26'].map((date) => buildFlowEdit(date)),
+    );
     phone.dispatch(saveImport(TWO_CYCLES));
     phone.dispatch(saveImport(TWO_CYCLES));
     expect(countCycles()).toBe(5);
@@ -58,7 +60,7 @@ describe('saveImport', () => {
   );
 
   test('her entry stays and the conflict is listed', () => {
-    phone.save(buildFlowEdit('2026-01-04', 'spotting'));
+    phone.saveEdits(buildFlowEdit('2026-01-04', 'spotting'));
     const { skipped } = planImport(phone.select(selectFacts), TWO_CYCLES);
     phone.dispatch(saveImport(TWO_CYCLES));
     expect(phone.getValue('flow', '2026-01-04').flow).toBe('spotting');
@@ -68,31 +70,31 @@ describe('saveImport', () => {
   test('her earlier entry on an offline phone wins after a sync', async () => {
     const secondPhone = await openSecondPhone();
     secondPhone.setOnline(false);
-    secondPhone.save(buildFlowEdit('2026-01-04', 'spotting'));
+    secondPhone.saveEdits(buildFlowEdit('2026-01-04', 'spotting'));
     phone.ports.clock.update({ now: phone.ports.clock.now() + 60_000 });
     phone.dispatch(saveImport(TWO_CYCLES));
-    await phone.sync();
+    await phone.syncWithServer();
     secondPhone.setOnline(true);
-    await secondPhone.sync();
-    await phone.sync();
+    await secondPhone.syncWithServer();
+    await phone.syncWithServer();
     expect(phone.getValue('flow', '2026-01-04').flow).toBe('spotting');
   });
 
   test('an imported entry that she deleted is not imported again', () => {
     phone.dispatch(saveImport(TWO_CYCLES));
-    phone.save({ kind: 'flow', id: '2026-01-04', value: null });
+    phone.saveEdits({ kind: 'flow', id: '2026-01-04', value: null });
     phone.dispatch(saveImport(TWO_CYCLES));
     expect(phone.getValue('flow', '2026-01-04')).toBeNull();
   });
 
   test('a note that she has already typed is not repeated', () => {
-    phone.save({ kind: 'note', id: '2026-01-04/typed', value: 'Tired' });
+    phone.saveEdits({ kind: 'note', id: '2026-01-04/typed', value: 'Tired' });
     phone.dispatch(saveImport(TWO_CYCLES));
     expect(Object.values(readValues()).filter((value) => value === 'Tired')).toHaveLength(1);
   });
 
   test('excluded bleeding in a file does not cancel her period', () => {
-    phone.save(buildFlowEdit('2026-01-04'));
+    phone.saveEdits(buildFlowEdit('2026-01-04'));
     phone.dispatch(
       saveImport(readContents('date,bleeding.value,bleeding.exclude\n2026-01-04,2,true')),
     );
@@ -111,7 +113,7 @@ describe('undoImport', () => {
 
   test('an imported entry that she changed stays', () => {
     phone.dispatch(saveImport(TWO_CYCLES));
-    phone.save(buildFlowEdit('2026-01-04', 'light'));
+    phone.saveEdits(buildFlowEdit('2026-01-04', 'light'));
     undoLatestImport();
     expect(phone.getValue('flow', '2026-01-04').flow).toBe('light');
   });
@@ -130,7 +132,7 @@ describe('a backup in a newly onboarded account', () => {
   );
 
   beforeEach(() => {
-    phone.save(createSettingEdit('goal', 'aware'), createPeriodStartEdit(toDay('2026-04-30')));
+    phone.saveEdits(createSettingEdit('goal', 'aware'), createPeriodStartEdit(toDay('2026-04-30')));
   });
 
   test('it restores every entry and setting', () => {
@@ -141,8 +143,8 @@ describe('a backup in a newly onboarded account', () => {
   test('it syncs completely to her other phone', async () => {
     const secondPhone = await openSecondPhone();
     phone.dispatch(saveImport(BACKUP, true));
-    await phone.sync();
-    await secondPhone.sync();
+    await phone.syncWithServer();
+    await secondPhone.syncWithServer();
     expect(indexValues(Object.values(secondPhone.readFacts()))).toMatchObject(RESTORED_VALUES);
   });
 
@@ -162,11 +164,11 @@ describe('a backup in a newly onboarded account', () => {
     const secondPhone = await openSecondPhone();
     const expected = readValues();
     phone.dispatch(saveImport(BACKUP, true));
-    await phone.sync();
-    await secondPhone.sync();
+    await phone.syncWithServer();
+    await secondPhone.syncWithServer();
     undoLatestImport(secondPhone);
-    await secondPhone.sync();
-    await phone.sync();
+    await secondPhone.syncWithServer();
+    await phone.syncWithServer();
     expect(readValues()).toEqual(expected);
   });
 
@@ -178,8 +180,8 @@ describe('a backup in a newly onboarded account', () => {
   });
 
   test('it brings back an entry that she deleted', () => {
-    phone.save(buildFlowEdit('2026-03-01', 'heavy'));
-    phone.save({ kind: 'flow', id: '2026-03-01', value: null });
+    phone.saveEdits(buildFlowEdit('2026-03-01', 'heavy'));
+    phone.saveEdits({ kind: 'flow', id: '2026-03-01', value: null });
     phone.dispatch(saveImport(BACKUP));
     expect(phone.getValue('flow', '2026-03-01').flow).toBe('heavy');
   });

@@ -1,7 +1,7 @@
-import { createAccount, createReadyPhone, HOUR_MS } from '../../../test/support/connected-phone';
 import { buildFlowEdit, buildNightEdit } from '../../../test/support/fact-builders';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
-import { TEST_NOW } from '../../../test/support/test-phone';
+import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
+import { MS_PER_HOUR, TEST_NOW } from '../../../test/support/test-clock';
+import { createReadyPhone } from '../../../test/support/test-phone';
 import { selectFacts, selectSaveFailure, selectUnsentCount } from '../selectors';
 import { saveStampedFacts } from './save-edits';
 
@@ -17,8 +17,8 @@ const importFact = (edit) =>
   phone.dispatch(saveStampedFacts([{ ...edit, stamp: 1, importId: 'a' }]));
 
 test('an edit and its unsent mark survive a restart', async () => {
-  phone.save(buildFlowEdit('2026-05-10', 'heavy'));
-  await phone.launch();
+  phone.saveEdits(buildFlowEdit('2026-05-10', 'heavy'));
+  await phone.launchApp();
   expect(phone.getValue('flow', '2026-05-10').flow).toBe('heavy');
   expect(phone.select(selectUnsentCount)).toBe(1);
 });
@@ -27,33 +27,33 @@ test.each([
   ['future_date', buildFlowEdit('2026-05-11')],
   ['invalid_value', { kind: 'note', id: '2026-05-10/a', value: 'x'.repeat(501) }],
 ])('a save that fails with %s stores none of its edits', (failure, invalidEdit) => {
-  expect(phone.save(buildFlowEdit('2026-05-10'), invalidEdit)).toBe(false);
+  expect(phone.saveEdits(buildFlowEdit('2026-05-10'), invalidEdit)).toBe(false);
   expect(phone.select(selectSaveFailure)).toBe(failure);
   expect(phone.getValue('flow', '2026-05-10')).toBeNull();
 });
 
 test('a successful retry clears the failure', () => {
-  phone.save(buildFlowEdit('2026-05-11'));
-  phone.save(buildFlowEdit('2026-05-10'));
+  phone.saveEdits(buildFlowEdit('2026-05-11'));
+  phone.saveEdits(buildFlowEdit('2026-05-10'));
   expect(phone.select(selectSaveFailure)).toBeNull();
 });
 
 test('the last of several edits to one key applies', () => {
-  phone.save(buildFlowEdit('2026-05-10', 'medium'), buildFlowEdit('2026-05-10', 'heavy'));
+  phone.saveEdits(buildFlowEdit('2026-05-10', 'medium'), buildFlowEdit('2026-05-10', 'heavy'));
   expect(phone.getValue('flow', '2026-05-10').flow).toBe('heavy');
 });
 
 test('an edit that changes nothing leaves the fact table identical', () => {
-  phone.save(buildFlowEdit('2026-05-10'));
+  phone.saveEdits(buildFlowEdit('2026-05-10'));
   const facts = phone.select(selectFacts);
-  expect(phone.save(buildFlowEdit('2026-05-10'))).toBe(true);
+  expect(phone.saveEdits(buildFlowEdit('2026-05-10'))).toBe(true);
   expect(phone.select(selectFacts)).toBe(facts);
 });
 
 test('an edit applies after the clock is set back', () => {
-  phone.save(buildFlowEdit('2026-05-01', 'medium'));
-  phone.ports.clock.update({ now: TEST_NOW - 48 * HOUR_MS });
-  phone.save(buildFlowEdit('2026-05-01', 'heavy'));
+  phone.saveEdits(buildFlowEdit('2026-05-01', 'medium'));
+  phone.ports.clock.update({ now: TEST_NOW - 48 * MS_PER_HOUR });
+  phone.saveEdits(buildFlowEdit('2026-05-01', 'heavy'));
   expect(phone.getValue('flow', '2026-05-01').flow).toBe('heavy');
 });
 
@@ -61,13 +61,13 @@ test.each([
   [3, 7.5],
   [7.5, 3],
 ])('of readings with %d and then %d valid hours, the longer is kept', (firstHours, secondHours) => {
-  phone.save(buildNightEdit('2026-05-10', { validHours: firstHours }));
-  phone.save(buildNightEdit('2026-05-10', { validHours: secondHours }));
+  phone.saveEdits(buildNightEdit('2026-05-10', { validHours: firstHours }));
+  phone.saveEdits(buildNightEdit('2026-05-10', { validHours: secondHours }));
   expect(phone.getValue('night', '2026-05-10/BR-00A1').validHours).toBe(7.5);
 });
 
 test('an imported fact does not replace her own entry', () => {
-  phone.save(buildFlowEdit('2026-05-01', 'heavy'));
+  phone.saveEdits(buildFlowEdit('2026-05-01', 'heavy'));
   importFact(buildFlowEdit('2026-05-01', 'light'));
   expect(phone.getValue('flow', '2026-05-01').flow).toBe('heavy');
 });
@@ -80,13 +80,13 @@ test('two imported readings of one night are merged', () => {
 
 test('re-entering an imported value detaches it from the import', () => {
   importFact(buildFlowEdit('2026-05-01'));
-  phone.save(buildFlowEdit('2026-05-01'));
+  phone.saveEdits(buildFlowEdit('2026-05-01'));
   expect(phone.readFacts()['flow/2026-05-01']).not.toHaveProperty('importId');
 });
 
 test('a note in any script, U+FFFD included, survives a restart', async () => {
   const value = 'Żółć, боль, 痛み \uFFFD "quoted"\n\\';
-  phone.save({ kind: 'note', id: '2026-05-10/a', value });
-  await phone.launch();
+  phone.saveEdits({ kind: 'note', id: '2026-05-10/a', value });
+  await phone.launchApp();
   expect(phone.getValue('note', '2026-05-10/a')).toBe(value);
 });

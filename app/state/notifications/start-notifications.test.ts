@@ -1,12 +1,11 @@
 import { createSettingEdit } from '../../../core/facts/settings';
+import { buildFlowEdit } from '../../../test/support/fact-builders';
+import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
 import {
-  createAccount,
-  createConnectedPhone,
+  createSignedOutPhone,
   createReadyPhone,
   flushPromises,
-} from '../../../test/support/connected-phone';
-import { buildFlowEdit } from '../../../test/support/fact-builders';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+} from '../../../test/support/test-phone';
 import { signOut } from '../session/account-thunks';
 import { enableNotifications } from './enable-notifications';
 
@@ -18,13 +17,13 @@ beforeEach(async () => {
   account = await createAccount(backend);
   phone = await createReadyPhone(backend, account);
   notifier = phone.ports.notifier;
-  phone.save(buildFlowEdit('2026-05-01'));
+  phone.saveEdits(buildFlowEdit('2026-05-01'));
 });
 
 const listUploadedTokens = () => registerPushToken.mock.calls.map(([, { token }]) => token);
 
 function saveReminderSettings(changes) {
-  phone.save(createSettingEdit('reminders', { ...phone.getValue('reminders'), ...changes }));
+  phone.saveEdits(createSettingEdit('reminders', { ...phone.getValue('reminders'), ...changes }));
 }
 
 test('a denied permission leaves reminders off and requests no push token', async () => {
@@ -48,7 +47,7 @@ describe('with reminders on', () => {
   test('each push token is uploaded once', async () => {
     notifier.issueToken('first');
     await phone.waitUntilIdle();
-    await phone.sync();
+    await phone.syncWithServer();
     notifier.issueToken('second');
     await phone.waitUntilIdle();
     expect(listUploadedTokens()).toEqual(['first', 'second']);
@@ -64,7 +63,7 @@ describe('with reminders on', () => {
   });
 
   test('a push token issued after a remount is uploaded', async () => {
-    phone.remount();
+    phone.remountApp();
     notifier.issueToken('first');
     await phone.waitUntilIdle();
     expect(listUploadedTokens()).toEqual(['first']);
@@ -93,7 +92,7 @@ describe('with reminders on', () => {
   });
 
   test('a new phone that was refused registers once the system settings allow it', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     const { ports } = newPhone;
     ports.notifier.promptAnswer = false;
     await newPhone.signIn(account);

@@ -1,5 +1,5 @@
-import { createAccount, createReadyPhone } from '../../../test/support/connected-phone';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
+import { createReadyPhone } from '../../../test/support/test-phone';
 import { selectPreferences } from '../selectors';
 import { savePreferences } from './save-preferences';
 
@@ -13,12 +13,12 @@ beforeEach(async () => {
 });
 
 test('a preference survives a restart', async () => {
-  await phone.launch();
+  await phone.launchApp();
   expect(phone.select(selectPreferences).isAppLockOn).toBe(true);
 });
 
 test('a preference does not reach another phone', async () => {
-  await phone.sync();
+  await phone.syncWithServer();
   const secondPhone = await createReadyPhone(backend, account);
   expect(secondPhone.select(selectPreferences).isAppLockOn).toBe(false);
 });

@@ -1,15 +1,17 @@
 import { openRawStore, readEncryptionKey } from '../../../test/support/account-storage';
+import { buildFlowEdit } from '../../../test/support/fact-builders';
 import {
   buildCredentials,
   createAccount,
-  createConnectedPhone,
+  createLocalTestBackend,
+  readServerFacts,
+} from '../../../test/support/test-backend';
+import {
+  createSignedOutPhone,
   createReadyPhone,
   flushPromises,
   holdNextResponse,
-  readServerFacts,
-} from '../../../test/support/connected-phone';
-import { buildFlowEdit } from '../../../test/support/fact-builders';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
+} from '../../../test/support/test-phone';
 import { ServiceError } from '../../ports/service-error';
 import { savePreferences } from '../preferences/save-preferences';
 import {
@@ -51,7 +53,7 @@ async function changePasswordElsewhere() {
 
 describe('signing in', () => {
   test('a verified sign-up leads to onboarding', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     const credentials = buildCredentials();
     await newPhone.dispatch(signUp(credentials));
     const code = backend.findMailedCode(credentials.email);
@@ -61,35 +63,35 @@ describe('signing in', () => {
   });
 
   test('a new phone skips onboarding when the server has her profile', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     await newPhone.signIn(account);
     expect(newPhone.select(selectPhase)).toBe('ready');
     expect(newPhone.select(selectHasCorruptionNotice)).toBe(false);
   });
 
   test('onboarding does not appear before the server has answered, even after a restart', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     holdNextResponse(newPhone, 'pullFacts');
     await newPhone.dispatch(signIn(account.credentials));
     newPhone.setOnline(false);
-    await newPhone.launch();
+    await newPhone.launchApp();
     expect(newPhone.select(selectPhase)).toBe('restoring');
   });
 
   test('a wrong password fails with invalid_credentials', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     const credentials = { ...account.credentials, password: 'wrong' };
     expect(await newPhone.dispatch(signIn(credentials))).toBe('invalid_credentials');
   });
 
   test('signing in offline fails with unreachable', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     newPhone.setOnline(false);
     expect(await newPhone.dispatch(signIn(account.credentials))).toBe('unreachable');
   });
 
   test('a password reset signs her in', async () => {
-    const newPhone = await createConnectedPhone(backend);
+    const newPhone = await createSignedOutPhone(backend);
     const { email } = account.credentials;
     await newPhone.dispatch(requestPasswordReset(email));
     const code = backend.findMailedCode(email);
@@ -99,20 +101,20 @@ describe('signing in', () => {
 
   test('the app opens offline from the stored session', async () => {
     phone.setOnline(false);
-    await phone.launch();
+    await phone.launchApp();
     await phone.waitUntilIdle();
     expect(phone.select(selectPhase)).toBe('ready');
   });
 
   test('a reinstall that keeps the keychain requires a sign-in', async () => {
-    const reinstalledPhone = await createConnectedPhone(backend, { secrets: phone.ports.secrets });
+    const reinstalledPhone = await createSignedOutPhone(backend, { secrets: phone.ports.secrets });
     expect(reinstalledPhone.select(selectPhase)).toBe('signed_out');
   });
 
   test('changing the password keeps this phone signed in', async () => {
     const change = { currentPassword: account.credentials.password, newPassword: NEW_PASSWORD };
     expect(await phone.dispatch(changePassword(change))).toBeNull();
-    expect(await phone.sync()).toBe(true);
+    expect(await phone.syncWithServer()).toBe(true);
   });
 });
 
@@ -126,12 +128,12 @@ describe('signing out', () => {
   test('offline reaches the server after a restart', async () => {
     phone.setOnline(false);
     await phone.dispatch(signOut());
-    await phone.launch();
+    await phone.launchApp();
     await flushPromises();
     phone.network.methodNames = [];
     phone.network.isOnline = true;
-    await phone.sync();
-    await phone.sync();
+    await phone.syncWithServer();
+    await phone.syncWithServer();
     expect(phone.network.methodNames).toEqual(['signOut']);
   });
 
@@ -144,13 +146,13 @@ describe('signing out', () => {
 
   test('a revoked session returns to Welcome with the reason', async () => {
     await changePasswordElsewhere();
-    await phone.sync();
+    await phone.syncWithServer();
     expect(phone.select(selectSignOutNotice)).toBe('session_revoked');
   });
 
   test('facts left unsent by a revoked session upload when she signs in again', async () => {
     await changePasswordElsewhere();
-    phone.save(FLOW_EDIT);
+    phone.saveEdits(FLOW_EDIT);
     await phone.waitUntilIdle();
     await phone.signIn(account);
     expect(await readServerFacts(backend, account)).toHaveProperty([FLOW_KEY]);
@@ -172,7 +174,7 @@ describe('another account on the same phone', () => {
 
   test('neither sees nor uploads unsent facts of the first', async () => {
     phone.setOnline(false);
-    phone.save(FLOW_EDIT);
+    phone.saveEdits(FLOW_EDIT);
     await switchAccount();
     expect(Object.keys(phone.readFacts())).toEqual(['timeZone/current']);
     expect(Object.keys(await readServerFacts(backend, otherAccount))).toEqual(['timeZone/current']);
@@ -180,7 +182,7 @@ describe('another account on the same phone', () => {
 
   test('does not receive a late response meant for the first', async () => {
     const response = holdNextResponse(phone, 'pullFacts');
-    phone.save(FLOW_EDIT);
+    phone.saveEdits(FLOW_EDIT);
     await flushPromises();
     await switchAccount();
     response.release();
@@ -242,7 +244,7 @@ describe('deleting the account', () => {
     const store = await openRawStore(secondPhone, account);
     await phone.dispatch(deleteAccount());
     await flushPromises();
-    await secondPhone.sync();
+    await secondPhone.syncWithServer();
     expect(store.listKeys()).toEqual([]);
     expect(secondPhone.select(selectSignOutNotice)).toBe('account_deleted');
   });

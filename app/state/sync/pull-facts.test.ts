@@ -1,8 +1,8 @@
 import { factSchema } from '../../../core/facts/fact-schema';
-import { createAccount, createReadyPhone, HOUR_MS } from '../../../test/support/connected-phone';
 import { buildFlowEdit } from '../../../test/support/fact-builders';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
-import { TEST_NOW } from '../../../test/support/test-phone';
+import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
+import { MS_PER_HOUR, TEST_NOW } from '../../../test/support/test-clock';
+import { createReadyPhone } from '../../../test/support/test-phone';
 
 const FLOW = { ...buildFlowEdit('2026-05-01'), stamp: 5 };
 const FLOW_KEY = 'flow/2026-05-01';
@@ -19,7 +19,7 @@ beforeEach(async () => {
 async function pullFact(fact) {
   phone.network.intercept = async (call, methodName) =>
     methodName === 'pullFacts' ? { ...(await call()), facts: [fact] } : call();
-  await phone.sync();
+  await phone.syncWithServer();
   phone.network.intercept = (call) => call();
 }
 
@@ -48,7 +48,7 @@ describe('a fact from a newer release', () => {
 
   test('appears after the app is updated', async () => {
     await pullFactBeforeUpdate(FLOW);
-    await phone.launch();
+    await phone.launchApp();
     await phone.waitUntilIdle();
     expect(phone.readFacts()[FLOW_KEY]).toEqual(FLOW);
   });
@@ -64,10 +64,10 @@ test('a suspension of the app during a pull does not shift later stamps', async 
   phone.network.intercept = async (call) => {
     const response = await call();
     phone.setOnline(false);
-    phone.ports.clock.update({ now: TEST_NOW + HOUR_MS });
+    phone.ports.clock.update({ now: TEST_NOW + MS_PER_HOUR });
     return response;
   };
-  await phone.sync();
-  phone.save(buildFlowEdit('2026-05-01'));
-  expect(phone.readFacts()[FLOW_KEY].stamp).toBe(TEST_NOW + HOUR_MS);
+  await phone.syncWithServer();
+  phone.saveEdits(buildFlowEdit('2026-05-01'));
+  expect(phone.readFacts()[FLOW_KEY].stamp).toBe(TEST_NOW + MS_PER_HOUR);
 });

@@ -1,16 +1,17 @@
 import { PULL_PAGE_SIZE } from '../../../core/api/limits';
 import { toDay, toIsoDate } from '../../../core/time/day';
+import { buildFlowEdit, buildNightEdit } from '../../../test/support/fact-builders';
 import {
   createAccount,
+  createLocalTestBackend,
+  readServerFacts,
+} from '../../../test/support/test-backend';
+import { createTestClock, MS_PER_HOUR, TEST_NOW } from '../../../test/support/test-clock';
+import {
   createReadyPhone,
   flushPromises,
   holdNextResponse,
-  HOUR_MS,
-  readServerFacts,
-} from '../../../test/support/connected-phone';
-import { buildFlowEdit, buildNightEdit } from '../../../test/support/fact-builders';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
-import { createTestClock, TEST_NOW } from '../../../test/support/test-phone';
+} from '../../../test/support/test-phone';
 import { selectRejectedFacts, selectSyncFailure, selectUnsentCount } from '../selectors';
 
 const DATE = '2026-05-01';
@@ -25,7 +26,7 @@ beforeEach(async () => {
 });
 
 test('a save uploads by itself', async () => {
-  phone.save(buildFlowEdit(DATE));
+  phone.saveEdits(buildFlowEdit(DATE));
   await phone.waitUntilIdle();
   expect(await readServerFacts(backend, account)).toHaveProperty([FLOW_KEY]);
   expect(phone.select(selectUnsentCount)).toBe(0);
@@ -33,7 +34,7 @@ test('a save uploads by itself', async () => {
 
 test('a save made offline stays queued', async () => {
   phone.setOnline(false);
-  phone.save(buildFlowEdit(DATE));
+  phone.saveEdits(buildFlowEdit(DATE));
   await phone.waitUntilIdle();
   expect(phone.select(selectUnsentCount)).toBe(1);
   expect(phone.select(selectSyncFailure)).toBe('unreachable');
@@ -41,7 +42,7 @@ test('a save made offline stays queued', async () => {
 
 test('reconnection uploads without waiting for the backoff', async () => {
   phone.setOnline(false);
-  phone.save(buildFlowEdit(DATE));
+  phone.saveEdits(buildFlowEdit(DATE));
   await phone.waitUntilIdle();
   phone.setOnline(true);
   await phone.waitUntilIdle();
@@ -50,19 +51,19 @@ test('reconnection uploads without waiting for the backoff', async () => {
 
 test('a remount in the same process uploads the queue', async () => {
   phone.network.isOnline = false;
-  phone.save(buildFlowEdit(DATE));
+  phone.saveEdits(buildFlowEdit(DATE));
   await phone.waitUntilIdle();
   phone.network.isOnline = true;
-  phone.remount();
+  phone.remountApp();
   await phone.waitUntilIdle();
   expect(phone.select(selectUnsentCount)).toBe(0);
 });
 
 test('coming to the foreground pulls a deletion from another phone', async () => {
-  phone.save(buildFlowEdit(DATE));
+  phone.saveEdits(buildFlowEdit(DATE));
   await phone.waitUntilIdle();
   const secondPhone = await createReadyPhone(backend, account);
-  secondPhone.save({ kind: 'flow', id: DATE, value: null });
+  secondPhone.saveEdits({ kind: 'flow', id: DATE, value: null });
   await secondPhone.waitUntilIdle();
   phone.ports.clock.update();
   await phone.waitUntilIdle();
@@ -71,9 +72,9 @@ test('coming to the foreground pulls a deletion from another phone', async () =>
 
 test('an edit made while its key is uploading is uploaded too', async () => {
   const response = holdNextResponse(phone, 'uploadFacts');
-  phone.save(buildFlowEdit(DATE, 'light'));
+  phone.saveEdits(buildFlowEdit(DATE, 'light'));
   await flushPromises();
-  phone.save(buildFlowEdit(DATE, 'heavy'));
+  phone.saveEdits(buildFlowEdit(DATE, 'heavy'));
   response.release();
   await phone.waitUntilIdle();
   expect((await readServerFacts(backend, account))[FLOW_KEY].value.flow).toBe('heavy');
@@ -83,22 +84,22 @@ test('a new phone restores a history of several pages', async () => {
   const nightEdits = Array.from({ length: 2.5 * PULL_PAGE_SIZE }, (_, age) =>
     buildNightEdit(toIsoDate(toDay(DATE) - age)),
   );
-  phone.save(...nightEdits);
+  phone.saveEdits(...nightEdits);
   await phone.waitUntilIdle();
   const newPhone = await createReadyPhone(backend, account);
   expect(newPhone.readFacts()).toEqual(phone.readFacts());
 });
 
 test('a later edit wins over one from a phone whose clock is two days fast', async () => {
-  const clock = createTestClock(TEST_NOW + 48 * HOUR_MS);
+  const clock = createTestClock(TEST_NOW + 48 * MS_PER_HOUR);
   const fastPhone = await createReadyPhone(backend, account, { clock });
-  fastPhone.save(buildFlowEdit(DATE, 'light'));
+  fastPhone.saveEdits(buildFlowEdit(DATE, 'light'));
   phone.setOnline(false);
   phone.ports.clock.update({ now: TEST_NOW + 1000 });
-  phone.save(buildFlowEdit(DATE, 'heavy'));
+  phone.saveEdits(buildFlowEdit(DATE, 'heavy'));
   phone.setOnline(true);
   await phone.waitUntilIdle();
-  await fastPhone.sync();
+  await fastPhone.syncWithServer();
   expect(fastPhone.getValue('flow', DATE).flow).toBe('heavy');
 });
 
@@ -109,7 +110,7 @@ describe('a fact that the server rejects', () => {
       const invalidateFlow = (fact) => (fact.kind === 'flow' ? { ...fact, value: 1 } : fact);
       return backend.syncClient.uploadFacts(accessToken, facts.map(invalidateFlow));
     };
-    phone.save(buildFlowEdit(DATE), buildNightEdit(DATE));
+    phone.saveEdits(buildFlowEdit(DATE), buildNightEdit(DATE));
     await phone.waitUntilIdle();
   });
 
@@ -125,13 +126,13 @@ describe('a fact that the server rejects', () => {
 
   test('is no longer reported once she deletes it', () => {
     phone.setOnline(false);
-    phone.save({ kind: 'flow', id: DATE, value: null });
+    phone.saveEdits({ kind: 'flow', id: DATE, value: null });
     expect(phone.select(selectRejectedFacts)).toEqual([]);
   });
 
   test('is retried by the next sync', async () => {
     phone.network.intercept = (call) => call();
-    await phone.sync();
+    await phone.syncWithServer();
     expect(phone.select(selectRejectedFacts)).toEqual([]);
     expect(await readServerFacts(backend, account)).toHaveProperty([FLOW_KEY]);
   });

@@ -1,6 +1,6 @@
 import { createSyncScheduler } from './sync-scheduler';
 
-const HOUR_MS = 3_600_000;
+const MS_PER_HOUR = 3_600_000;
 
 let sync, scheduler;
 
@@ -62,7 +62,7 @@ test('requests during a sync cause one more sync', async () => {
 test('a successful sync repeats after an hour', async () => {
   sync.mockResolvedValue(true);
   await syncImmediately();
-  expect(await measureRetryDelays(1)).toEqual([HOUR_MS]);
+  expect(await measureRetryDelays(1)).toEqual([MS_PER_HOUR]);
 });
 
 test('stopping during a sync leaves no timer', async () => {

@@ -1,8 +1,8 @@
 import { toDay } from '../../../core/time/day';
-import { createAccount, createReadyPhone } from '../../../test/support/connected-phone';
 import { buildFlowEdit } from '../../../test/support/fact-builders';
-import { createLocalTestBackend } from '../../../test/support/local-test-backend';
-import { createTestClock, TEST_NOW } from '../../../test/support/test-phone';
+import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
+import { createTestClock, TEST_NOW } from '../../../test/support/test-clock';
+import { createReadyPhone } from '../../../test/support/test-phone';
 import { selectToday } from '../selectors';
 
 let backend, account, londonPhone;
@@ -24,9 +24,9 @@ test('travel updates the timeZone fact', () => {
 });
 
 test('travel while the app is closed updates the timeZone fact at launch', async () => {
-  londonPhone.stop();
+  londonPhone.stopApp();
   londonPhone.ports.clock.update({ timeZone: 'Asia/Tokyo' });
-  await londonPhone.launch();
+  await londonPhone.launchApp();
   expect(londonPhone.getValue('timeZone')).toBe('Asia/Tokyo');
 });
 
@@ -38,8 +38,8 @@ test('a date saved again in other zones stays the same date', async () => {
   };
   for (const [timeZone, flow] of Object.entries(flowsByZone)) {
     londonPhone.ports.clock.update({ timeZone });
-    londonPhone.save(buildFlowEdit('2026-05-10', flow));
-    await londonPhone.launch();
+    londonPhone.saveEdits(buildFlowEdit('2026-05-10', flow));
+    await londonPhone.launchApp();
   }
   const flowFacts = Object.values(londonPhone.readFacts()).filter(({ kind }) => kind === 'flow');
   expect(flowFacts).toMatchObject([{ id: '2026-05-10', value: { flow: 'heavy' } }]);
@@ -51,20 +51,20 @@ describe('with a second phone in another zone', () => {
   beforeEach(async () => {
     const clock = createTestClock(TEST_NOW + 1000, 'Asia/Tokyo');
     tokyoPhone = await createReadyPhone(backend, account, { clock });
-    await londonPhone.sync();
+    await londonPhone.syncWithServer();
   });
 
   test('launching and syncing never rewrite the timeZone fact', async () => {
     const expectedFact = tokyoPhone.readFacts()['timeZone/current'];
     for (const phone of [londonPhone, tokyoPhone, londonPhone]) {
-      await phone.launch();
+      await phone.launchApp();
       await phone.waitUntilIdle();
       expect(phone.readFacts()['timeZone/current']).toEqual(expectedFact);
     }
   });
 
   test('the phone on which she saves sets the timeZone fact', () => {
-    londonPhone.save(buildFlowEdit('2026-05-10'));
+    londonPhone.saveEdits(buildFlowEdit('2026-05-10'));
     expect(londonPhone.getValue('timeZone')).toBe('Europe/London');
   });
 });
