@@ -8,7 +8,7 @@ import {
   type Sleep,
 } from './night-recorder';
 
-const NIGHT_CAPACITY = 10;
+export const NIGHT_CAPACITY = 10;
 const RECOUNT_BELOW_HOURS = 4;
 
 export interface StoredNight {

@@ -1,5 +1,6 @@
 import { DateTime, Duration, FixedOffsetZone, Interval } from 'luxon';
 import type { FactValue } from '../../core/facts/fact';
+import { sumValues } from '../../core/forecast/distribution';
 import {
   MEASUREMENTS,
   type Measurement,
@@ -41,10 +42,6 @@ export function toMinuteWindow({ start, end }: FactValue<'sleepWindow'>): Minute
     startMinute: Duration.fromISOTime(start).as('minutes'),
     endMinute: Duration.fromISOTime(end).as('minutes'),
   };
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function toLocalTime(timestamp: string, { utcOffsetMinutes }: RecorderSettings): DateTime {

@@ -1,4 +1,4 @@
-export type BodyState =
+export type HormonalState =
   | {
       kind: 'cycle';
       cycleDay: number;
@@ -82,8 +82,8 @@ function listCyclePositions(ovulationDay: number | null, cycleLength: number): n
   return [...aroundOvulation, midLutealDay, lastDay - 3, lastDay];
 }
 
-export function getHormonalEffect(body: BodyState): HormonalEffect {
-  if (body.kind === 'pregnant') return sampleCurves(PREGNANCY_CURVES, PREGNANCY_WEEKS, body.week);
-  const positions = listCyclePositions(body.ovulationCycleDay, body.cycleLength);
-  return sampleCurves(OVULATORY_CURVES, positions, body.cycleDay);
+export function getHormonalEffect(state: HormonalState): HormonalEffect {
+  if (state.kind === 'pregnant') return sampleCurves(PREGNANCY_CURVES, PREGNANCY_WEEKS, state.week);
+  const positions = listCyclePositions(state.ovulationCycleDay, state.cycleLength);
+  return sampleCurves(OVULATORY_CURVES, positions, state.cycleDay);
 }

@@ -5,37 +5,39 @@ import { simulateNight } from './simulate-night';
 
 const OPTIONS = { seed: 1, serial: 'BR-00A1', day: toDay('2026-05-10'), timeZone: 'Europe/London' };
 
-function buildCycleBody(cycleDay, ovulationCycleDay = 15) {
+function buildCycleState(cycleDay, ovulationCycleDay = 15) {
   return { kind: 'cycle', cycleDay, ovulationCycleDay, cycleLength: 29 };
 }
 
-function getSteadyChange(measurement, body) {
-  const baseline = simulateNight({ ...OPTIONS, noiseScale: 0, body: buildCycleBody(4) });
-  return simulateNight({ ...OPTIONS, noiseScale: 0, body })[measurement] - baseline[measurement];
+function getSteadyChange(measurement, hormonalState) {
+  const baseline = simulateNight({ ...OPTIONS, noiseScale: 0, hormonalState: buildCycleState(4) });
+  return (
+    simulateNight({ ...OPTIONS, noiseScale: 0, hormonalState })[measurement] - baseline[measurement]
+  );
 }
 
 test('gives the same night for the same options', () => {
-  const options = { ...OPTIONS, body: buildCycleBody(4) };
+  const options = { ...OPTIONS, hormonalState: buildCycleState(4) };
   expect(simulateNight(options)).toEqual(simulateNight(options));
 });
 
 test('varies from one date to the next', () => {
-  const options = { ...OPTIONS, body: buildCycleBody(4) };
+  const options = { ...OPTIONS, hormonalState: buildCycleState(4) };
   const nextNight = simulateNight({ ...options, day: options.day + 1 });
   expect(nextNight.pulseBpm).not.toBe(simulateNight(options).pulseBpm);
 });
 
 test('raises the pulse by 2.1 bpm from five days before ovulation', () => {
-  expect(getSteadyChange('pulseBpm', buildCycleBody(9))).toBe(0);
-  expect(getSteadyChange('pulseBpm', buildCycleBody(10))).toBeCloseTo(2.1);
+  expect(getSteadyChange('pulseBpm', buildCycleState(9))).toBe(0);
+  expect(getSteadyChange('pulseBpm', buildCycleState(10))).toBeCloseTo(2.1);
 });
 
 test('raises the temperature by 0.33 °C on the day after ovulation', () => {
-  expect(getSteadyChange('skinTempC', buildCycleBody(16))).toBeCloseTo(0.33);
+  expect(getSteadyChange('skinTempC', buildCycleState(16))).toBeCloseTo(0.33);
 });
 
 test('has no temperature rise in a cycle without ovulation', () => {
-  expect(getSteadyChange('skinTempC', buildCycleBody(22, null))).toBe(0);
+  expect(getSteadyChange('skinTempC', buildCycleState(22, null))).toBe(0);
 });
 
 test('raises the pulse as pregnancy advances', () => {
@@ -48,7 +50,7 @@ test('raises the pulse as pregnancy advances', () => {
 test('counts a day sleep against the given sleep window', () => {
   const options = {
     ...OPTIONS,
-    body: buildCycleBody(4),
+    hormonalState: buildCycleState(4),
     noiseScale: 0,
     bedtime: '08:30',
     wakeTime: '15:30',
@@ -60,12 +62,12 @@ test('counts a day sleep against the given sleep window', () => {
 });
 
 test('produces only physically possible values', () => {
-  const bodies = fc.oneof(
-    fc.integer({ min: 1, max: 99 }).map((cycleDay) => buildCycleBody(cycleDay)),
+  const states = fc.oneof(
+    fc.integer({ min: 1, max: 99 }).map((cycleDay) => buildCycleState(cycleDay)),
     fc.integer({ min: 1, max: 42 }).map((week) => ({ kind: 'pregnant', week })),
   );
-  const property = fc.property(fc.nat(), bodies, fc.nat(4), (seed, body, noiseScale) => {
-    const night = simulateNight({ ...OPTIONS, seed, body, noiseScale });
+  const property = fc.property(fc.nat(), states, fc.nat(4), (seed, hormonalState, noiseScale) => {
+    const night = simulateNight({ ...OPTIONS, seed, hormonalState, noiseScale });
     expect(nightRecordSchema.parse(night)).toEqual(night);
   });
   fc.assert(property, { seed: 1 });

@@ -7,17 +7,17 @@ import { toIsoDate, type Day } from '../../core/time/day';
 import { getInstantAt, type Instant, type TimeOfDay } from '../../core/time/zone';
 import { createRandom } from '../random';
 import { countSleep, summarizeSleeps, toMinuteWindow, type Sleep } from './night-recorder';
-import { getHormonalEffect, type BodyState, type HormonalEffect } from './physiology';
+import { getHormonalEffect, type HormonalState, type HormonalEffect } from './physiology';
 
 const MS_PER_MINUTE = 60_000;
 
 interface SleepOptions {
-  /** Selects the woman: her resting levels and, with `day`, the noise of each night. */
+  /** Determines the baseline levels and, with `day`, the noise of each night. */
   seed: number;
   /** The date on which the sleep ends. */
   day: Day;
   timeZone: string;
-  body: BodyState;
+  hormonalState: HormonalState;
   /** Multiplies all night-to-night noise; 0 gives steady nights. */
   noiseScale?: number;
   bedtime?: TimeOfDay;
@@ -72,14 +72,14 @@ export function simulateSleep({
   seed,
   day,
   timeZone,
-  body,
+  hormonalState,
   noiseScale = 1,
   bedtime = '23:00',
   wakeTime = '06:50',
 }: SleepOptions): Sleep {
   const drawNoise = createNoiseSource(`night/${seed}/${day}/${bedtime}`, noiseScale);
   const drawShiftMs = (minutes: number) => Math.round(drawNoise(minutes)) * MS_PER_MINUTE;
-  const effect = getHormonalEffect(body);
+  const effect = getHormonalEffect(hormonalState);
   const plannedStart = getInstantAt(bedtime < wakeTime ? day : day - 1, bedtime, timeZone);
   const end = getInstantAt(day, wakeTime, timeZone) + drawShiftMs(12);
   const start = Math.min(plannedStart + drawShiftMs(20), end - 10 * MS_PER_MINUTE);

@@ -11,7 +11,7 @@ Dimensions.addEventListener('change', (dimensions) => {
 
 /**
  * Approximates the system text size, which react-native-web lacks, for the text now in the DOM.
- * `fontScale` follows at the next resize. The kit's size ceiling applies, but a screen's own
+ * `fontScale` follows at the next resize. MAX_FONT_SIZE applies, but a screen's own
  * maxFontSizeMultiplier does not reach the DOM, so a phone clips less than this does.
  */
 export function setTextScale(scale: number): void {

@@ -6,9 +6,9 @@ import { listDays, toIsoDate, type Day } from '../../core/time/day';
 import { getInstantAt } from '../../core/time/zone';
 import { simulateNight } from '../bracelet/simulate-night';
 import { INITIAL_SIMULATOR_STATE } from '../bracelet/simulator-state';
-import { getCycleBodyState, getPregnantBodyState } from '../simulation/body-state';
-import { WAKE_TIME, WEARER_SEED } from '../simulation/sleep';
-import { createDiaryEdits } from './diary';
+import { getCycleState, getPregnancyState } from '../simulation/hormonal-state';
+import { WAKE_TIME, PHYSIOLOGY_SEED } from '../simulation/sleep';
+import { createLogEdits } from './log-edits';
 
 /** An account's past, relative to today. */
 export interface History {
@@ -66,11 +66,18 @@ function createNightEdits(
   return listDays({ first: cycle.start, last: cycle.lastDay })
     .filter((day) => !(hasMissedNights && isMissed(day)))
     .map((day) => {
-      const body = cycle.isPregnancy
-        ? getPregnantBodyState(cycle.start, day)
-        : getCycleBodyState(cycle.start, cycle.length, day);
+      const hormonalState = cycle.isPregnancy
+        ? getPregnancyState(cycle.start, day)
+        : getCycleState(cycle.start, cycle.length, day);
       const { serial } = INITIAL_SIMULATOR_STATE;
-      const night = simulateNight({ seed: WEARER_SEED, serial, day, timeZone, body, noiseScale });
+      const night = simulateNight({
+        seed: PHYSIOLOGY_SEED,
+        serial,
+        day,
+        timeZone,
+        hormonalState,
+        noiseScale,
+      });
       return { kind: 'night', id: getNightId(night), value: night };
     });
 }
@@ -110,7 +117,7 @@ export function createHistoryEdits(history: History, today: Day, timeZone: strin
   const cycleEdits = listCycles(history, today).flatMap((cycle) => [
     ...createFlowEdits(cycle),
     ...createNightEdits(cycle, history, today, timeZone),
-    ...createDiaryEdits(cycle.start, cycle.length, cycle.lastDay),
+    ...createLogEdits(cycle.start, cycle.length, cycle.lastDay),
     ...(cycle.isPregnancy ? createStartPregnancyEdits({ lastPeriodDay: cycle.start }) : []),
   ]);
   return [...createAccountEdits(history, today, timeZone), ...cycleEdits];

@@ -5,12 +5,12 @@ import { startApp } from '../../app/state/start-app';
 import { syncWithServer } from '../../app/state/sync/sync-account';
 import { INITIAL_SIMULATOR_STATE } from '../bracelet/simulator-state';
 import type { Simulation } from '../simulation/simulation';
-import { DEFAULT_WEARER } from '../simulation/simulation-state';
+import { DEFAULT_PHYSIOLOGY } from '../simulation/simulation-state';
 import { WAKE_TIME } from '../simulation/sleep';
 import { getToday, moveToTime } from '../simulation/time-controls';
 import { INITIAL_NOTIFIER_STATE } from '../stand-ins/simulated-notifier';
 import { createHistoryEdits, type History } from './history';
-import { createScenarioAccount, leaveAccount } from './scenario-account';
+import { createScenarioAccount, endCurrentSession } from './scenario-account';
 import type { Scenario } from './scenarios';
 
 async function saveHistory(simulation: Simulation, history: History): Promise<void> {
@@ -29,15 +29,15 @@ async function applyScenario(simulation: Simulation, scenario: Scenario): Promis
   const { state, bracelet } = simulation;
   const { history, advanceTo } = scenario;
   state.isOnline.set(true);
-  await leaveAccount(simulation);
+  await endCurrentSession(simulation);
   bracelet.setState(INITIAL_SIMULATOR_STATE);
   state.notifier.set(INITIAL_NOTIFIER_STATE);
-  state.wearer.set(DEFAULT_WEARER);
+  state.physiology.set(DEFAULT_PHYSIOLOGY);
   if (!history) return;
 
   const today = getToday(simulation);
   state.notifier.set({ ...INITIAL_NOTIFIER_STATE, permission: 'granted' });
-  state.wearer.set({ noiseScale: history.noiseScale });
+  state.physiology.set({ noiseScale: history.noiseScale });
   await moveToTime(simulation, today, WAKE_TIME);
   await createScenarioAccount(simulation);
   await saveHistory(simulation, history);

@@ -22,7 +22,7 @@ function assertSuccess(failure: AccountFailure | null): void {
 }
 
 /** Deletes an earlier scenario's account, and only signs out of any other. */
-export async function leaveAccount({ store }: Simulation): Promise<void> {
+export async function endCurrentSession({ store }: Simulation): Promise<void> {
   const email = selectEmail(store.getState());
   if (email === null) return;
   assertSuccess(await store.dispatch(isScenarioEmail(email) ? deleteAccount() : signOut()));

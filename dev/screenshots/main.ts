@@ -1,12 +1,12 @@
-// `npm run screenshots` writes the README's pictures; `-- --all [TOUR...]` writes every screen.
+// `npm run screenshots` writes the README's screenshots; `-- --all [FLOW...]` writes every screen.
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium, type BrowserContextOptions } from '@playwright/test';
 import { buildBrowserApp, serveBrowserApp } from '../driver/browser-build';
 import { CONTEXT_OPTIONS, getChromiumLaunchOptions } from '../driver/chromium';
 import { openPhone, START_DATE, type Phone } from '../driver/phone';
-import { TOURS } from '../driver/tours/tours';
-import { captureReadmeScreens, captureSimulator } from './readme-pictures';
+import { SCREEN_FLOWS } from '../driver/screen-flows/screen-flows';
+import { captureReadmeScreens, captureSimulator } from './readme-screenshots';
 import { captureVariants } from './screen-variants';
 
 const README_DIRECTORY = path.join(__dirname, '../../docs/screenshots');
@@ -25,16 +25,16 @@ const README_CAPTURES: Capture[] = [
   },
 ];
 
-function createTourCapture(tourName: string): Capture {
-  const runTour = TOURS[tourName];
-  if (!runTour) {
+function createFlowCapture(flowName: string): Capture {
+  const runFlow = SCREEN_FLOWS[flowName];
+  if (!runFlow) {
     throw new Error(
-      `Unknown tour "${tourName}". Expected one of: ${Object.keys(TOURS).join(', ')}.`,
+      `Unknown screen flow "${flowName}". Expected one of: ${Object.keys(SCREEN_FLOWS).join(', ')}.`,
     );
   }
   return {
     run: (phone, outputDirectory) =>
-      runTour(phone, (screenName) => captureVariants(phone, screenName, outputDirectory)),
+      runFlow(phone, (screenName) => captureVariants(phone, screenName, outputDirectory)),
   };
 }
 
@@ -43,8 +43,8 @@ async function main(): Promise<void> {
     allowPositionals: true,
     options: { all: { type: 'boolean' } },
   });
-  const tourNames = positionals.length > 0 ? positionals : Object.keys(TOURS);
-  const captures = values.all ? tourNames.map(createTourCapture) : README_CAPTURES;
+  const flowNames = positionals.length > 0 ? positionals : Object.keys(SCREEN_FLOWS);
+  const captures = values.all ? flowNames.map(createFlowCapture) : README_CAPTURES;
   const outputDirectory = values.all ? ALL_SCREENS_DIRECTORY : README_DIRECTORY;
 
   const browser = await chromium.launch(getChromiumLaunchOptions());

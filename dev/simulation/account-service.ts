@@ -1,11 +1,11 @@
 import type { Clock } from '../../app/ports/clock';
 import type { Ports } from '../../app/ports/ports';
 import type { StorageProvider } from '../../app/ports/storage';
-import { createLocalBackend } from '../stand-ins/local-backend';
+import { createLocalBackend } from '../stand-ins/local-backend/local-backend';
 import type { SimulatedNotifier } from '../stand-ins/simulated-notifier';
 import type { SimulationState } from './simulation-state';
 
-/** Where accounts live: the real server, or the device itself. */
+/** Where accounts are stored: the real server, or the device itself. */
 export interface AccountService {
   /** When false, the phone schedules its own reminders. */
   isRemote: boolean;

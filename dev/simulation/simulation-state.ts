@@ -6,13 +6,13 @@ import type { ClockSettings } from '../stand-ins/simulated-clock';
 import { INITIAL_NOTIFIER_STATE } from '../stand-ins/simulated-notifier';
 import { createPersistedObservable } from '../observable';
 
-interface Wearer {
+interface PhysiologySettings {
   noiseScale: number;
   /** The true length of her cycle, when it differs from the length that she typed. */
   cycleLength?: number;
 }
 
-export const DEFAULT_WEARER: Wearer = { noiseScale: 1 };
+export const DEFAULT_PHYSIOLOGY: PhysiologySettings = { noiseScale: 1 };
 
 export type SimulationState = ReturnType<typeof openSimulationState>;
 
@@ -26,6 +26,6 @@ export function openSimulationState(storage: StorageProvider) {
     mails: createPersistedObservable<Mail[]>(store, 'mails', []),
     notifier: createPersistedObservable(store, 'notifier', INITIAL_NOTIFIER_STATE),
     bracelet: createPersistedObservable(store, 'bracelet', INITIAL_SIMULATOR_STATE),
-    wearer: createPersistedObservable(store, 'wearer', DEFAULT_WEARER),
+    physiology: createPersistedObservable(store, 'physiology', DEFAULT_PHYSIOLOGY),
   };
 }

@@ -15,7 +15,7 @@ import { openSimulationState, type SimulationState } from './simulation-state';
 const CLOCK_TICK_INTERVAL_MS = 30_000;
 const BRACELET_FRAME_DELAY_MS = 15;
 
-/** The app's store and ports, with the handles that control its surroundings. It uses no DOM. */
+/** The app's store and ports, with the handles that control its stand-ins. It uses no DOM. */
 export interface Simulation {
   ports: Ports;
   store: AppStore;

@@ -2,11 +2,11 @@ import type { Measurements } from '../../core/nights/night-record';
 import type { Day } from '../../core/time/day';
 import type { TimeOfDay } from '../../core/time/zone';
 import type { Sleep } from '../bracelet/night-recorder';
-import type { BodyState } from '../bracelet/physiology';
+import type { HormonalState } from '../bracelet/physiology';
 import { simulateSleep } from '../bracelet/simulate-night';
-import { RESTING_BODY_STATE } from './body-state';
+import { BASELINE_HORMONAL_STATE } from './hormonal-state';
 
-export const WEARER_SEED = 7;
+export const PHYSIOLOGY_SEED = 7;
 
 /** The time at which she picks up the phone after a night's sleep. */
 export const WAKE_TIME = '07:30';
@@ -26,7 +26,7 @@ export type SleepKind = keyof typeof SLEEP_KIND_LABELS;
 interface SleepContext {
   day: Day;
   timeZone: string;
-  body: BodyState;
+  hormonalState: HormonalState;
   noiseScale: number;
 }
 
@@ -39,8 +39,12 @@ function overrideMeasurements(sleep: Sleep, overrides: Measurements): Sleep {
 }
 
 export function createSleep(kind: SleepKind, context: SleepContext): Sleep {
-  const options = { ...context, seed: WEARER_SEED };
-  const baseline = simulateSleep({ ...options, body: RESTING_BODY_STATE, noiseScale: 0 });
+  const options = { ...context, seed: PHYSIOLOGY_SEED };
+  const baseline = simulateSleep({
+    ...options,
+    hormonalState: BASELINE_HORMONAL_STATE,
+    noiseScale: 0,
+  });
   const { pulseBpm = 0, hrvMs = 0, skinTempC = 0 } = baseline.measurements;
   switch (kind) {
     case 'natural':

@@ -4,7 +4,7 @@ import { listReminders } from '../../core/reminders/list-reminders';
 import { listDays, type Day } from '../../core/time/day';
 import { getInstantAt, getLocalDay, type Instant, type TimeOfDay } from '../../core/time/zone';
 import { updateFields } from '../observable';
-import { getBodyState } from './body-state';
+import { getHormonalState } from './hormonal-state';
 import type { Simulation } from './simulation';
 import { createSleep, getWakeTime, WAKE_TIME, type SleepKind } from './sleep';
 
@@ -39,10 +39,10 @@ export function sleepNights(
   const today = getToday(simulation);
   const facts = selectFacts(simulation.store.getState());
   const timeZone = simulation.ports.clock.getTimeZone();
-  const { noiseScale, cycleLength } = simulation.state.wearer.get();
+  const { noiseScale, cycleLength } = simulation.state.physiology.get();
   for (const day of listDays({ first: today + 1, last: today + nightCount })) {
-    const body = getBodyState(facts, day, cycleLength);
-    simulation.bracelet.addSleep(createSleep(kind, { day, timeZone, body, noiseScale }));
+    const hormonalState = getHormonalState(facts, day, cycleLength);
+    simulation.bracelet.addSleep(createSleep(kind, { day, timeZone, hormonalState, noiseScale }));
   }
   return moveToTime(simulation, today + nightCount, getWakeTime(kind));
 }

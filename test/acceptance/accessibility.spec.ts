@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { TOURS } from '../../dev/driver/tours/tours';
+import { SCREEN_FLOWS } from '../../dev/driver/screen-flows/screen-flows';
 import { test } from './fixtures';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -12,9 +12,9 @@ async function listViolations(page) {
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
-for (const [tourName, runTour] of Object.entries(TOURS)) {
-  test(`the ${tourName} screens pass axe in both themes`, async ({ phone, page }) => {
-    await runTour(phone, async (screenName) => {
+for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
+  test(`the ${flowName} screens pass axe in both themes`, async ({ phone, page }) => {
+    await runFlow(phone, async (screenName) => {
       for (const colorScheme of ['light', 'dark']) {
         await phone.setColorScheme(colorScheme);
         expect.soft(await listViolations(page), `${screenName}, ${colorScheme}`).toEqual([]);

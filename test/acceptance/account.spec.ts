@@ -4,7 +4,7 @@ import {
   readScenarioCredentials,
   restoreAccount,
   signIn,
-} from '../../dev/driver/account-flows';
+} from '../../dev/driver/account-steps';
 import { test } from './fixtures';
 
 const NEW_PASSWORD = 'amber meadow compass';

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
 import { swipeLeft } from '../../dev/driver/gestures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 import { listServerCycles } from './server-records';
 
 // The closed cycle runs from 5 April to 2 May, and today is 12 May.

@@ -3,7 +3,7 @@ import { toDay } from '../../core/time/day';
 import { countLineSegments, getChart, readPlottedPoints } from './chart-reader';
 import { test } from './fixtures';
 import { pinchByScale, swipeLeft, swipeRight } from '../../dev/driver/gestures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 
 /** The first and last dates of the scenario's closed cycles, latest first. */
 const CLOSED_CYCLES = [

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 import { listServerCycles } from './server-records';
 
 // Days 4 to 6 are the baseline. The calendar fallback would open the window on day 11, 17 May.

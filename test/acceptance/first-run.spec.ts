@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { completeOnboarding, pairBracelet, signUp } from '../../dev/driver/account-flows';
+import { completeOnboarding, pairBracelet, signUp } from '../../dev/driver/account-steps';
 import { test } from './fixtures';
 import { listServerValues } from './server-records';
 

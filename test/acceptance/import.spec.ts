@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { completeOnboarding, pairBracelet, signUp } from '../../dev/driver/account-flows';
-import { chooseFile, importFile, openImport } from '../../dev/driver/import-flow';
+import { completeOnboarding, pairBracelet, signUp } from '../../dev/driver/account-steps';
+import { chooseFile, importFile, openImport } from '../../dev/driver/import-steps';
 import { readFixture } from '../support/import-files';
 import { test } from './fixtures';
 

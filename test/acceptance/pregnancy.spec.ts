@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { readScenarioCredentials, restoreAccount } from '../../dev/driver/account-flows';
+import { readScenarioCredentials, restoreAccount } from '../../dev/driver/account-steps';
 import { test } from './fixtures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 import { listServerValues } from './server-records';
 
 test('Pregnancy mode: Today shows the week, hides fertility and sends no period confirmation', async ({

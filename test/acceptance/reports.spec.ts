@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { readCsv, readPdf } from '../support/report-readers';
 import { test } from './fixtures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 
 /** The closed cycle runs from 5 April to 2 May 2026. */
 const ONE_CLOSED_CYCLE = buildSteadyScenario({ closedCycleLengths: [28], cycleDay: 10 });

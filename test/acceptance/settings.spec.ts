@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { readScenarioCredentials, signIn } from '../../dev/driver/account-flows';
+import { readScenarioCredentials, signIn } from '../../dev/driver/account-steps';
 import { test } from './fixtures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 import { listServerValues } from './server-records';
 
 const NEW_PASSWORD = 'amber meadow compass';

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { countLineSegments, readPlottedPoints } from './chart-reader';
 import { test } from './fixtures';
-import { buildSteadyScenario } from './histories';
+import { buildSteadyScenario } from './steady-scenario';
 import { listServerValues } from './server-records';
 
 test.beforeEach(({ phone }) => phone.loadScenario(buildSteadyScenario({ cycleDay: 6 })));

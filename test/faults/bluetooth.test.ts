@@ -18,7 +18,7 @@ const NIGHTS = Array.from({ length: selectSize(2, 10) }, (_, index) =>
     serial: 'BR-00A1',
     day: toDay('2026-05-01') + index,
     timeZone: 'Europe/London',
-    body: { kind: 'cycle', cycleDay: 10 + index, ovulationCycleDay: 15, cycleLength: 29 },
+    hormonalState: { kind: 'cycle', cycleDay: 10 + index, ovulationCycleDay: 15, cycleLength: 29 },
   }),
 );
 

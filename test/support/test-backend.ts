@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getFactKey } from '../../core/facts/fact';
 import { findMailedCode } from '../../dev/inbox/mail';
-import { createLocalBackend } from '../../dev/stand-ins/local-backend';
+import { createLocalBackend } from '../../dev/stand-ins/local-backend/local-backend';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createTestClock } from './test-clock';
 

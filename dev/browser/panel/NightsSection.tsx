@@ -9,11 +9,14 @@ const CYCLE_LENGTHS = [24, 26, 28, 30, 35, 50, 60, 70, 99];
 export function NightsSection({ runTask }: { runTask: RunTask }) {
   const simulation = useSimulation();
   const { nights } = useObservable(simulation.state.bracelet);
-  const wearer = useObservable(simulation.state.wearer);
+  const physiology = useObservable(simulation.state.physiology);
   const [kind, setKind] = useState<SleepKind>('natural');
 
   function setCycleLength(value: string) {
-    simulation.state.wearer.set({ ...wearer, cycleLength: value ? Number(value) : undefined });
+    simulation.state.physiology.set({
+      ...physiology,
+      cycleLength: value ? Number(value) : undefined,
+    });
   }
 
   return (
@@ -31,7 +34,7 @@ export function NightsSection({ runTask }: { runTask: RunTask }) {
       <label className="panel-field">
         Cycle
         <select
-          value={wearer.cycleLength ?? ''}
+          value={physiology.cycleLength ?? ''}
           onChange={(event) => setCycleLength(event.target.value)}
         >
           <option value="">As long as she entered</option>

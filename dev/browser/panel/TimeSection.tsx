@@ -1,9 +1,9 @@
 import type { DurationLike } from 'luxon';
+import { useState, type FormEvent } from 'react';
 import { toDay } from '../../../core/time/day';
 import { moveToInstant, moveToTime } from '../../simulation/time-controls';
 import { useObservable, useSimulatedTime, useSimulation } from '../simulation-hooks';
 import { PanelSection, type RunTask } from './controls';
-import { useState, type FormEvent } from 'react';
 
 const TIME_ZONES = [
   'Pacific/Honolulu',

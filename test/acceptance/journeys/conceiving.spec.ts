@@ -1,20 +1,20 @@
 import { expect } from '@playwright/test';
-import { completeOnboarding, pairBracelet, signUp } from '../../../dev/driver/account-flows';
-import { importFile } from '../../../dev/driver/import-flow';
+import { completeOnboarding, pairBracelet, signUp } from '../../../dev/driver/account-steps';
+import { importFile } from '../../../dev/driver/import-steps';
 import { test } from '../fixtures';
 import { listServerCycles } from '../server-records';
-import { setTrueCycleLength, wearAndSync } from './steps';
+import { setTrueCycleLength, sleepAndSyncNights } from './steps';
 
 /** Three 30-day cycles before the period of 12 May. She types 28 at onboarding. */
 const SPREADSHEET = 'date,flow\n2026-02-11,heavy\n2026-03-13,heavy\n2026-04-12,heavy\n';
 
 /** From cycle day 1 to the day on which the next period is due. She ovulates on day 16. */
 async function trackCycle(phone) {
-  await wearAndSync(phone, 13);
+  await sleepAndSyncNights(phone, 13);
   await expect(phone.getHeading(/^(Fertile|Peak)$/)).toBeVisible();
-  await wearAndSync(phone, 7);
+  await sleepAndSyncNights(phone, 7);
   await expect(phone.getText('Rise confirmed')).toBeVisible();
-  await wearAndSync(phone, 10);
+  await sleepAndSyncNights(phone, 10);
 }
 
 test('she imports her history and conceives in her third cycle', async ({ phone, database }) => {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../fixtures';
-import { setTrueCycleLength, wearAndSync } from './steps';
+import { setTrueCycleLength, sleepAndSyncNights } from './steps';
 
 const QUESTION = 'Has your period started?';
 
@@ -11,24 +11,24 @@ test('she tracks a 70-day cycle and then a 50-day cycle', async ({ phone }) => {
 
   await test.step('a late ovulation, on day 56, postpones the period question', async () => {
     await setTrueCycleLength(phone, 70);
-    await wearAndSync(phone, 10);
+    await sleepAndSyncNights(phone, 10);
     await expect(phone.getText('Cycle day 34')).toBeVisible();
     await expect(fertileStatus).toBeHidden();
-    await wearAndSync(phone, 20);
+    await sleepAndSyncNights(phone, 20);
     await expect(fertileStatus).toBeVisible();
-    await wearAndSync(phone, 7);
+    await sleepAndSyncNights(phone, 7);
     await expect(phone.getText('Cycle day 61')).toBeVisible();
     await expect(phone.getText('Rise confirmed')).toBeVisible();
     await expect(phone.getText(QUESTION)).toBeHidden();
-    await wearAndSync(phone, 10);
+    await sleepAndSyncNights(phone, 10);
     await phone.tapButton('Confirm');
   });
 
   await test.step('an early ovulation, on day 36, is seen before the fallback day', async () => {
     await setTrueCycleLength(phone, 50);
-    await wearAndSync(phone, 33);
+    await sleepAndSyncNights(phone, 33);
     await expect(fertileStatus).toBeVisible();
-    await wearAndSync(phone, 17);
+    await sleepAndSyncNights(phone, 17);
     await phone.tapButton('Log period');
     await phone.tapButton(/^Monday 17 August/);
     await phone.tapButton(/^Save/);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../fixtures';
-import { buildSteadyScenario } from '../histories';
+import { buildSteadyScenario } from '../steady-scenario';
 import { listServerValues } from '../server-records';
 
 test('she sleeps by day and crosses the date line without losing a sleep', async ({

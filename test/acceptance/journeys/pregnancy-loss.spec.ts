@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { readScenarioCredentials, restoreAccount } from '../../../dev/driver/account-flows';
+import { readScenarioCredentials, restoreAccount } from '../../../dev/driver/account-steps';
 import { test } from '../fixtures';
 
 test('after a loss she takes a break and resumes on a new phone', async ({

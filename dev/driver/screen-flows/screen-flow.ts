@@ -3,8 +3,8 @@ import type { Phone } from '../phone';
 /** Called while the named screen or state is showing. */
 export type VisitScreen = (name: string) => Promise<void>;
 
-/** Walks through screens, starting from a fresh install on START_DATE. */
-export type Tour = (phone: Phone, visitScreen: VisitScreen) => Promise<void>;
+/** Navigates through screens, starting from a fresh install on START_DATE. */
+export type ScreenFlow = (phone: Phone, visitScreen: VisitScreen) => Promise<void>;
 
 /** Taps each button in turn, visits the screen that it opens, and goes back. */
 export async function visitPushedScreens(

@@ -1,6 +1,6 @@
-import { visitPushedScreens, type Tour } from './tour';
+import { visitPushedScreens, type ScreenFlow } from './screen-flow';
 
-export const tourToday: Tour = async (phone, visitScreen) => {
+export const visitTodayScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.loadScenario('six-months');
   await visitScreen('today');
   await visitPushedScreens(phone, visitScreen, {
@@ -28,7 +28,7 @@ export const tourToday: Tour = async (phone, visitScreen) => {
   await visitScreen('today-irregular');
 };
 
-export const tourCalendarAndCharts: Tour = async (phone, visitScreen) => {
+export const visitCalendarAndChartScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.loadScenario('six-months');
   await phone.openTab('Calendar');
   await visitScreen('calendar');
@@ -46,7 +46,7 @@ export const tourCalendarAndCharts: Tour = async (phone, visitScreen) => {
   await visitScreen('charts-six-months');
 };
 
-export const tourReports: Tour = async (phone, visitScreen) => {
+export const visitReportScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.loadScenario('six-months');
   await phone.openTab('History');
   await visitScreen('history');

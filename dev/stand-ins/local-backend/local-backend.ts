@@ -1,13 +1,13 @@
-import type { AuthProvider } from '../../app/ports/auth-provider';
-import type { Clock } from '../../app/ports/clock';
-import { ServiceError } from '../../app/ports/service-error';
-import type { StorageProvider } from '../../app/ports/storage';
-import type { SyncClient } from '../../app/ports/sync-client';
-import { interceptCalls } from './local-backend/intercept-calls';
-import { createLocalAuthProvider } from './local-backend/local-auth-provider';
-import { createLocalCodes, type SendMail } from './local-backend/local-codes';
-import { createLocalSessions } from './local-backend/local-sessions';
-import { createLocalSyncClient } from './local-backend/local-sync-client';
+import type { AuthProvider } from '../../../app/ports/auth-provider';
+import type { Clock } from '../../../app/ports/clock';
+import { ServiceError } from '../../../app/ports/service-error';
+import type { StorageProvider } from '../../../app/ports/storage';
+import type { SyncClient } from '../../../app/ports/sync-client';
+import { interceptCalls } from './intercept-calls';
+import { createLocalAuthProvider } from './local-auth-provider';
+import { createLocalCodes, type SendMail } from './local-codes';
+import { createLocalSessions } from './local-sessions';
+import { createLocalSyncClient } from './local-sync-client';
 
 interface LocalBackendOptions {
   storage: StorageProvider;

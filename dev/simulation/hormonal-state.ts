@@ -3,12 +3,12 @@ import type { FactTable } from '../../core/facts/fact-table';
 import { getSetting } from '../../core/facts/settings';
 import { findPregnancyOnDay } from '../../core/pregnancy/pregnancy';
 import type { Day } from '../../core/time/day';
-import type { BodyState } from '../bracelet/physiology';
+import type { HormonalState } from '../bracelet/physiology';
 
 export const LUTEAL_LENGTH_DAYS = 14;
 
 /** No hormonal effect on any measurement. */
-export const RESTING_BODY_STATE: BodyState = {
+export const BASELINE_HORMONAL_STATE: HormonalState = {
   kind: 'cycle',
   cycleDay: 1,
   ovulationCycleDay: null,
@@ -16,7 +16,7 @@ export const RESTING_BODY_STATE: BodyState = {
 };
 
 /** Cycles repeat from `cycleStart`, whether or not she logs the next period. */
-export function getCycleBodyState(cycleStart: Day, cycleLength: number, day: Day): BodyState {
+export function getCycleState(cycleStart: Day, cycleLength: number, day: Day): HormonalState {
   return {
     kind: 'cycle',
     cycleDay: ((day - cycleStart) % cycleLength) + 1,
@@ -25,18 +25,18 @@ export function getCycleBodyState(cycleStart: Day, cycleLength: number, day: Day
   };
 }
 
-export function getPregnantBodyState(lastPeriodDay: Day, day: Day): BodyState {
+export function getPregnancyState(lastPeriodDay: Day, day: Day): HormonalState {
   return { kind: 'pregnant', week: (day - lastPeriodDay) / 7 };
 }
 
-/** The simulated body follows what she has entered: her last period, cycle length and pregnancy. */
-export function getBodyState(
+/** The state follows what she has entered: her last period, cycle length and pregnancy. */
+export function getHormonalState(
   facts: FactTable,
   day: Day,
   cycleLength = getSetting(facts, 'cycleSettings').typicalCycleLength,
-): BodyState {
+): HormonalState {
   const pregnancy = findPregnancyOnDay(facts, day);
-  if (pregnancy) return getPregnantBodyState(pregnancy.lastPeriodDay, day);
+  if (pregnancy) return getPregnancyState(pregnancy.lastPeriodDay, day);
   const span = findCycleSpan(facts, day);
-  return span ? getCycleBodyState(span.start, cycleLength, day) : RESTING_BODY_STATE;
+  return span ? getCycleState(span.start, cycleLength, day) : BASELINE_HORMONAL_STATE;
 }

@@ -1,7 +1,7 @@
-import { chooseFile } from '../import-flow';
-import { visitPushedScreens, type Tour } from './tour';
+import { chooseFile } from '../import-steps';
+import { visitPushedScreens, type ScreenFlow } from './screen-flow';
 
-export const tourSettings: Tour = async (phone, visitScreen) => {
+export const visitSettingsScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.loadScenario('window-opening');
   await phone.openTab('Settings');
   await visitScreen('settings');
@@ -40,7 +40,7 @@ export const tourSettings: Tour = async (phone, visitScreen) => {
   await visitScreen('locked');
 };
 
-export const tourDataTransfer: Tour = async (phone, visitScreen) => {
+export const visitDataTransferScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.loadScenario('window-opening');
   await phone.openTab('Settings');
   await visitPushedScreens(phone, visitScreen, { export: 'Export your data' });

@@ -1,7 +1,7 @@
-import { CREDENTIALS, fillCredentials, pairBracelet, verifyEmail } from '../account-flows';
-import type { Tour } from './tour';
+import { CREDENTIALS, fillCredentials, pairBracelet, verifyEmail } from '../account-steps';
+import type { ScreenFlow } from './screen-flow';
 
-export const tourSignIn: Tour = async (phone, visitScreen) => {
+export const visitSignInScreens: ScreenFlow = async (phone, visitScreen) => {
   await visitScreen('welcome');
   await phone.tapButton('Sign in');
   await fillCredentials(phone, CREDENTIALS);
@@ -15,7 +15,7 @@ export const tourSignIn: Tour = async (phone, visitScreen) => {
   await visitScreen('reset-password');
 };
 
-export const tourOnboarding: Tour = async (phone, visitScreen) => {
+export const visitOnboardingScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.setCondition('Bluetooth denied', true);
   await phone.tapButton('Create account');
   await phone.tapButton('Continue');

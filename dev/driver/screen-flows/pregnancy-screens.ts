@@ -1,6 +1,6 @@
-import { visitPushedScreens, type Tour } from './tour';
+import { visitPushedScreens, type ScreenFlow } from './screen-flow';
 
-export const tourPregnancy: Tour = async (phone, visitScreen) => {
+export const visitPregnancyScreens: ScreenFlow = async (phone, visitScreen) => {
   await phone.loadScenario('pregnant');
   await visitScreen('today-pregnant');
   await phone.openTab('Pregnancy');

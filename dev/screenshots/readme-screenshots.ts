@@ -1,7 +1,10 @@
 import path from 'node:path';
 import { START_DATE, type Phone } from '../driver/phone';
-import { tourCalendarAndCharts, tourToday } from '../driver/tours/cycle-tours';
-import { tourPregnancy } from '../driver/tours/pregnancy-tour';
+import {
+  visitCalendarAndChartScreens,
+  visitTodayScreens,
+} from '../driver/screen-flows/cycle-screens';
+import { visitPregnancyScreens } from '../driver/screen-flows/pregnancy-screens';
 
 const COLOR_SCHEMES_BY_SCREEN_NAME: Record<string, 'light' | 'dark'> = {
   today: 'light',
@@ -11,9 +14,9 @@ const COLOR_SCHEMES_BY_SCREEN_NAME: Record<string, 'light' | 'dark'> = {
 };
 
 export async function captureReadmeScreens(phone: Phone, outputDirectory: string): Promise<void> {
-  for (const runTour of [tourToday, tourCalendarAndCharts, tourPregnancy]) {
+  for (const runFlow of [visitTodayScreens, visitCalendarAndChartScreens, visitPregnancyScreens]) {
     await phone.moveToTime(START_DATE, '07:30');
-    await runTour(phone, async (screenName) => {
+    await runFlow(phone, async (screenName) => {
       const colorScheme = COLOR_SCHEMES_BY_SCREEN_NAME[screenName];
       if (!colorScheme) return;
       await phone.setColorScheme(colorScheme);
