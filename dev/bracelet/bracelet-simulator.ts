@@ -11,12 +11,14 @@ import {
   type SimulatorStore,
 } from './simulator-state';
 
+/** Wraps the stand-in BleManager, to observe its traffic or inject faults. */
+export type DecorateManager = (manager: BleCentral) => BleCentral;
+
 interface SimulatorOptions {
   state?: Partial<SimulatorState>;
   /** The latency of each radio operation. */
   frameDelayMs?: number;
-  /** Wraps the stand-in BleManager, to observe its traffic or inject faults. */
-  decorateManager?: (manager: BleCentral) => BleCentral;
+  decorateManager?: DecorateManager;
 }
 
 export interface BraceletSimulator extends SimulatorStore {

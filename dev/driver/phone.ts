@@ -17,6 +17,7 @@ export class Phone {
   /** The phone's screen, including any open sheet or system dialog. */
   readonly screen: Locator;
   readonly dialog: Locator;
+  readonly chart: Locator;
   readonly panel: Locator;
   /** Newest first. */
   readonly pushes: Locator;
@@ -25,6 +26,7 @@ export class Phone {
     this.page = page;
     this.screen = page.locator('main, [aria-modal="true"]');
     this.dialog = page.getByRole('dialog');
+    this.chart = this.screen.getByRole('img', { name: / chart\./ });
     this.panel = page.locator('aside');
     this.pushes = this.panel.getByRole('region', { name: 'Pushes' }).getByRole('button');
   }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '../../core/time/day';
+import type { DecorateManager } from '../bracelet/bracelet-simulator';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
 import { onDeviceAccountService } from './account-service';
 import { createSimulation, type Simulation } from './simulation';
@@ -9,10 +10,14 @@ function throwUnsupported(): never {
 }
 
 /** A simulation in memory, on the morning of `date` in UTC, for benchmarks and tests under Node. */
-export function createHeadlessSimulation(date: IsoDate): Simulation {
+export function createHeadlessSimulation(
+  date: IsoDate,
+  decorateManager?: DecorateManager,
+): Simulation {
   const simulation = createSimulation({
     accountService: onDeviceAccountService,
     showDialog: throwUnsupported,
+    decorateManager,
     platformPorts: {
       storage: createMemoryStorage(),
       files: {

@@ -1,6 +1,10 @@
 import type { Ports } from '../../app/ports/ports';
 import { createAppStore, type AppStore } from '../../app/state/store';
-import { createBraceletSimulator, type BraceletSimulator } from '../bracelet/bracelet-simulator';
+import {
+  createBraceletSimulator,
+  type BraceletSimulator,
+  type DecorateManager,
+} from '../bracelet/bracelet-simulator';
 import { createSecretStoreStandIn } from '../stand-ins/secret-store';
 import { createSimulatedAuthenticator } from '../stand-ins/simulated-authenticator';
 import { createSimulatedClock } from '../stand-ins/simulated-clock';
@@ -33,10 +37,11 @@ interface SimulationOptions {
   platformPorts: Pick<Ports, 'storage' | 'files' | 'nativeViews'> & Partial<Ports>;
   accountService: AccountService;
   showDialog: ShowSystemDialog;
+  decorateManager?: DecorateManager;
 }
 
 export function createSimulation(options: SimulationOptions): Simulation {
-  const { platformPorts, accountService, showDialog } = options;
+  const { platformPorts, accountService, showDialog, decorateManager } = options;
   const { storage } = platformPorts;
   const state = openSimulationState(storage);
   const clock = createSimulatedClock(state.clock);
@@ -50,6 +55,7 @@ export function createSimulation(options: SimulationOptions): Simulation {
   const bracelet = createBraceletSimulator({
     state: state.bracelet.get(),
     frameDelayMs: BRACELET_FRAME_DELAY_MS,
+    decorateManager,
   });
   bracelet.subscribe(() => state.bracelet.set(bracelet.getState()));
 
