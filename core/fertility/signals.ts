@@ -1,6 +1,6 @@
+import { isAtLeast } from '../math/decimal';
 import { getPercentChange } from '../math/statistics';
 import type { Measurement, Measurements } from '../nights/night-record';
-import { isAtLeast } from '../nights/thresholds';
 import type { SignalChange } from './outlook';
 
 export interface Threshold {

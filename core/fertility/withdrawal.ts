@@ -1,5 +1,5 @@
 import { getRiseProbability } from '../forecast/forecast';
-import { isAtLeast } from '../nights/thresholds';
+import { isAtLeast } from '../math/decimal';
 import { CONFIRMING_RISE_PROBABILITY, type WarmNights } from './confirmation';
 import type { Morning } from './morning';
 

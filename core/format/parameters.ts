@@ -1,4 +1,4 @@
-import { roundDecimal } from '../nights/thresholds';
+import { roundDecimal } from '../math/decimal';
 import { PARAMETERS, type ParameterId } from '../units/parameters';
 import type { TemperatureUnit } from '../units/temperature';
 import { formatSigned } from './text';

@@ -1,8 +1,8 @@
 import { listParameterValues } from '../charts/nightly-series';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
+import { isAtLeast } from '../math/decimal';
 import { getMean } from '../math/statistics';
-import { isAtLeast } from '../nights/thresholds';
 import type { DayRange } from '../time/day';
 import { getNoticeableChange } from '../units/noticeable-change';
 import type { ParameterId } from '../units/parameters';

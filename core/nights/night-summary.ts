@@ -1,6 +1,7 @@
 import { findCycleSpan } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
+import { roundDecimal } from '../math/decimal';
 import { findPregnancyOnDay } from '../pregnancy/pregnancy';
 import type { Day, DayRange } from '../time/day';
 import {
@@ -13,7 +14,6 @@ import { getNight, listNights, type Night } from './nights';
 import { getSleepScore } from './sleep-score';
 import { getInsufficientReason, type InsufficientReason } from './sleep-window';
 import { getHrvDropPercent, getStressLevel, type StressLevel } from './stress';
-import { roundDecimal } from './thresholds';
 
 /** Removes floating-point error and keeps enough precision to round once more for display. */
 const DEVIATION_DECIMALS = 6;

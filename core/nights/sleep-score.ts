@@ -1,5 +1,5 @@
+import { roundDecimal } from '../math/decimal';
 import type { Measurements } from './night-record';
-import { roundDecimal } from './thresholds';
 
 const FULL_SLEEP_MINUTES = 480;
 const DURATION_WEIGHT = 60;

@@ -1,5 +1,5 @@
+import { isAtLeast, isAtMost } from '../math/decimal';
 import { getPercentChange } from '../math/statistics';
-import { isAtLeast, isAtMost } from './thresholds';
 
 export type StressLevel = 'low' | 'medium' | 'high';
 

@@ -4,8 +4,8 @@ import { getCycleDay } from '../cycles/cycle-spans';
 import type { FactTable } from '../facts/fact-table';
 import { getSetting } from '../facts/settings';
 import { capitalizeText } from '../format/text';
+import { roundDecimal } from '../math/decimal';
 import { summarizeNight, type NightSummary } from '../nights/night-summary';
-import { roundDecimal } from '../nights/thresholds';
 import { listDays, toIsoDate } from '../time/day';
 import {
   getTemperatureDeviation,

@@ -1,6 +1,6 @@
+import { roundDecimal } from '../math/decimal';
 import type { Measurement, Measurements } from '../nights/night-record';
 import type { NightSummary } from '../nights/night-summary';
-import { roundDecimal } from '../nights/thresholds';
 import {
   convertTemperature,
   convertTemperatureDeviation,

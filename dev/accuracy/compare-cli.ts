@@ -1,4 +1,4 @@
-import { roundDecimal } from '../../core/nights/thresholds';
+import { roundDecimal } from '../../core/math/decimal';
 import { compareMethods, CYCLES_PER_WOMAN } from './compare';
 import { FIGURE_NAMES, getMeanFigure } from './figures';
 import { GROUPS } from './groups';

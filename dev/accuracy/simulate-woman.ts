@@ -1,10 +1,10 @@
+import { roundDecimal } from '../../core/math/decimal';
 import type { NightRecord } from '../../core/nights/night-record';
-import { roundDecimal } from '../../core/nights/thresholds';
 import { listDays, toDay, toIsoDate, type Day } from '../../core/time/day';
 import { getHormonalEffect } from '../bracelet/physiology';
+import { createRandom, type Random } from '../random';
 import type { Group } from './groups';
 import { DEFAULT_SERIAL, type History } from './history';
-import { createRandom, type Random } from '../random';
 
 const FIRST_DAY = toDay('2025-01-06');
 const PERIOD_LENGTH = 5;

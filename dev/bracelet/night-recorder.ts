@@ -1,13 +1,13 @@
 import { DateTime, Duration, FixedOffsetZone, Interval } from 'luxon';
 import type { FactValue } from '../../core/facts/fact';
 import { sumValues } from '../../core/forecast/distribution';
+import { roundDecimal } from '../../core/math/decimal';
 import {
   MEASUREMENTS,
   type Measurement,
   type Measurements,
   type NightRecord,
 } from '../../core/nights/night-record';
-import { roundDecimal } from '../../core/nights/thresholds';
 
 const MINUTES_PER_DAY = 1440;
 const DURATIONS: Measurement[] = ['sleepMinutes', 'deepMin', 'lightMin', 'remMin', 'awakeMin'];

@@ -1,5 +1,5 @@
-import { getPercentChange } from '../math/statistics';
-import { isAtLeast, isAtMost, roundDecimal } from './thresholds';
+import { isAtLeast, isAtMost, roundDecimal } from './decimal';
+import { getPercentChange } from './statistics';
 
 test('at every baseline, a rise of 0.2 °C reaches the threshold and 0.19 does not', () => {
   for (let hundredths = 3000; hundredths <= 3900; hundredths++) {
