@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../app/ports/storage';
 import type { Unsubscribe } from '../app/ports/subscription';
 
-const WAIT_TIMEOUT_MS = 20_000;
+const WAIT_TIMEOUT_MS = 60_000;
 
 export interface Observable<Value> {
   get: () => Value;

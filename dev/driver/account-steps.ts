@@ -51,9 +51,9 @@ export async function restoreAccount(phone: Phone, credentials: Credentials): Pr
 export async function completeOnboarding(phone: Phone, lastPeriodDate: IsoDate): Promise<void> {
   await phone.chooseOption(/Trying to conceive/);
   await phone.tapButton('Continue');
-  await phone.pickDate('Date of birth', '1994-06-18');
+  await phone.pickValue('Date of birth', '1994-06-18');
   await phone.tapButton('Continue');
-  await phone.pickDate('First day of your last period', lastPeriodDate);
+  await phone.pickValue('First day of your last period', lastPeriodDate);
   await phone.tapButton('Continue');
   await phone.tapButton('I understand');
   await phone.tapDialogButton('Allow');

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import type { TabRoutes } from '../../app/navigation/routes';
 import type { FactKind } from '../../core/facts/fact';
@@ -39,6 +40,10 @@ export class Phone {
     return this.screen.getByRole('heading', { name, exact: true });
   }
 
+  getSwitch(name: string): Locator {
+    return this.screen.getByRole('switch', { name });
+  }
+
   /** Ignores the screens that stay mounted beneath the current one. */
   getText(text: string | RegExp): Locator {
     const exposed = this.page.locator(':not([aria-hidden="true"] *, [inert] *)');
@@ -65,10 +70,20 @@ export class Phone {
     await this.screen.getByRole('textbox', { name, exact: true }).fill(value);
   }
 
-  async pickDate(label: string, date: IsoDate): Promise<void> {
+  /** `value` is an ISO date or a time of day. */
+  async pickValue(label: string, value: string): Promise<void> {
     await this.tapButton(new RegExp(`^${label}:`));
-    await this.page.locator('input[type="date"]').fill(date);
+    await this.page.locator('input[type="date"], input[type="time"]').fill(value);
     await this.tapDialogButton('Done');
+  }
+
+  /** Accepts the open share sheet, and resolves to the file's content. */
+  async saveSharedFile(): Promise<Buffer> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tapDialogButton('Save to files'),
+    ]);
+    return readFile(await download.path());
   }
 
   /** Waits until fonts have loaded, finite animations have ended and the DOM has stopped changing. */

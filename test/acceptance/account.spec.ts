@@ -21,7 +21,7 @@ test('a second phone that signs in shows the same data', async ({ phone, openSec
 
   await expect(secondPhone.getHeading('Fertile')).toBeVisible();
   await expect(secondPhone.screen).toMatchAriaSnapshot(await phone.screen.ariaSnapshot());
-  expect(await secondPhone.listFacts('night')).toEqual(await phone.listFacts('night'));
+  await expect.poll(() => secondPhone.listFacts('night')).toEqual(await phone.listFacts('night'));
 });
 
 test('a password reset restores the account and ends other sessions', async ({

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { test } from './fixtures';
 import { swipeLeft } from '../../dev/driver/gestures';
+import { test } from './fixtures';
 import { buildSteadyScenario } from './steady-scenario';
 import { listServerCycles } from './server-records';
 

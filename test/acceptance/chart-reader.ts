@@ -1,7 +1,3 @@
-export function getChart(phone) {
-  return phone.screen.getByRole('img', { name: / chart\./ });
-}
-
 /** Maps a pixel position to a value, from an axis's [position, value] ticks. */
 function createAxisReader(ticks) {
   const [firstPosition, firstValue] = ticks[0];
@@ -15,7 +11,7 @@ function createAxisReader(ticks) {
  * `seriesKey` is the series' role and its index in the chart.
  */
 export async function readPlottedPoints(phone, seriesKey = 'primary-0') {
-  const { xTicks, yTicks, dots } = await getChart(phone).evaluate((chart, key) => {
+  const { xTicks, yTicks, dots } = await phone.chart.evaluate((chart, key) => {
     const selectAll = (selector, root = chart) => [...root.querySelectorAll(selector)];
     const readNumber = (element, attribute) => Number(element.getAttribute(attribute));
     const yLabels = selectAll('[data-testid="chart-layer.axes"] text');
@@ -40,6 +36,6 @@ export async function readPlottedPoints(phone, seriesKey = 'primary-0') {
 
 /** The number of unconnected pieces in the nightly line, which is drawn last. */
 export async function countLineSegments(phone) {
-  const path = getChart(phone).getByTestId('chart-layer.data').locator('path').last();
+  const path = phone.chart.getByTestId('chart-layer.data').locator('path').last();
   return (await path.getAttribute('d')).match(/M/g).length;
 }

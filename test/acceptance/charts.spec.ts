@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { toDay } from '../../core/time/day';
-import { countLineSegments, getChart, readPlottedPoints } from './chart-reader';
-import { test } from './fixtures';
 import { pinchByScale, swipeLeft, swipeRight } from '../../dev/driver/gestures';
+import { countLineSegments, readPlottedPoints } from './chart-reader';
+import { test } from './fixtures';
 import { buildSteadyScenario } from './steady-scenario';
 
 /** The first and last dates of the scenario's closed cycles, latest first. */
@@ -39,7 +39,7 @@ test('each swipe moves one cycle through more than a year of cycles', async ({ p
   await phone.openTab('Charts');
 
   for (const length of closedCycleLengths.toReversed()) {
-    await swipeRight(getChart(phone));
+    await swipeRight(phone.chart);
     await expect(phone.getHeading(`${length}-day cycle`)).toBeVisible();
   }
 });
@@ -57,17 +57,17 @@ test.describe('with three closed cycles', () => {
     await expectPlottedCycle(phone, OPEN_CYCLE);
 
     for (const cycle of CLOSED_CYCLES) {
-      await swipeRight(getChart(phone));
+      await swipeRight(phone.chart);
       await expectPlottedCycle(phone, cycle);
     }
 
-    await swipeLeft(getChart(phone));
+    await swipeLeft(phone.chart);
     await expectPlottedCycle(phone, CLOSED_CYCLES[1]);
   });
 
   test('Charts navigation: the overlay aligns three cycles on cycle days', async ({ phone }) => {
     await phone.chooseOption('3 cycles');
-    await swipeRight(getChart(phone));
+    await swipeRight(phone.chart);
 
     await expectPlottedCycle(phone, CLOSED_CYCLES[0]);
     await expectPlottedCycle(phone, CLOSED_CYCLES[1], 'comparison-2');
@@ -77,10 +77,10 @@ test.describe('with three closed cycles', () => {
   test('a pinch zooms in and out without changing the cycle', async ({ phone }) => {
     await phone.tapButton('Previous cycle');
 
-    await pinchByScale(getChart(phone), 2);
+    await pinchByScale(phone.chart, 2);
     await expect.poll(() => readPlottedPoints(phone)).toHaveLength(14);
 
-    await pinchByScale(getChart(phone), 0.4);
+    await pinchByScale(phone.chart, 0.4);
     await expectPlottedCycle(phone, CLOSED_CYCLES[0]);
   });
 
@@ -100,8 +100,8 @@ test.describe('with three closed cycles', () => {
     await phone.tapButton('Previous cycle');
     await phone.tapButton('Zoom in');
 
-    await swipeRight(getChart(phone));
-    await swipeRight(getChart(phone));
+    await swipeRight(phone.chart);
+    await swipeRight(phone.chart);
 
     await expect.poll(() => readPlottedPoints(phone)).toEqual(points.slice(0, 14));
   });
@@ -109,7 +109,7 @@ test.describe('with three closed cycles', () => {
   test('a tap reads out the night, and the read-out opens its day', async ({ phone }) => {
     const [, temperature] = (await listStoredPoints(phone, OPEN_CYCLE))[3];
 
-    await getChart(phone).getByTestId('line-dot.primary-0.3').tap();
+    await phone.chart.getByTestId('line-dot.primary-0.3').tap();
     await phone.tapButton(`${temperature.toFixed(2)} °C Day 4 · Wed 6 May`);
 
     await expect(phone.getHeading('Wed 6 May')).toBeVisible();
@@ -139,7 +139,7 @@ test.describe('with three closed cycles', () => {
   test('the spoken summary of six months names every period', async ({ phone }) => {
     await phone.chooseOption('6 months');
 
-    await expect(getChart(phone)).toHaveAccessibleName(
+    await expect(phone.chart).toHaveAccessibleName(
       /Period: 7 Feb.*Period: 5 Mar.*Period: 5 Apr.*Period: 3 May/,
     );
   });

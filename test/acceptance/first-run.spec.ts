@@ -20,7 +20,7 @@ test('Empty app: onboarding leads to pairing, then to a prompt to wear the brace
   await expect(phone.getText('Cycle day 3')).toBeVisible();
 });
 
-test('Bluetooth denied: denied Bluetooth is explained, and can be granted through settings', async ({
+test('Bluetooth denied: the app explains the permission and leads to the system settings', async ({
   phone,
 }) => {
   await phone.setCondition('Bluetooth denied', true);
@@ -34,7 +34,10 @@ test('Bluetooth denied: denied Bluetooth is explained, and can be granted throug
   await expect(phone.getButton(/BR-00A1/)).toBeVisible();
 });
 
-test('First sync: the first sync stores three nights and its time', async ({ phone, database }) => {
+test('First sync: three nights are stored with the time of the sync', async ({
+  phone,
+  database,
+}) => {
   await completeOnboarding(phone, LAST_PERIOD_DATE);
   await pairBracelet(phone);
   await phone.sleepNights(3);

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { completeOnboarding, pairBracelet, signUp } from '../../dev/driver/account-steps';
 import { chooseFile, importFile, openImport } from '../../dev/driver/import-steps';
@@ -11,33 +10,48 @@ async function exportData(phone) {
   await phone.openTab('Settings');
   await phone.tapButton('Export your data');
   await phone.tapButton('Export everything');
-  const download = phone.page.waitForEvent('download');
-  await phone.tapDialogButton('Save to files');
-  return readFile(await (await download).path(), 'utf8');
+  return String(await phone.saveSharedFile());
 }
 
-test('an import is previewed, saved once and undone', async ({ phone }) => {
+test('a preview shows the periods and skipped entries, and saves nothing', async ({ phone }) => {
   const ownFlow = await phone.listFacts('flow');
   await openImport(phone);
+
   await chooseFile(phone, readFixture('flo.json'));
+
   await expect(phone.getText('2–4 Mar 2025')).toBeVisible();
   await expect(phone.getHeading('The date is in the future')).toBeVisible();
   expect(await phone.listFacts('flow')).toEqual(ownFlow);
-
-  await phone.tapButton('Import');
-  await phone.tapButton('Undo or import more');
-  expect(await phone.listFacts('flow')).toHaveLength(ownFlow.length + 5);
-  await chooseFile(phone, readFixture('flo.json'));
-  await expect(phone.getHeading('Nothing new to add')).toBeVisible();
-
-  await phone.tapButton('Back');
-  await phone.tapButton(/^Flo/);
-  await phone.tapDialogButton('Undo import');
-  await expect(phone.getHeading('Past imports')).toBeHidden();
-  expect(await phone.listFacts('flow')).toEqual(ownFlow);
 });
 
-test('the app asks when day and month could be either way round', async ({ phone }) => {
+test.describe('after an import', () => {
+  let ownFlow;
+
+  test.beforeEach(async ({ phone }) => {
+    ownFlow = await phone.listFacts('flow');
+    await openImport(phone);
+    await chooseFile(phone, readFixture('flo.json'));
+    await phone.tapButton('Import');
+    await phone.tapButton('Undo or import more');
+    expect(await phone.listFacts('flow')).toHaveLength(ownFlow.length + 5);
+  });
+
+  test('the same file adds nothing', async ({ phone }) => {
+    await chooseFile(phone, readFixture('flo.json'));
+
+    await expect(phone.getHeading('Nothing new to add')).toBeVisible();
+  });
+
+  test('undo restores her own entries', async ({ phone }) => {
+    await phone.tapButton(/^Flo/);
+    await phone.tapDialogButton('Undo import');
+
+    await expect(phone.getHeading('Past imports')).toBeHidden();
+    await expect.poll(() => phone.listFacts('flow')).toEqual(ownFlow);
+  });
+});
+
+test('the app asks when day and month are ambiguous', async ({ phone }) => {
   await openImport(phone);
   await chooseFile(phone, readFixture('ambiguous.csv'));
 
@@ -45,7 +59,7 @@ test('the app asks when day and month could be either way round', async ({ phone
   await phone.tapButton('Continue');
   await phone.tapButton('Import');
 
-  expect((await phone.listFacts('flow'))[0].id).toBe('2025-03-04');
+  await expect.poll(async () => (await phone.listFacts('flow'))[0].id).toBe('2025-03-04');
 });
 
 test('JSON from an unknown app is not recognised and changes nothing', async ({ phone }) => {

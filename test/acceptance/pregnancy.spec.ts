@@ -17,7 +17,7 @@ test('Pregnancy mode: Today shows the week, hides fertility and sends no period 
   await phone.tapButton(/^Goal/);
   await phone.chooseOption(/I’m pregnant/);
   await phone.tapButton('Continue');
-  await phone.pickDate('First day of your last period', '2026-03-13');
+  await phone.pickValue('First day of your last period', '2026-03-13');
   await phone.tapButton('Start pregnancy mode');
 
   await expect(phone.getHeading('Week 9')).toBeVisible();
@@ -89,7 +89,7 @@ test.describe('60 days into a pregnancy', () => {
     database,
   }) => {
     await phone.tapButton(/^Due date/);
-    await phone.pickDate('Due date', '2026-12-13');
+    await phone.pickValue('Due date', '2026-12-13');
     await phone.tapButton('Save');
 
     await expect(phone.getHeading('Week 10 · 9w 2d')).toBeVisible();
@@ -141,7 +141,10 @@ test.describe('60 days into a pregnancy', () => {
     await phone.tapButton(/^Goal/);
     await phone.chooseOption(/Know my body/);
 
+    // Paused timers make the two clicks a double tap, however slow the machine.
+    await phone.page.clock.pauseAt(Date.now() + 60_000);
     await phone.getButton('Continue').dblclick();
+    await phone.page.clock.resume();
 
     await phone.chooseOption('Rather not say');
     expect(await phone.listFacts('pregnancy')).toMatchObject([{ value: { endedAt: null } }]);
@@ -161,7 +164,7 @@ test.describe('60 days into a pregnancy', () => {
     await phone.tapButton('Choose a goal');
     await phone.chooseOption(/I’m pregnant/);
     await phone.tapButton('Continue');
-    await phone.pickDate('First day of your last period', '2026-03-14');
+    await phone.pickValue('First day of your last period', '2026-03-14');
     await phone.tapButton('Start pregnancy mode');
     await phone.tapDialogButton('Continue that pregnancy');
 

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { readCsv, readPdf } from '../support/report-readers';
 import { test } from './fixtures';
@@ -27,10 +26,7 @@ async function openCycleReport(phone) {
 
 async function exportFile(phone, buttonLabel) {
   await phone.tapButton(buttonLabel);
-  await expect(phone.dialog).toContainText('Share');
-  const download = phone.page.waitForEvent('download');
-  await phone.tapDialogButton('Save to files');
-  return readFile(await (await download).path());
+  return phone.saveSharedFile();
 }
 
 test('History is empty until the first cycle closes', async ({ phone }) => {
@@ -69,9 +65,9 @@ test('only an export that was shared is recorded', async ({ phone }) => {
   await phone.tapButton('Export PDF');
   await phone.tapDialogButton('Cancel');
   await exportFile(phone, 'Export CSV');
-  expect(await phone.listFacts('reportExport')).toMatchObject([
-    { value: { cycleStartDate: '2026-04-05', format: 'csv' } },
-  ]);
+  await expect
+    .poll(() => phone.listFacts('reportExport'))
+    .toMatchObject([{ value: { cycleStartDate: '2026-04-05', format: 'csv' } }]);
 });
 
 test('a failed export says so and can be retried', async ({ phone }) => {
@@ -108,7 +104,7 @@ test('a summary has her notes only after she includes them', async ({ phone }) =
   expect(text).toContain('Summary of 3 cycles');
   expect(text).not.toMatch(/Notes:|Sex:/);
 
-  await phone.screen.getByRole('switch', { name: 'Include my notes' }).check();
+  await phone.getSwitch('Include my notes').check();
   const withNotes = await readPdf(await exportFile(phone, 'Export PDF'));
   expect(withNotes.text).toContain('Notes:');
   expect(withNotes.text).not.toContain('Sex:');

@@ -6,16 +6,6 @@ import { listServerValues } from './server-records';
 
 const NEW_PASSWORD = 'amber meadow compass';
 
-function getSwitch(phone, name) {
-  return phone.screen.getByRole('switch', { name });
-}
-
-async function pickTime(phone, label, time) {
-  await phone.tapButton(new RegExp(`^${label}:`));
-  await phone.dialog.locator('input[type="time"]').fill(time);
-  await phone.tapDialogButton('Done');
-}
-
 async function changePassword(phone, currentPassword) {
   await phone.tapButton('Change password');
   await phone.fillField('Current password', currentPassword);
@@ -43,7 +33,7 @@ test('a break hides the fertility status', async ({ phone }) => {
 test('months of trying before she joined count towards the check-up notice', async ({ phone }) => {
   await phone.tapButton(/^Goal/);
   await phone.chooseOption(/Trying to conceive/);
-  await phone.pickDate('Trying since', '2025-03-01');
+  await phone.pickValue('Trying since', '2025-03-01');
   await phone.tapButton('Save');
   await phone.openTab('Today');
 
@@ -52,7 +42,7 @@ test('months of trying before she joined count towards the check-up notice', asy
 
 test('a new date of birth reaches the server', async ({ phone, database }) => {
   await phone.tapButton(/^Profile/);
-  await phone.pickDate('Date of birth', '1989-02-28');
+  await phone.pickValue('Date of birth', '1989-02-28');
   await phone.waitForServer();
 
   expect(await listServerValues(database, 'profile')).toEqual([{ dateOfBirth: '1989-02-28' }]);
@@ -103,7 +93,7 @@ test('a daytime sleep window recovers a discarded sleep', async ({ phone }) => {
 
 test('a sleep window too short for any night is refused', async ({ phone }) => {
   await phone.tapButton(/^Sleep window/);
-  await pickTime(phone, 'Until', '23:30');
+  await phone.pickValue('Until', '23:30');
 
   await expect(phone.getText('Allow at least 4 hours.')).toBeVisible();
   await expect(phone.getButton('Save')).toBeDisabled();
@@ -111,8 +101,8 @@ test('a sleep window too short for any night is refused', async ({ phone }) => {
 
 test('the next reminder uses the chosen time and details', async ({ phone }) => {
   await phone.tapButton(/^Notifications/);
-  await pickTime(phone, 'Reminder time', '06:15');
-  await getSwitch(phone, 'Show details').click();
+  await phone.pickValue('Reminder time', '06:15');
+  await phone.getSwitch('Show details').click();
   await phone.waitForServer();
 
   await phone.moveToTime('2026-05-13', '06:15');
@@ -135,9 +125,9 @@ test('a refused notification permission leads to the system settings', async ({
 });
 
 test('the app lock applies from the next launch', async ({ phone }) => {
-  await getSwitch(phone, 'App lock').click();
+  await phone.getSwitch('App lock').click();
   await phone.tapDialogButton('Recognise me');
-  await expect(getSwitch(phone, 'App lock')).toBeChecked();
+  await expect(phone.getSwitch('App lock')).toBeChecked();
 
   await phone.page.reload();
 
@@ -145,13 +135,13 @@ test('the app lock applies from the next launch', async ({ phone }) => {
 });
 
 test('the app lock stays on when authentication is cancelled', async ({ phone }) => {
-  await getSwitch(phone, 'App lock').click();
+  await phone.getSwitch('App lock').click();
   await phone.tapDialogButton('Recognise me');
 
-  await getSwitch(phone, 'App lock').click();
+  await phone.getSwitch('App lock').click();
   await phone.tapDialogButton('Cancel');
 
-  await expect(getSwitch(phone, 'App lock')).toBeChecked();
+  await expect(phone.getSwitch('App lock')).toBeChecked();
 });
 
 test('Backup counts an offline change until it is sent', async ({ phone }) => {

@@ -29,10 +29,10 @@ export const visitOnboardingScreens: ScreenFlow = async (phone, visitScreen) => 
   await phone.chooseOption(/Trying to conceive/);
   await visitScreen('onboarding-goal');
   await phone.tapButton('Continue');
-  await phone.pickDate('Date of birth', '1994-06-18');
+  await phone.pickValue('Date of birth', '1994-06-18');
   await visitScreen('onboarding-profile');
   await phone.tapButton('Continue');
-  await phone.pickDate('First day of your last period', '2026-05-10');
+  await phone.pickValue('First day of your last period', '2026-05-10');
   await visitScreen('onboarding-cycle');
   await phone.tapButton('Continue');
   await visitScreen('onboarding-medical-note');

@@ -32,7 +32,7 @@ export const visitSettingsScreens: ScreenFlow = async (phone, visitScreen) => {
   await visitScreen('sign-out-sheet');
   await phone.tapDialogButton('Close');
 
-  await phone.screen.getByRole('switch', { name: 'App lock' }).click();
+  await phone.getSwitch('App lock').click();
   await phone.tapDialogButton('Recognise me');
   await phone.screen.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
   await phone.page.reload();

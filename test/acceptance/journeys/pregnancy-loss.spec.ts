@@ -31,7 +31,7 @@ test('after a loss she takes a break and resumes on a new phone', async ({
   await test.step('the new phone restores the break and every night', async () => {
     await restoreAccount(newPhone, await readScenarioCredentials(phone));
     await expect(newPhone.getHeading('You’re taking a break')).toBeVisible();
-    expect(await newPhone.listFacts('night')).toEqual(await phone.listFacts('night'));
+    await expect.poll(() => newPhone.listFacts('night')).toEqual(await phone.listFacts('night'));
   });
 
   await test.step('a goal and a period start a new cycle', async () => {
