@@ -25,7 +25,7 @@ test('Bluetooth denied: the app explains the permission and leads to the system 
 }) => {
   await phone.setCondition('Bluetooth denied', true);
   await completeOnboarding(phone, LAST_PERIOD_DATE);
-  await expect(phone.getText(/sends its nights to this phone over Bluetooth/)).toBeVisible();
+  await expect(phone.getText(/sends your nights to this phone/)).toBeVisible();
 
   await phone.tapButton('Open settings');
   await phone.tapDialogButton('Allow');
