@@ -1,10 +1,10 @@
 import Watch from 'lucide-react-native/icons/watch';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { BRACELET_FAILURE_TEXT } from '../../content/bracelet-failure-text';
 import type { MainScreenProps } from '../../navigation/routes';
 import { usePorts } from '../../ports/ports-context';
 import { pairBracelet, startScan, stopScan } from '../../state/bracelet/pairing';
-import { selectPairing } from '../../state/bracelet/selectors';
+import { selectPairedDevice, selectPairing } from '../../state/bracelet/selectors';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/Button';
 import { DetailScreen } from '../../ui/DetailScreen';
@@ -56,17 +56,19 @@ function PairingProgress({ onChoose }: { onChoose: (serial: string) => void }) {
 export function PairBraceletScreen({ navigation }: MainScreenProps<'PairBracelet'>) {
   const dispatch = useAppDispatch();
   const { failure } = useAppSelector(selectPairing);
+  const pairedAt = useAppSelector(selectPairedDevice)?.pairedAt;
+  const [initialPairedAt] = useState(pairedAt);
+  const isNewlyPaired = pairedAt !== undefined && pairedAt !== initialPairedAt;
 
   useEffect(() => {
     dispatch(startScan());
     return () => dispatch(stopScan());
   }, [dispatch]);
 
-  async function chooseBracelet(serial: string) {
-    const isPaired = await dispatch(pairBracelet(serial));
-    // She may have gone back while the bracelet was bonding.
-    if (isPaired && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Today' });
-  }
+  // Follows the store, because the bonding may have been started on an earlier visit to this screen.
+  useEffect(() => {
+    if (isNewlyPaired) navigation.popTo('Tabs', { screen: 'Today' });
+  }, [isNewlyPaired, navigation]);
 
   return (
     <DetailScreen
@@ -81,7 +83,7 @@ export function PairBraceletScreen({ navigation }: MainScreenProps<'PairBracelet
         </>
       }
     >
-      <PairingProgress onChoose={chooseBracelet} />
+      <PairingProgress onChoose={(serial) => void dispatch(pairBracelet(serial))} />
     </DetailScreen>
   );
 }
