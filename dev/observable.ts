@@ -43,7 +43,7 @@ export function updateFields<Value>(observable: Observable<Value>, changes: Part
 
 /** Resolves to the first truthy result of `selectResult`, starting with the current value. */
 export function waitForResult<Value, Result>(
-  observable: Observable<Value>,
+  observable: Pick<Observable<Value>, 'get' | 'subscribe'>,
   description: string,
   selectResult: (value: Value) => Result | undefined,
 ): Promise<Result> {
@@ -54,13 +54,13 @@ export function waitForResult<Value, Result>(
       reject(new Error(`Timed out after ${WAIT_TIMEOUT_MS} ms waiting for ${description}`));
     }, WAIT_TIMEOUT_MS);
 
-    function checkValue(value: Value) {
-      const result = selectResult(value);
+    function checkValue() {
+      const result = selectResult(observable.get());
       if (!result) return;
       unsubscribe();
       clearTimeout(timer);
       resolve(result);
     }
-    checkValue(observable.get());
+    checkValue();
   });
 }

@@ -14,9 +14,8 @@ import { createScriptApi } from './script-api';
 import { serverAccountService } from './server-account-service';
 import { SimulationContext } from './simulation-hooks';
 import { createBrowserFiles } from './stand-ins/browser-files';
-import { DatePicker } from './stand-ins/DatePicker';
 import { Pager } from './stand-ins/Pager';
-import { TimePicker } from './stand-ins/TimePicker';
+import { DatePicker, TimePicker } from './stand-ins/pickers';
 
 function defineColorVariables(): void {
   for (const name of Object.keys(PALETTES.light) as ColorName[]) {

@@ -8,18 +8,8 @@ import { createViteConfig } from '../vite-config';
 // Vite copies into the bundle.
 const importVite = () => import('vite');
 
-interface Site {
-  url: string;
-  close(): Promise<void>;
-}
-
-interface BrowserBuild {
-  directory: string;
-  remove: () => Promise<void>;
-}
-
 /** Writes a production build of the browser entry to a temporary directory. */
-export async function buildBrowserApp(options: { hasServer: boolean }): Promise<BrowserBuild> {
+export async function buildBrowserApp(options: { hasServer: boolean }) {
   const directory = await mkdtemp(path.join(tmpdir(), 'morrow-build-'));
   const { build } = await importVite();
   await build({
@@ -34,7 +24,7 @@ export async function buildBrowserApp(options: { hasServer: boolean }): Promise<
 export async function serveBrowserApp(
   buildDirectory: string,
   proxy?: Record<string, ProxyOptions>,
-): Promise<Site> {
+) {
   const { preview } = await importVite();
   const server = await preview({
     configFile: false,

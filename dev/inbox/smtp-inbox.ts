@@ -4,13 +4,8 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import type { Mail } from './mail';
 
-interface SmtpInbox {
-  port: number;
-  close(): Promise<void>;
-}
-
 /** Starts a plain-text SMTP server on a free loopback port. It relays nothing. */
-export async function startSmtpInbox(onMail: (mail: Mail) => void): Promise<SmtpInbox> {
+export async function startSmtpInbox(onMail: (mail: Mail) => void) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -26,6 +21,6 @@ export async function startSmtpInbox(onMail: (mail: Mail) => void): Promise<Smtp
   await once(listener, 'listening');
   return {
     port: (listener.address() as AddressInfo).port,
-    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+    close: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -4,7 +4,12 @@ import { chooseFile, importFile, openImport } from '../../dev/driver/import-step
 import { readFixture } from '../support/import-files';
 import { test } from './fixtures';
 
-test.beforeEach(({ phone }) => phone.loadScenario('window-opening'));
+let ownFlow;
+
+test.beforeEach(async ({ phone }) => {
+  await phone.loadScenario('window-opening');
+  ownFlow = await phone.listFacts('flow');
+});
 
 async function exportData(phone) {
   await phone.openTab('Settings');
@@ -14,7 +19,6 @@ async function exportData(phone) {
 }
 
 test('a preview shows the periods and skipped entries, and saves nothing', async ({ phone }) => {
-  const ownFlow = await phone.listFacts('flow');
   await openImport(phone);
 
   await chooseFile(phone, readFixture('flo.json'));
@@ -25,10 +29,7 @@ test('a preview shows the periods and skipped entries, and saves nothing', async
 });
 
 test.describe('after an import', () => {
-  let ownFlow;
-
   test.beforeEach(async ({ phone }) => {
-    ownFlow = await phone.listFacts('flow');
     await openImport(phone);
     await chooseFile(phone, readFixture('flo.json'));
     await phone.tapButton('Import');
@@ -63,7 +64,6 @@ test('the app asks when day and month are ambiguous', async ({ phone }) => {
 });
 
 test('JSON from an unknown app is not recognised and changes nothing', async ({ phone }) => {
-  const ownFlow = await phone.listFacts('flow');
   await openImport(phone);
 
   await chooseFile(phone, '{"periods": [{"date": "2025-03-30", "flow": "heavy"}]}');

@@ -1,15 +1,12 @@
-import { startHttpTestBackend } from '../support/http-test-backend';
-import { buildCredentials, createAccount, createLocalTestBackend } from '../support/test-backend';
+import { TEST_BACKENDS } from '../support/http-test-backend';
+import { buildCredentials, createAccount } from '../support/test-backend';
 import { MS_PER_HOUR } from '../support/test-clock';
 
 const NEW_PASSWORD = 'amber meadow compass';
 
 const expectFailure = (request, code) => expect(request).rejects.toMatchObject({ code });
 
-describe.each([
-  ['the HTTP adapter and the server', startHttpTestBackend],
-  ['the on-device stand-in', createLocalTestBackend],
-])('AuthProvider: %s', (_, startBackend) => {
+describe.each(TEST_BACKENDS)('AuthProvider: %s', (_, startBackend) => {
   let backend, auth, credentials, session;
 
   beforeAll(async () => {

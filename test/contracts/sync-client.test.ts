@@ -1,18 +1,15 @@
 import { MAX_UPLOAD_BATCH_SIZE, PULL_PAGE_SIZE } from '../../core/api/limits';
 import { toDay, toIsoDate } from '../../core/time/day';
 import { buildFlowEdit, buildNightEdit } from '../support/fact-builders';
-import { startHttpTestBackend } from '../support/http-test-backend';
-import { createAccount, createLocalTestBackend, indexByKey } from '../support/test-backend';
+import { TEST_BACKENDS } from '../support/http-test-backend';
+import { createAccount, indexByKey } from '../support/test-backend';
 import { MS_PER_HOUR } from '../support/test-clock';
 
 const DATE = '2026-05-01';
 const FLOW = { ...buildFlowEdit(DATE), stamp: 5 };
 const NIGHT = { ...buildNightEdit(DATE), stamp: 0 };
 
-describe.each([
-  ['the HTTP adapter and the server', startHttpTestBackend],
-  ['the on-device stand-in', createLocalTestBackend],
-])('SyncClient: %s', (_, startBackend) => {
+describe.each(TEST_BACKENDS)('SyncClient: %s', (_, startBackend) => {
   let backend, session;
 
   beforeAll(async () => {

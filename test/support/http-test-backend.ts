@@ -1,6 +1,7 @@
 import { createHttpAuthProvider } from '../../adapters/http/auth-provider';
 import { createHttpSyncClient } from '../../adapters/http/sync-client';
 import { startTestServer } from './server';
+import { createLocalTestBackend } from './test-backend';
 import { TEST_NOW } from './test-clock';
 
 /** The real HTTP adapters, server and PostgreSQL, in the shape of `createLocalTestBackend`. */
@@ -20,3 +21,8 @@ export async function startHttpTestBackend() {
     close: server.close,
   };
 }
+
+export const TEST_BACKENDS = [
+  ['the HTTP adapter and the server', startHttpTestBackend],
+  ['the on-device stand-in', createLocalTestBackend],
+];

@@ -35,17 +35,8 @@ export async function startTemporaryCluster() {
   const runProgram = (program, ...programArguments) =>
     execFileSync(program, ['--pgdata=data', ...programArguments], { ...owner, cwd: directory });
 
-  runProgram(
-    initdb,
-    '-U',
-    'morrow',
-    '--pwfile=password',
-    '-A',
-    'scram-sha-256',
-    '-E',
-    'UTF8',
-    '--no-locale',
-  );
+  const authOptions = ['--username=morrow', '--pwfile=password', '--auth=scram-sha-256'];
+  runProgram(initdb, ...authOptions, '--encoding=UTF8', '--no-locale');
   const serverOptions = `-h 127.0.0.1 -p ${port} -k '' -c max_connections=300`;
   const startCluster = () =>
     runProgram(pgCtl, '--log=server.log', `--options=${serverOptions}`, 'start');

@@ -8,7 +8,7 @@ import { createAppStore } from '../../app/state/store';
 import { syncWithServer } from '../../app/state/sync/sync-account';
 import { getValue, listAllFacts } from '../../core/facts/fact-table';
 import { createSettingEdit } from '../../core/facts/settings';
-import { createObservable } from '../../dev/observable';
+import { createObservable, waitForResult } from '../../dev/observable';
 import { interceptCalls } from '../../dev/stand-ins/local-backend/intercept-calls';
 import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createSecretStoreStandIn } from '../../dev/stand-ins/secret-store';
@@ -115,17 +115,7 @@ export async function createSignedOutPhone(backend, overrides = {}) {
       await phone.waitUntilIdle();
     },
 
-    waitUntil(predicate) {
-      return new Promise((resolve) => {
-        const unsubscribe = store.subscribe(checkPredicate);
-        function checkPredicate() {
-          if (!predicate(store.getState())) return;
-          unsubscribe();
-          resolve();
-        }
-        checkPredicate();
-      });
-    },
+    waitUntil: (predicate) => waitForResult({ ...store, get: store.getState }, 'state', predicate),
 
     /** Waits for the syncs that the app starts by itself. */
     async waitUntilIdle() {

@@ -5,7 +5,7 @@ import {
   WATER_SHAPE,
   type Shape,
 } from '../../../app/ui/brand-mark-shapes';
-import { PALETTES, type ColorName } from '../../../app/ui/theme';
+import { PALETTES, type Colors } from '../../../app/ui/theme';
 
 const HEADER = '<!-- Written by `npm run icons`. -->';
 
@@ -28,17 +28,14 @@ function createPathElement({ path, strokeWidth }: Shape, color: string): string 
   return `        <path ${paint} android:pathData="${path}" />`;
 }
 
-function createVectorDrawable(
-  shapes: Shape[],
-  { sizeDp, viewportSize }: Canvas,
-  getColor: (name: ColorName) => string,
-): string {
+/** Without `colors` it draws a mask, which the system tints. */
+function createVector(shapes: Shape[], { sizeDp, viewportSize }: Canvas, colors?: Colors): string {
   return `${HEADER}
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="${sizeDp}dp" android:height="${sizeDp}dp"
     android:viewportWidth="${viewportSize}" android:viewportHeight="${viewportSize}">
     <group android:translateX="${viewportSize / 2}" android:translateY="${viewportSize / 2}">
-${shapes.map((shape) => createPathElement(shape, getColor(shape.color))).join('\n')}
+${shapes.map((shape) => createPathElement(shape, colors?.[shape.color] ?? '#FFFFFF')).join('\n')}
     </group>
 </vector>
 `;
@@ -54,39 +51,15 @@ function createColorResources(colors: Record<string, string>): string {
 /** Returns each file's content by its path in the res directory. */
 export function createAndroidResources(): Record<string, string> {
   const { light, dark } = PALETTES;
-  const getLightColor = (name: ColorName) => light[name];
-  const getDarkColor = (name: ColorName) => dark[name];
-  // The system tints these icons, and reads only their alpha channel.
-  const getMaskColor = () => '#FFFFFF';
   const monochromeShapes = [SUN_SHAPE, WATER_SHAPE, BEADS_SHAPE];
   const notificationShapes = [SUN_SHAPE, { ...WATER_SHAPE, strokeWidth: 3.5 }];
 
   return {
-    'drawable/ic_launcher_foreground.xml': createVectorDrawable(
-      BRAND_MARK_SHAPES,
-      LAUNCHER_CANVAS,
-      getLightColor,
-    ),
-    'drawable/ic_launcher_monochrome.xml': createVectorDrawable(
-      monochromeShapes,
-      LAUNCHER_CANVAS,
-      getMaskColor,
-    ),
-    'drawable/ic_notification.xml': createVectorDrawable(
-      notificationShapes,
-      NOTIFICATION_CANVAS,
-      getMaskColor,
-    ),
-    'drawable/launch_mark.xml': createVectorDrawable(
-      BRAND_MARK_SHAPES,
-      LAUNCH_CANVAS,
-      getLightColor,
-    ),
-    'drawable-night/launch_mark.xml': createVectorDrawable(
-      BRAND_MARK_SHAPES,
-      LAUNCH_CANVAS,
-      getDarkColor,
-    ),
+    'drawable/ic_launcher_foreground.xml': createVector(BRAND_MARK_SHAPES, LAUNCHER_CANVAS, light),
+    'drawable/ic_launcher_monochrome.xml': createVector(monochromeShapes, LAUNCHER_CANVAS),
+    'drawable/ic_notification.xml': createVector(notificationShapes, NOTIFICATION_CANVAS),
+    'drawable/launch_mark.xml': createVector(BRAND_MARK_SHAPES, LAUNCH_CANVAS, light),
+    'drawable-night/launch_mark.xml': createVector(BRAND_MARK_SHAPES, LAUNCH_CANVAS, dark),
     'values/colors.xml': createColorResources({
       accent: light.accent,
       background: light.background,

@@ -1,21 +1,13 @@
 import type { StorageProvider } from '../../../app/ports/storage';
 
-interface JsonTable<Row> {
-  get(key: string): Row | undefined;
-  set(key: string, row: Row): void;
-  remove(key: string): void;
-  listKeys(): string[];
-  clear(): void;
-}
-
-export function openJsonTable<Row>(storage: StorageProvider, name: string): JsonTable<Row> {
+export function openJsonTable<Row>(storage: StorageProvider, name: string) {
   const store = storage.openStore(`backend-${name}`);
   return {
     ...store,
-    get(key) {
+    get(key: string) {
       const json = store.get(key);
       return json === undefined ? undefined : (JSON.parse(json) as Row);
     },
-    set: (key, row) => store.set(key, JSON.stringify(row)),
+    set: (key: string, row: Row) => store.set(key, JSON.stringify(row)),
   };
 }
