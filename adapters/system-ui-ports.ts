@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import * as DocumentPicker from '@react-native-documents/picker';
 import * as Biometrics from '@sbaiahmed1/react-native-biometrics';
 import type { ComponentType } from 'react';
-import { Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import PagerView from 'react-native-pager-view';
 import Share from 'react-native-share';
@@ -11,6 +11,7 @@ import type { Ports } from '../app/ports/ports';
 import { createBiometricsAuthenticator } from './authenticator/biometrics-authenticator';
 import { getTimeZone } from './clock/system-clock';
 import { createDeviceFiles } from './files/device-files';
+import { createSystemLifecycle } from './lifecycle/system-lifecycle';
 import { createPager } from './pager/create-pager';
 import { createAndroidPicker } from './pickers/android-picker';
 import { createPickers } from './pickers/create-pickers';
@@ -18,7 +19,7 @@ import { createIosPicker } from './pickers/ios-picker';
 
 type SystemUiPorts = Pick<
   Ports,
-  'deviceAuthenticator' | 'files' | 'nativeViews' | 'systemSettings'
+  'deviceAuthenticator' | 'files' | 'lifecycle' | 'nativeViews' | 'systemSettings'
 >;
 
 /** The ports that show the system's own views. The phone entry and its dev entry share them. */
@@ -37,6 +38,7 @@ export function createSystemUiPorts(PickerSheet: ComponentType<PickerSheetProps>
       documentPicker: DocumentPicker,
       share: Share,
     }),
+    lifecycle: createSystemLifecycle(AppState, Platform.OS === 'android' ? BackHandler : null),
     nativeViews: { Pager: createPager(PagerView), ...createPickers(SystemPicker, getTimeZone) },
     systemSettings: Linking,
   };

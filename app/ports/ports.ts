@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DeviceAuthenticator } from './device-authenticator';
 import type { Files } from './files';
+import type { Lifecycle } from './lifecycle';
 import type { NativeViews } from './native-views';
 import type { Notifier } from './notifier';
 import type { SecretStore } from './secret-store';
@@ -19,6 +20,7 @@ export interface Ports {
   connectivity: Connectivity;
   deviceAuthenticator: DeviceAuthenticator;
   files: Files;
+  lifecycle: Lifecycle;
   nativeViews: NativeViews;
   notifier: Notifier;
   secrets: SecretStore;

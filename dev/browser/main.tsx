@@ -1,6 +1,8 @@
 // The browser entry: the app with a stand-in for everything that only a phone has.
 import { createRoot } from 'react-dom/client';
+import { AppState } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { createSystemLifecycle } from '../../adapters/lifecycle/system-lifecycle';
 import { PALETTES, type ColorName } from '../../app/ui/theme';
 import { onDeviceAccountService } from '../simulation/account-service';
 import { createSimulation } from '../simulation/simulation';
@@ -32,6 +34,7 @@ const simulation = createSimulation({
   platformPorts: {
     storage: createWebStorage(),
     files: createBrowserFiles(dialogs.showDialog),
+    lifecycle: createSystemLifecycle(AppState, null),
     nativeViews: { Pager, DatePicker, TimePicker },
   },
 });

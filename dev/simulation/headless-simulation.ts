@@ -25,6 +25,11 @@ export function createHeadlessSimulation(
         pickFile: throwUnsupported,
         readBundledFont: throwUnsupported,
       },
+      lifecycle: {
+        getStatus: throwUnsupported,
+        subscribe: throwUnsupported,
+        exitOnBackPress: throwUnsupported,
+      },
       nativeViews: {
         Pager: throwUnsupported,
         DatePicker: throwUnsupported,

@@ -34,7 +34,7 @@ export interface Simulation {
 
 interface SimulationOptions {
   /** The platform's own ports. Each replaces the stand-in of the same name. */
-  platformPorts: Pick<Ports, 'storage' | 'files' | 'nativeViews'> & Partial<Ports>;
+  platformPorts: Pick<Ports, 'storage' | 'files' | 'lifecycle' | 'nativeViews'> & Partial<Ports>;
   accountService: AccountService;
   showDialog: ShowSystemDialog;
   decorateManager?: DecorateManager;

@@ -14,6 +14,7 @@ import { createMemoryStorage } from '../../dev/stand-ins/memory-storage';
 import { createSecretStoreStandIn } from '../../dev/stand-ins/secret-store';
 import { indexByKey } from './test-backend';
 import { createTestClock } from './test-clock';
+import { createTestLifecycle } from './test-lifecycle';
 
 const PROFILE_EDIT = createSettingEdit('profile', { dateOfBirth: '1992-03-14' });
 
@@ -70,6 +71,7 @@ export async function createSignedOutPhone(backend, overrides = {}) {
     auth: interceptCalls(backend.auth, sendCall),
     clock: createTestClock(),
     connectivity: createObservable(true),
+    lifecycle: createTestLifecycle(),
     notifier: createTestNotifier(),
     secrets: createSecretStoreStandIn(storage),
     storage,

@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, BackHandler, Platform, Text } from 'react-native';
+import { Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
@@ -11,15 +11,9 @@ import { AppLock } from './AppLock';
 const CONTENT = 'Cycle day 9';
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
-let phone, deviceAuthenticator, resolvePrompt, appStateListeners;
+let phone, deviceAuthenticator, resolvePrompt;
 
 beforeEach(async () => {
-  appStateListeners = new Set();
-  AppState.currentState = 'active';
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
   deviceAuthenticator = {
     isAvailable: async () => true,
     authenticate: jest.fn(() => new Promise((resolve) => (resolvePrompt = resolve))),
@@ -46,11 +40,7 @@ async function renderApp() {
 
 const answerPrompt = (isAuthenticated) => act(async () => resolvePrompt(isAuthenticated));
 
-const setAppState = (status) =>
-  act(async () => {
-    AppState.currentState = status;
-    appStateListeners.forEach((listener) => listener(status));
-  });
+const setAppState = (status) => act(async () => phone.ports.lifecycle.setStatus(status));
 
 const isContentShown = () => screen.queryByText(CONTENT) !== null;
 
@@ -94,32 +84,15 @@ test('a phone whose passcode was removed is not locked out', async () => {
 });
 
 describe("Android's back button", () => {
-  let backHandlers;
-
-  beforeEach(() => {
-    backHandlers = new Set();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(BackHandler, 'exitApp');
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-      backHandlers.add(handler);
-      return { remove: () => backHandlers.delete(handler) };
-    });
-  });
-
-  afterEach(() => jest.restoreAllMocks());
-
-  /** Returns whether a handler kept the press from the navigator. */
-  const pressBack = () => [...backHandlers].some((handler) => handler());
-
   test('exits a locked app', async () => {
     await renderApp();
-    expect(pressBack()).toBe(true);
-    expect(BackHandler.exitApp).toHaveBeenCalled();
+    await act(async () => expect(phone.ports.lifecycle.pressBack()).toBe(true));
+    expect(phone.ports.lifecycle.getStatus()).toBe('background');
   });
 
   test('reaches the navigator after an unlock', async () => {
     await renderApp();
     await answerPrompt(true);
-    expect(pressBack()).toBe(false);
+    expect(phone.ports.lifecycle.pressBack()).toBe(false);
   });
 });

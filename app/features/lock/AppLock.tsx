@@ -1,31 +1,23 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { usePorts } from '../../ports/ports-context';
 import { IsAppLockedContext } from '../../ui/app-lock-context';
 import { Button } from '../../ui/Button';
 import { SplashScreen } from '../../ui/SplashScreen';
 import { Text } from '../../ui/Text';
 import { useAppLock } from './use-app-lock';
 
-/** Otherwise Android's back button would pop the screens beneath the lock. */
-function useExitOnBackPress(isEnabled: boolean): void {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
-}
-
 /** Covers the app while it is locked. Screens stay mounted beneath. */
 export function AppLock({ children }: { children: ReactNode }) {
   const { isLocked, unlockApp } = useAppLock();
-  useExitOnBackPress(isLocked);
+  const { lifecycle } = usePorts();
 
   useEffect(() => {
-    if (isLocked) Keyboard.dismiss();
-  }, [isLocked]);
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    // Otherwise the back button would pop the screens beneath the lock.
+    return lifecycle.exitOnBackPress();
+  }, [isLocked, lifecycle]);
 
   return (
     <IsAppLockedContext value={isLocked}>

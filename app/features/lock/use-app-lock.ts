@@ -1,28 +1,18 @@
 import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { usePorts } from '../../ports/ports-context';
-import type { Unsubscribe } from '../../ports/subscription';
 import { useAppSelector } from '../../state/hooks';
 import { selectPhase, selectPreferences } from '../../state/selectors';
 
 /** `prompt_due` is locked too: the system prompt opens once the app is in the foreground. */
 type LockState = 'prompt_due' | 'locked' | 'unlocked';
 
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-// At launch the state can still be "unknown", which must not delay the prompt.
-function isAppInForeground(): boolean {
-  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
-}
-
 export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
-  const { deviceAuthenticator } = usePorts();
+  const { deviceAuthenticator, lifecycle } = usePorts();
   const { isAppLockOn } = useAppSelector(selectPreferences);
   const phase = useAppSelector(selectPhase);
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const appStatus = useSyncExternalStore(lifecycle.subscribe, lifecycle.getStatus);
+  // At launch the status can still be "unknown", which must not delay the prompt.
+  const isInForeground = appStatus !== 'background' && appStatus !== 'inactive';
   const [lockState, setLockState] = useState<LockState>('prompt_due');
   const isPromptOpen = useRef(false);
 
@@ -46,12 +36,11 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   }, [deviceAuthenticator]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) => {
+    return lifecycle.subscribe((status) => {
       // Android's passcode prompt is an activity of its own, which backgrounds the app.
       if (status === 'background' && !isPromptOpen.current) setLockState('prompt_due');
     });
-    return () => subscription.remove();
-  }, []);
+  }, [lifecycle]);
 
   useEffect(() => {
     if (isAppLockOn && isInForeground && lockState === 'prompt_due') void authenticateUser();

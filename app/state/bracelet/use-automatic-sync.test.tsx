@@ -1,5 +1,4 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { createSettingEdit } from '../../../core/facts/settings';
 import { createBraceletSimulator } from '../../../dev/bracelet/bracelet-simulator';
@@ -12,13 +11,11 @@ import { INTERRUPTION_COOLDOWN_MS, useAutomaticSync } from './use-automatic-sync
 
 let simulator;
 let phone;
-let notifyAppState;
 
 const waitForSync = () =>
   phone.waitUntil((state) => selectBraceletSync(state).status !== 'running');
 
 beforeEach(async () => {
-  const addEventListener = jest.spyOn(AppState, 'addEventListener');
   simulator = createBraceletSimulator();
   simulator.addNight(buildNight('2026-05-09'));
   phone = await createBraceletPhone(simulator);
@@ -31,13 +28,12 @@ beforeEach(async () => {
       </PortsContext>
     ),
   });
-  [, notifyAppState] = addEventListener.mock.lastCall;
   await waitForSync();
 });
 
 async function returnWithNewNight() {
   simulator.addNight(buildNight('2026-05-10'));
-  notifyAppState('active');
+  phone.ports.lifecycle.setStatus('active');
   await waitForSync();
 }
 
@@ -46,7 +42,7 @@ test('syncs at launch', () => {
 });
 
 test('syncs on a return to the foreground', async () => {
-  notifyAppState('background');
+  phone.ports.lifecycle.setStatus('background');
   await returnWithNewNight();
   expect(phone.listNights()).toHaveLength(2);
 });
@@ -72,7 +68,7 @@ test('sends a sleep window that is saved during a transfer', async () => {
 describe.each(['inactive', 'background'])('after the %s state interrupts a sync', (status) => {
   beforeEach(async () => {
     const sync = phone.dispatch(syncBracelet());
-    notifyAppState(status);
+    phone.ports.lifecycle.setStatus(status);
     await sync;
   });
 

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { usePorts } from '../../ports/ports-context';
 import { useAppSelector, useAppStore } from '../hooks';
 import { selectBraceletSync, selectSleepWindow } from './selectors';
@@ -17,19 +16,18 @@ export const INTERRUPTION_COOLDOWN_MS = 60_000;
  */
 export function useAutomaticSync(): void {
   const store = useAppStore();
-  const { clock } = usePorts();
+  const { clock, lifecycle } = usePorts();
   const { start, end } = useAppSelector(selectSleepWindow);
   useEffect(() => {
     let cooldownEnd = 0;
     const startSync = () => void store.dispatch(syncBracelet({ isAutomatic: true }));
     startSync();
-    const subscription = AppState.addEventListener('change', (status) => {
+    return lifecycle.subscribe((status) => {
       if (status === 'active') {
         if (clock.now() >= cooldownEnd) startSync();
       } else if (selectBraceletSync(store.getState()).status === 'running') {
         cooldownEnd = clock.now() + INTERRUPTION_COOLDOWN_MS;
       }
     });
-    return () => subscription.remove();
-  }, [store, clock, start, end]);
+  }, [store, clock, lifecycle, start, end]);
 }

@@ -1,8 +1,9 @@
-import { factSchema } from '../../../core/facts/fact-schema';
+import { openRawStore } from '../../../test/support/account-storage';
 import { buildFlowEdit } from '../../../test/support/fact-builders';
 import { createAccount, createLocalTestBackend } from '../../../test/support/test-backend';
 import { MS_PER_HOUR, TEST_NOW } from '../../../test/support/test-clock';
 import { createReadyPhone } from '../../../test/support/test-phone';
+import { writeMetadata } from '../persistence/account-store';
 
 const FLOW = { ...buildFlowEdit('2026-05-01'), stamp: 5 };
 const FLOW_KEY = 'flow/2026-05-01';
@@ -23,11 +24,12 @@ async function pullFact(fact) {
   phone.network.intercept = (call) => call();
 }
 
-/** As `pullFact`, in a release whose schema refuses `fact`. */
-async function pullFactBeforeUpdate(fact) {
-  const safeParse = jest.spyOn(factSchema, 'safeParse').mockReturnValue({ success: false });
-  await pullFact(fact);
-  safeParse.mockRestore();
+/** Launches the app on the store of an earlier release, which pulled `fact` but did not support it. */
+async function launchAfterUpdate(fact) {
+  const { metadata } = phone.select((state) => state.sync);
+  writeMetadata(await openRawStore(phone, account), { ...metadata, unsupportedFacts: [fact] });
+  await phone.launchApp();
+  await phone.waitUntilIdle();
 }
 
 describe('a fact from a newer release', () => {
@@ -47,14 +49,14 @@ describe('a fact from a newer release', () => {
   });
 
   test('appears after the app is updated', async () => {
-    await pullFactBeforeUpdate(FLOW);
-    await phone.launchApp();
-    await phone.waitUntilIdle();
+    await launchAfterUpdate(FLOW);
     expect(phone.readFacts()[FLOW_KEY]).toEqual(FLOW);
   });
 
   test('stays deleted when its tombstone is pulled after the update', async () => {
-    await pullFactBeforeUpdate(FLOW);
+    phone.network.isOnline = false;
+    await launchAfterUpdate(FLOW);
+    phone.network.isOnline = true;
     await pullFact({ ...FLOW, value: null, stamp: FLOW.stamp + 1 });
     expect(phone.readFacts()[FLOW_KEY].value).toBeNull();
   });
