@@ -48,6 +48,13 @@ describe('a fact from a newer release', () => {
     expect(phone.readFacts()[FLOW_KEY]).toEqual(fact);
   });
 
+  test('is kept across a launch', async () => {
+    const fact = { ...FLOW, kind: 'mood' };
+    await pullFact(fact);
+    await phone.launchApp();
+    expect(phone.select((state) => state.sync.metadata.unsupportedFacts)).toEqual([fact]);
+  });
+
   test('appears after the app is updated', async () => {
     await launchAfterUpdate(FLOW);
     expect(phone.readFacts()[FLOW_KEY]).toEqual(FLOW);
