@@ -8,6 +8,7 @@ import { Stack } from '../layout';
 import { SecondaryText, Text } from '../Text';
 import { SPACE, TYPE } from '../theme';
 import { useColors } from '../use-colors';
+import { useLayoutWidth } from '../use-layout-width';
 import { buildChartKitProps } from './chart-kit-props';
 import type { ChartView } from './chart-view';
 import { ChartBackdrop } from './ChartBackdrop';
@@ -30,7 +31,7 @@ interface ChartPlotProps {
 export function ChartPlot({ view, controls }: ChartPlotProps) {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
+  const { width, layoutProps } = useLayoutWidth();
   const [plot, setPlot] = useState<LayoutRectangle>();
 
   const { xRange } = view.chart;
@@ -66,11 +67,7 @@ export function ChartPlot({ view, controls }: ChartPlotProps) {
   }
 
   return (
-    <View
-      {...panHandlers}
-      style={styles.container}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View {...panHandlers} {...layoutProps} style={styles.container}>
       {plot && (
         <ChartBackdrop
           view={view}
