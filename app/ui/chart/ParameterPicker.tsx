@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PARAMETERS, type ParameterId } from '../../../core/units/parameters';
 import { Chip } from '../Chip';
@@ -30,12 +30,19 @@ interface ParameterPickerProps {
 /** A row of chips that scrolls from edge to edge of the screen. */
 export function ParameterPicker({ value, onChange }: ParameterPickerProps) {
   const scrollView = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<ParameterId, number>>>({});
-  const selectedOffset = offsets[value] ?? 0;
+  // Not state: each chip's layout event would render every chip again.
+  const offsets = useRef(new Map<ParameterId, number>());
 
-  useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_INSET) });
-  }, [selectedOffset]);
+  const scrollToSelection = useCallback(() => {
+    const offset = offsets.current.get(value) ?? 0;
+    scrollView.current?.scrollTo({ x: Math.max(0, offset - SCROLL_INSET) });
+  }, [value]);
+  useEffect(scrollToSelection, [scrollToSelection]);
+
+  function updateOffset(parameter: ParameterId, offset: number) {
+    offsets.current.set(parameter, offset);
+    if (parameter === value) scrollToSelection();
+  }
 
   return (
     <ScrollView
@@ -50,9 +57,7 @@ export function ParameterPicker({ value, onChange }: ParameterPickerProps) {
       {PICKER_ORDER.map((parameter) => (
         <View
           key={parameter}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets((previous) => ({ ...previous, [parameter]: layout.x }))
-          }
+          onLayout={({ nativeEvent: { layout } }) => updateOffset(parameter, layout.x)}
         >
           <Chip
             role="radio"
