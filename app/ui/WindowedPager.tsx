@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePorts } from '../ports/ports-context';
 
@@ -30,6 +30,11 @@ export function WindowedPager({
   renderPage,
 }: WindowedPagerProps) {
   const { Pager } = usePorts().nativeViews;
+  // The neighbours are off screen, so they render after the current page is painted.
+  const paintedIndex = useDeferredValue<number | null>(pageIndex, null);
+  const hasContent = (index: number) =>
+    index === pageIndex || (paintedIndex !== null && Math.abs(index - paintedIndex) <= 1);
+
   const lastIndex = pageCount - 1;
   const blockEnd = pageIndex + ((lastIndex - pageIndex) % BLOCK_SIZE);
   // One page of each adjacent block is included, so that a swipe can cross into it.
@@ -50,7 +55,7 @@ export function WindowedPager({
     >
       {mountedIndexes.map((index) => (
         <View key={index} collapsable={false} aria-hidden={index !== pageIndex}>
-          {Math.abs(index - pageIndex) <= 1 && renderPage(index)}
+          {hasContent(index) && renderPage(index)}
         </View>
       ))}
     </Pager>
