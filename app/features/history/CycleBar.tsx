@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { getCycleDay } from '../../../core/cycles/cycle-spans';
 import { listDayPhases, type DayPhase } from '../../../core/report/cycle-bar';
 import type { CycleSummary } from '../../../core/report/cycle-summary';
 import { DropMark, OvulationMark } from '../../ui/chart/marks';
 import type { ColorName } from '../../ui/theme';
 import { useColors } from '../../ui/use-colors';
+import { useLayoutWidth } from '../../ui/use-layout-width';
 
 const HEIGHT = 36;
 const MARK_RADIUS = 6;
@@ -23,6 +23,21 @@ export const BEAD_STYLES: Record<DayPhase, { color: ColorName; height: number; o
     other: { color: 'outline', height: 7, opacity: 0.5 },
   };
 
+/** A rounded rectangle as path data, so that the beads of one kind share one native view. */
+function createBeadPath(left: number, width: number, height: number): string {
+  const radius = Math.min(width, height) / 2;
+  const right = left + width;
+  const top = BEAD_CENTER_Y - height / 2;
+  const bottom = top + height;
+  const arcTo = `A${radius} ${radius} 0 0 1`;
+  return [
+    `M${right - radius} ${top} ${arcTo} ${right} ${top + radius}`,
+    `V${bottom - radius} ${arcTo} ${right - radius} ${bottom}`,
+    `H${left + radius} ${arcTo} ${left} ${bottom - radius}`,
+    `V${top + radius} ${arcTo} ${left + radius} ${top} Z`,
+  ].join(' ');
+}
+
 interface CycleBarProps {
   cycle: CycleSummary;
   /** The number of days that fill the width. A longer cycle is compressed to fit. */
@@ -32,7 +47,7 @@ interface CycleBarProps {
 /** One bead a day. Decorative: the text beside it gives the same dates. */
 export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const { width, layoutProps } = useLayoutWidth();
   const dayPhases = listDayPhases(cycle);
   const dayWidth = width / Math.max(scaleDayCount, dayPhases.length);
   const beadWidth = dayWidth * BEAD_WIDTH_RATIO;
@@ -40,26 +55,16 @@ export function CycleBar({ cycle, scaleDayCount }: CycleBarProps) {
     Math.max((cycleDay - 1) * dayWidth + beadWidth / 2, MARK_RADIUS);
 
   return (
-    <View
-      aria-hidden
-      style={styles.bar}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View {...layoutProps} aria-hidden style={styles.bar}>
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          {dayPhases.map((kind, index) => {
-            const { color, height, opacity } = BEAD_STYLES[kind];
+          {Object.entries(BEAD_STYLES).map(([kind, { color, height, opacity }]) => {
+            const beadPaths = dayPhases.flatMap((phase, index) =>
+              phase === kind ? createBeadPath(index * dayWidth, beadWidth, height) : [],
+            );
+            if (beadPaths.length === 0) return null;
             return (
-              <Rect
-                key={index}
-                x={index * dayWidth}
-                y={BEAD_CENTER_Y - height / 2}
-                width={beadWidth}
-                height={height}
-                rx={Math.min(beadWidth, height) / 2}
-                fill={colors[color]}
-                fillOpacity={opacity}
-              />
+              <Path key={kind} d={beadPaths.join(' ')} fill={colors[color]} fillOpacity={opacity} />
             );
           })}
           <DropMark x={getMarkX((1 + getCycleDay(cycle, cycle.periodEnd)) / 2)} y={MARK_RADIUS} />

@@ -14,8 +14,11 @@ import { HistoryOverview } from './HistoryOverview';
 import { UnloggedPeriodQuestion } from './UnloggedPeriodQuestion';
 
 /** Each row derives its cycle when it mounts, so few are mounted at a time. */
-const ROW_BATCH_SIZE = 3;
-const WINDOW_SIZE_IN_SCREENS = 5;
+const INITIAL_ROW_COUNT = 3;
+const ROW_BATCH_SIZE = 5;
+const WINDOW_SIZE_IN_SCREENS = 3;
+/** One frame, so that the small window keeps up with a fast scroll. */
+const BATCH_INTERVAL_MS = 16;
 
 interface CycleRowProps {
   span: CycleSpan;
@@ -31,6 +34,9 @@ const CycleRow = memo(function CycleRow({ span, scaleDayCount }: CycleRowProps) 
     </Stack>
   );
 });
+
+// FlatList renders its header again with every batch of rows.
+const MemoizedHistoryOverview = memo(HistoryOverview);
 
 export function CycleList() {
   const facts = useFacts();
@@ -48,9 +54,10 @@ export function CycleList() {
       data={latestFirst}
       keyExtractor={({ start }) => String(start)}
       renderItem={({ item }) => <CycleRow span={item} scaleDayCount={scaleDayCount} />}
-      ListHeaderComponent={HistoryOverview}
-      initialNumToRender={ROW_BATCH_SIZE}
+      ListHeaderComponent={MemoizedHistoryOverview}
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={ROW_BATCH_SIZE}
+      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
       windowSize={WINDOW_SIZE_IN_SCREENS}
       style={styles.list}
       contentContainerStyle={styles.content}
