@@ -44,6 +44,16 @@ test('each swipe moves one cycle through more than a year of cycles', async ({ p
   }
 });
 
+test('a tile on Today opens Charts with its chip scrolled into view', async ({ phone }) => {
+  await phone.loadScenario(buildSteadyScenario({ closedCycleLengths: [28], cycleDay: 10 }));
+
+  await phone.tapButton(/^Stress/);
+
+  await expect(
+    phone.screen.getByRole('radio', { name: /^Stress/, checked: true }),
+  ).toBeInViewport();
+});
+
 test.describe('with three closed cycles', () => {
   test.beforeEach(async ({ phone }) => {
     // A little noise makes every cycle's values different.

@@ -35,6 +35,18 @@ test('History is empty until the first cycle closes', async ({ phone }) => {
   await expect(phone.getHeading('No finished cycles yet')).toBeVisible();
 });
 
+test('History scrolls to the oldest of 14 cycles', async ({ phone }) => {
+  const closedCycleLengths = Array.from({ length: 14 }, (_, index) => 24 + index);
+  await phone.loadScenario(buildSteadyScenario({ closedCycleLengths, cycleDay: 10 }));
+  await phone.openTab('History');
+
+  for (const length of closedCycleLengths.toReversed()) {
+    await phone.getButton(new RegExp(`^${length} days`)).scrollIntoViewIfNeeded();
+  }
+
+  await expect(phone.getButton(/^24 days/)).toBeInViewport();
+});
+
 test('Report export: the CSV of a closed cycle reaches the share sheet with all nine parameters of every night', async ({
   phone,
 }) => {
