@@ -110,7 +110,7 @@ export function describeReason(reason: FertilityReason, today: Day): string {
 const CHANGE_CAUSES: Record<PredictionChange['cause'], string> = {
   rise_seen: 'your nights show signs of a rise',
   no_rise_yet: 'your nights show less of a rise than expected',
-  no_period_yet: 'your cycle is running longer than expected',
+  no_period_yet: 'your next period has not started yet',
   ovulation_test: 'of your ovulation test',
   confirmation_withdrawn: 'your temperature fell back',
   period_late: 'it has not been logged yet',

@@ -35,7 +35,7 @@ export const FERTILITY_FAQ: FaqTopic = {
     {
       question: 'Why did my ovulation day move?',
       answer:
-        'Until your temperature rises, ovulation is a forecast, and each new night can move it. A confirmation is also withdrawn if your temperature falls back within days, as it does after a fever. Editing a past period works out everything after it again.',
+        'Until your temperature rises, ovulation is a forecast, and each new night can move it. A confirmation is also withdrawn if your temperature falls back within days, as it does after a fever. If you edit a past period, Morrow works out everything after it again.',
       keywords: 'prediction changed',
     },
     {
