@@ -19,6 +19,7 @@ export async function captureReadmeScreens(phone: Phone, outputDirectory: string
     await runFlow(phone, async (screenName) => {
       const colorScheme = COLOR_SCHEMES_BY_SCREEN_NAME[screenName];
       if (!colorScheme) return;
+      await phone.page.evaluate(() => window.scrollTo(0, 0));
       await phone.setColorScheme(colorScheme);
       await phone.page.screenshot({ path: path.join(outputDirectory, `${screenName}.png`) });
     });
