@@ -8,7 +8,7 @@ import { interceptNotifications, removeByte } from '../../../test/support/blueto
 import { createBraceletPhone } from '../../../test/support/bracelet-phone';
 import { buildNight } from '../../../test/support/fact-builders';
 import { createFaultyStorage } from '../../../test/support/faulty-storage';
-import { TEST_NOW } from '../../../test/support/test-clock';
+import { createTestClock, MS_PER_HOUR, TEST_NOW } from '../../../test/support/test-clock';
 import { selectFacts } from '../selectors';
 import { signOut } from '../session/account-thunks';
 import { unpairBracelet } from './pairing';
@@ -199,4 +199,12 @@ test('reports a night that could not be saved', async () => {
   await setUpPairedPhone({}, { storage });
   storage.remainingWriteCount = 0;
   expect(await runSync()).toEqual({ status: 'failed', failure: 'save_failed', savedCount: 0 });
+});
+
+test('a wrong phone clock does not shift lastSyncAt, from which reminders count', async () => {
+  const clock = createTestClock(TEST_NOW - 48 * MS_PER_HOUR);
+  const skewedPhone = await createBraceletPhone(createBraceletSimulator(), { clock });
+  await skewedPhone.pairBracelet();
+  await skewedPhone.dispatch(syncBracelet());
+  expect(skewedPhone.getValue('device', 'BR-00A1').lastSyncAt).toBe(TEST_NOW);
 });

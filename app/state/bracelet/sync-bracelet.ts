@@ -8,6 +8,7 @@ import type { AppThunk } from '../app-thunk';
 import { saveEdits } from '../facts/save-edits';
 import type { RootState } from '../root-reducer';
 import { selectSubject } from '../selectors';
+import { estimateServerTime } from '../time/server-time';
 import { braceletActions, toBraceletFailure, type BraceletFailure } from './bracelet-slice';
 import { configureBracelet } from './configure-bracelet';
 import { isNightNeeded } from './needed-nights';
@@ -90,7 +91,7 @@ function runSync(target: BraceletTarget, canRequestPermission: boolean): SyncSte
         return failure;
       }
       dispatch(braceletActions.syncProgressed({ stage: 'processing' }));
-      const lastSyncAt = ports.clock.now();
+      const lastSyncAt = dispatch(estimateServerTime());
       return dispatch(updateDevice(target, { firmware, batteryPct, lastSyncAt }));
     } finally {
       await connection.close();
