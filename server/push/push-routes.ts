@@ -16,17 +16,6 @@ export const registerPushRoutes: RoutePlugin = async (app, { context: { pool } }
       return reply.status(204).send();
     },
   });
-
-  app.delete('/push-token', {
-    schema: {
-      summary: "Remove this session's push token",
-      response: defineResponses(204, NO_BODY),
-    },
-    async handler({ claims }, reply) {
-      await pool.query('DELETE FROM push_tokens WHERE session_id = $1', [claims.sessionId]);
-      return reply.status(204).send();
-    },
-  });
 };
 
 /** Takes the token from any other session, so that a phone never gets a former user's reminders. */

@@ -150,7 +150,6 @@ describe('push tokens', () => {
 
   test.each([
     ['sign-out', () => server.request('POST /auth/sign-out', { body: phone.getSession() })],
-    ['DELETE /push-token', () => phone.request('DELETE /push-token')],
     [
       'registration by another account',
       async () => (await signUpInstallation(server)).registerPushToken(token),
