@@ -9,8 +9,8 @@ const REGULAR_SCALE = 0.1;
 const IRREGULAR_SCALE = 0.21;
 
 /** Long cycles vary more: between these lengths the prior scale moves from regular to irregular. */
-const MAX_REGULAR_CYCLE_LENGTH = 30;
-const MIN_IRREGULAR_CYCLE_LENGTH = 50;
+const REGULAR_SCALE_CYCLE_LENGTH = 30;
+const IRREGULAR_SCALE_CYCLE_LENGTH = 50;
 
 /** Her own scale as a multiple of the prior scale, with the assumed share of women who have each. */
 const SCALE_CANDIDATES = [
@@ -47,8 +47,12 @@ export type TimingPrior = (ovulationCycleDay: number) => readonly number[];
 /** From 0 for cycles of an ordinary length to 1 for long ones or ones that she calls irregular. */
 function getIrregularity({ isIrregular, expectedCycleLength }: CycleLengthHistory): number {
   if (isIrregular) return 1;
-  const excessLength = expectedCycleLength - MAX_REGULAR_CYCLE_LENGTH;
-  return clampValue(excessLength / (MIN_IRREGULAR_CYCLE_LENGTH - MAX_REGULAR_CYCLE_LENGTH), 0, 1);
+  const excessLength = expectedCycleLength - REGULAR_SCALE_CYCLE_LENGTH;
+  return clampValue(
+    excessLength / (IRREGULAR_SCALE_CYCLE_LENGTH - REGULAR_SCALE_CYCLE_LENGTH),
+    0,
+    1,
+  );
 }
 
 /** The posterior mean of her scale, given how far each of her cycles fell from their median. */

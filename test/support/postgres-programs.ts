@@ -6,7 +6,7 @@ export function findPostgresProgram(programName: string): string {
   try {
     return join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), programName);
   } catch (cause) {
-    throw new Error('pg_config is not on PATH. Install PostgreSQL, or set DATABASE_URL.', {
+    throw new Error('pg_config is not on PATH. The tests need a local PostgreSQL installation.', {
       cause,
     });
   }

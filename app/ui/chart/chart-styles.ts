@@ -34,7 +34,7 @@ const DENSE_OVERLAY_STYLES: StylesByRole = {
 /** With no other cycle to compare the nights with, a dense chart emphasises the trend. */
 const DENSE_STYLES: StylesByRole = {
   ...DENSE_OVERLAY_STYLES,
-  primary: { color: 'fertile', width: 0.5, dotRadius: 1.25, zIndex: 0 },
+  primary: { color: 'fertile', width: 0.75, dotRadius: 1.25, zIndex: 0 },
   trend: { color: 'accent', width: 2.25, zIndex: 1 },
 };
 
